@@ -1,0 +1,96 @@
+import { type ProblemCode, type Tokens, tokensSchema } from "@guest-pass/rules";
+import * as z from "zod";
+import { emptyVault, readVault, writeVault } from "@/device/vault";
+import { type Call, exchange, readBody, type Reply } from "./http";
+import { toProblem } from "./problem";
+
+const savedSchema = z.object({ version: z.literal(1), tokens: tokensSchema });
+
+interface Session {
+	tokens: Tokens;
+	renewal?: Promise<void>;
+}
+
+let current: Session | null = null;
+let reportRefusal: (reason: ProblemCode) => void = () => {};
+
+async function readTokens(): Promise<Tokens | null> {
+	try {
+		return savedSchema.parse(JSON.parse((await readVault()) ?? "")).tokens;
+	} catch {
+		return null;
+	}
+}
+
+/** Where the vault refuses, the sign-in still lasts until the app closes. */
+function saveTokens(tokens: Tokens): Promise<void> {
+	return writeVault(JSON.stringify({ version: 1, tokens })).catch(() => {});
+}
+
+/** Takes up the saved sign-in, if any. `onRefused` hears when the server ends a sign-in. */
+export async function resumeSession(onRefused: typeof reportRefusal): Promise<boolean> {
+	reportRefusal = onRefused;
+	const tokens = await readTokens();
+	current = tokens && { tokens };
+	return current !== null;
+}
+
+export async function beginSession(tokens: Tokens): Promise<void> {
+	current = { tokens };
+	await saveTokens(tokens);
+}
+
+/** Works offline too: the server is told if it can be, and the tokens are gone either way. */
+export async function endSession(): Promise<void> {
+	if (!current) return;
+	const { refreshToken } = current.tokens;
+	current = null;
+	exchange({ method: "POST", path: "/auth/logout", body: { refreshToken } }).catch(() => {});
+	await emptyVault().catch(() => {});
+}
+
+/** Settles as `work` does, unless the sign-in has ended by then. In that case it never settles. */
+function during<Result>(session: Session, work: Promise<Result>): Promise<Result> {
+	return work.finally(() => (session === current ? undefined : new Promise(() => {})));
+}
+
+async function renew(session: Session): Promise<void> {
+	// Another tab may have moved on a generation, and an overtaken token would end the sign-in.
+	const { refreshToken } = (await during(session, readTokens())) ?? session.tokens;
+	try {
+		const call: Call = { method: "POST", path: "/auth/refresh", body: { refreshToken } };
+		session.tokens = readBody(tokensSchema, await during(session, exchange(call)));
+		await saveTokens(session.tokens);
+	} catch (error) {
+		const { code } = toProblem(error);
+		if (code === "unauthorized" || code === "account_inactive") reportRefusal(code);
+		throw error;
+	} finally {
+		session.renewal = undefined;
+	}
+}
+
+function withToken(call: Call, { accessToken }: Tokens): Promise<Reply> {
+	return exchange({
+		...call,
+		headers: { ...call.headers, Authorization: `Bearer ${accessToken}` },
+	});
+}
+
+/**
+ * A request as the signed-in resident. Requests that meet an expired token share one renewal.
+ * A reply that comes after signing out is dropped, so no caller can leak it to the next account.
+ */
+export async function request(call: Call): Promise<Reply> {
+	const session = current;
+	if (!session) return new Promise(() => {});
+
+	const { tokens } = session;
+	try {
+		return await during(session, withToken(call, tokens));
+	} catch (error) {
+		if (toProblem(error).code !== "unauthorized") throw error;
+	}
+	if (session.tokens === tokens) await during(session, (session.renewal ??= renew(session)));
+	return during(session, withToken(call, session.tokens));
+}

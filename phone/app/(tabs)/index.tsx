@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet } from "react-native";
+import { HomeList } from "@/components/home/HomeList";
+import { RecentGuests, useRoomForGuests } from "@/components/home/RecentGuests";
+import { Alert } from "@/components/ui/Alert";
+import { Icon } from "@/components/ui/Icon";
+import { Screen } from "@/components/ui/Screen";
+import { Tap } from "@/components/ui/Tap";
+import { MARGIN } from "@/components/ui/theme";
+import { Words } from "@/components/ui/Words";
+import { useCallSecurity } from "@/hooks/useCallSecurity";
+import { useAccount } from "@/stores/account";
+
+export default function Home(): ReactNode {
+	const { t } = useTranslation();
+	const communityName = useAccount(({ me }) => me?.community.name);
+	const security = useCallSecurity();
+	const room = useRoomForGuests();
+
+	const callSecurity = (
+		<Tap aria-label={t("security.call")} onPress={security.call} style={styles.call}>
+			<Icon name="call" size={20} />
+			<Words size="body">{t("security.call")}</Words>
+		</Tap>
+	);
+	return (
+		<Screen title={communityName ?? t("tabs.passes")} leading action={callSecurity} list tab>
+			<Alert tone="pending" message={security.notice} style={styles.notice} />
+			{/* Where there is no room to keep a guest in view, one follows the passes. */}
+			<HomeList>{room === 0 && <RecentGuests most={1} />}</HomeList>
+			{room > 0 && <RecentGuests most={room} />}
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	call: { flexDirection: "row", alignItems: "center", gap: 6 },
+	notice: { flexShrink: 0, paddingHorizontal: MARGIN, paddingBottom: 8 },
+});

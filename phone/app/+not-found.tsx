@@ -1,0 +1,8 @@
+import { Redirect } from "expo-router";
+import type { ReactNode } from "react";
+import { useSignIn } from "@/stores/sign-in";
+
+export default function NotFound(): ReactNode {
+	const signedIn = useSignIn(({ phase }) => phase === "in");
+	return <Redirect href={signedIn ? "/" : "/sign-in"} />;
+}

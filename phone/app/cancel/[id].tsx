@@ -1,0 +1,30 @@
+import { useLocalSearchParams, useNavigation } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { MissingPass } from "@/components/pass/MissingPass";
+import { Confirmation } from "@/components/ui/Confirmation";
+import { goHome } from "@/hooks/navigation";
+import { cancelPass, usePass } from "@/stores/passes";
+
+export default function CancelPass(): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useNavigation();
+	const { id } = useLocalSearchParams<{ id: string }>();
+	const pass = usePass(id);
+	if (!pass) return <MissingPass id={id} />;
+
+	return (
+		<Confirmation
+			title={t("pass.cancel")}
+			question={t("cancel.question", { name: pass.guestName })}
+			consequence={t("cancel.consequence")}
+			confirmLabel={t("cancel.confirm")}
+			keepLabel={t("cancel.keep")}
+			offlineReason={t("pass.cancelOffline")}
+			onConfirm={async () => {
+				await cancelPass(id);
+				if (navigation.isFocused()) goHome();
+			}}
+		/>
+	);
+}

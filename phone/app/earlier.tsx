@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { PassRow } from "@/components/pass/PassRow";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { MARGIN } from "@/components/ui/theme";
+import { Waiting } from "@/components/ui/Waiting";
+import { Words } from "@/components/ui/Words";
+import { useEarlierPasses } from "@/hooks/useEarlierPasses";
+
+export default function EarlierPasses(): ReactNode {
+	const { t } = useTranslation();
+	const { passes, complete, busy, failure, loadMore } = useEarlierPasses();
+
+	function footer(): ReactNode {
+		if (busy || failure) return <Waiting failure={failure} onRetry={loadMore} />;
+		if (!complete) return <Button look="link" label={t("earlier.more")} onPress={loadMore} />;
+		if (passes.length > 0) return null;
+		return (
+			<Words size="title" tone="dim">
+				{t("earlier.empty")}
+			</Words>
+		);
+	}
+
+	return (
+		<Screen title={t("earlier.title")} back list>
+			<FlatList
+				data={passes}
+				keyExtractor={({ id }) => id}
+				renderItem={({ item }) => <PassRow pass={item} />}
+				windowSize={5}
+				onEndReached={failure ? undefined : loadMore}
+				ListFooterComponent={<View style={styles.footer}>{footer()}</View>}
+			/>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	footer: { paddingHorizontal: MARGIN, paddingVertical: 16 },
+});

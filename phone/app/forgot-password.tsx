@@ -1,0 +1,51 @@
+import { checkFields, forgotPasswordSchema } from "@guest-pass/rules";
+import { router } from "expo-router";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { EmailField } from "@/components/account/fields";
+import { Alert, ProblemAlert } from "@/components/ui/Alert";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { Words } from "@/components/ui/Words";
+import { useAccountForm } from "@/hooks/useAccountForm";
+import { askForPasswordLink } from "@/stores/sign-in";
+
+export default function ForgotPassword(): ReactNode {
+	const { t } = useTranslation();
+	const [sentTo, setSentTo] = useState<string | null>(null);
+	const form = useAccountForm(
+		{ email: "" },
+		(typed) => checkFields(forgotPasswordSchema, typed),
+		(asked) => askForPasswordLink(asked).then(() => setSentTo(asked.email)),
+	);
+
+	if (sentTo) {
+		const leave = (
+			<Button
+				look="solid"
+				label={t("forgot.backToSignIn")}
+				onPress={() => router.dismissTo("/sign-in")}
+			/>
+		);
+		return (
+			<Screen title={t("signIn.forgot")} back footer={leave}>
+				<Alert size="title" tone="text" message={t("forgot.sent", { email: sentTo })} />
+			</Screen>
+		);
+	}
+	return (
+		<Screen
+			title={t("signIn.forgot")}
+			back
+			footer={
+				<Button look="solid" label={t("forgot.send")} busy={form.busy} onPress={form.submit} />
+			}
+		>
+			<Words size="body" tone="dim">
+				{t("forgot.intro")}
+			</Words>
+			<EmailField {...form.bind("email")} autoFocus enterKeyHint="send" />
+			<ProblemAlert code={form.refusal} />
+		</Screen>
+	);
+}

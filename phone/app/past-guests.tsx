@@ -1,0 +1,24 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { GuestList } from "@/components/guests/GuestList";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { useGuests } from "@/hooks/useGuests";
+
+export default function PastGuests(): ReactNode {
+	const { t } = useTranslation();
+	const [editing, setEditing] = useState(false);
+	const action = useGuests().length > 0 && (
+		<Button
+			look="link"
+			label={t(editing ? "common.done" : "guests.edit")}
+			onPress={() => setEditing(!editing)}
+		/>
+	);
+
+	return (
+		<Screen title={t("guests.title")} back action={action} list>
+			<GuestList editing={editing} />
+		</Screen>
+	);
+}

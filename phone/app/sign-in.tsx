@@ -1,0 +1,51 @@
+import { checkFields, signInSchema } from "@guest-pass/rules";
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { EmailField, PasswordField } from "@/components/account/fields";
+import { ProblemAlert } from "@/components/ui/Alert";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { Words } from "@/components/ui/Words";
+import { useAccountForm } from "@/hooks/useAccountForm";
+import { signIn, useSignIn } from "@/stores/sign-in";
+
+export default function SignIn(): ReactNode {
+	const { t } = useTranslation();
+	const { refusal } = useSignIn();
+	const form = useAccountForm(
+		{ email: "", password: "" },
+		(typed) => checkFields(signInSchema, typed),
+		signIn,
+	);
+
+	return (
+		<Screen
+			title="Guest Pass"
+			footer={
+				<Button look="solid" label={t("signIn.title")} busy={form.busy} onPress={form.submit} />
+			}
+		>
+			<Words size="body" tone="dim">
+				{t("signIn.intro")}
+			</Words>
+			<EmailField
+				{...form.bind("email")}
+				autoFocus
+				enterKeyHint="next"
+				onSubmitEditing={() => form.focus("password")}
+			/>
+			<PasswordField
+				{...form.bind("password")}
+				label={t("signIn.password")}
+				autoComplete="current-password"
+			/>
+			<ProblemAlert code={form.refusal ?? refusal} />
+			<Button
+				look="link"
+				label={t("signIn.forgot")}
+				onPress={() => router.navigate("/forgot-password")}
+			/>
+		</Screen>
+	);
+}

@@ -1,0 +1,104 @@
+import { addCalendarDays, type CalendarDate, spanInDays } from "@guest-pass/rules";
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { Button } from "@/components/ui/Button";
+import { Field } from "@/components/ui/Field";
+import { Words } from "@/components/ui/Words";
+import { DatePicker } from "@/device/pickers/DatePicker";
+import { useTextScale } from "@/device/typeface";
+import { useTheme } from "@/hooks/useColors";
+import type { FieldBinding } from "@/hooks/useFieldErrors";
+import type { PassForm } from "@/hooks/usePassForm";
+import { localDate, useWording } from "@/hooks/useWording";
+import { useDay } from "@/stores/day";
+import { editDraft, moveStart } from "@/stores/draft";
+import { PickedValue } from "./PickedValue";
+
+const NARROWEST_DATE = 150;
+
+interface DateFieldProps extends FieldBinding {
+	label: string;
+	hint?: string | false;
+	value: CalendarDate;
+	earliest: CalendarDate;
+	onChange(date: CalendarDate): void;
+}
+
+function DateField({ hint, error, ...picker }: DateFieldProps): ReactNode {
+	const { t, locale, weekday } = useWording();
+	const theme = useTheme();
+	const flexBasis = NARROWEST_DATE * useTextScale();
+	const valueText = weekday(picker.value);
+
+	return (
+		<View style={[styles.date, { flexBasis }]}>
+			<Field label={picker.label} hint={hint} error={error}>
+				{(aria) => (
+					<DatePicker
+						{...{ ...picker, ...aria, valueText, locale, theme }}
+						doneLabel={t("common.done")}
+					>
+						<PickedValue text={valueText} />
+					</DatePicker>
+				)}
+			</Field>
+		</View>
+	);
+}
+
+export function DateFields({
+	form: { dates, passType, community, bind },
+}: {
+	form: PassForm;
+}): ReactNode {
+	const { t, time, weekday } = useWording();
+	const { today, dayEndsAt, inLastHour } = useDay();
+	const days = t("form.days", { count: spanInDays(dates) });
+	const multiDay = passType?.multiDay ?? false;
+
+	return (
+		<View style={styles.group}>
+			<View style={styles.dates}>
+				<DateField
+					{...bind("startDate")}
+					label={t("form.start")}
+					hint={!multiDay && days}
+					value={dates.startDate}
+					earliest={today}
+					onChange={moveStart}
+				/>
+				{multiDay && (
+					<DateField
+						{...bind("endDate")}
+						label={t("form.end")}
+						hint={days}
+						value={dates.endDate}
+						earliest={dates.startDate}
+						onChange={(endDate) => editDraft({ endDate })}
+					/>
+				)}
+			</View>
+			{localDate(new Date().toISOString()) !== today && (
+				<Words tone="dim">
+					{t("form.whoseDate", { community: community.name, date: weekday(today) })}
+				</Words>
+			)}
+			{inLastHour && dates.endDate === today && (
+				<View>
+					<Words tone="pending">{t("form.endsSoon", { when: time(dayEndsAt) })}</Words>
+					<Button
+						look="link"
+						label={t("form.useTomorrow")}
+						onPress={() => moveStart(addCalendarDays(today, 1))}
+					/>
+				</View>
+			)}
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	group: { gap: 8 },
+	dates: { flexDirection: "row", flexWrap: "wrap", gap: 20 },
+	date: { flexGrow: 1, flexShrink: 1 },
+});

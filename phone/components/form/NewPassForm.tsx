@@ -1,0 +1,57 @@
+import type { Community } from "@guest-pass/rules";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Alert, ProblemAlert } from "@/components/ui/Alert";
+import { Button } from "@/components/ui/Button";
+import { Screen } from "@/components/ui/Screen";
+import { TextField } from "@/components/ui/TextField";
+import { usePassForm } from "@/hooks/usePassForm";
+import { editDraft } from "@/stores/draft";
+import { usePresence } from "@/stores/presence";
+import { DateFields } from "./DateFields";
+import { MobileField } from "./MobileField";
+import { NameField } from "./NameField";
+import { TypeField } from "./TypeField";
+
+export function NewPassForm({ community }: { community: Community }): ReactNode {
+	const { t } = useTranslation();
+	const form = usePassForm(community);
+	const online = usePresence((presence) => presence.online);
+
+	const footer = (
+		<>
+			{online ? (
+				<ProblemAlert code={form.refusal} />
+			) : (
+				<Alert tone="dim" message={t("form.offline")} />
+			)}
+			<Button
+				look="solid"
+				label={t("form.send")}
+				busy={form.sending}
+				disabled={!online}
+				onPress={form.send}
+			/>
+		</>
+	);
+	const clear = form.draft.passTypeId !== null && (
+		<Button look="link" label={t("form.clear")} disabled={form.sending} onPress={form.clear} />
+	);
+
+	return (
+		<Screen title={t("tabs.newPass")} back action={clear} footer={footer}>
+			<NameField form={form} />
+			<TypeField form={form} />
+			<DateFields form={form} />
+			<MobileField form={form} />
+			<TextField
+				{...form.bind("note")}
+				label={t("form.note")}
+				multiline
+				autoCorrect
+				value={form.draft.note}
+				onChangeText={(note) => editDraft({ note })}
+			/>
+		</Screen>
+	);
+}

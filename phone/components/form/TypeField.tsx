@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Field } from "@/components/ui/Field";
+import { Icon } from "@/components/ui/Icon";
+import { ChoicePicker } from "@/device/pickers/ChoicePicker";
+import { useTheme } from "@/hooks/useColors";
+import type { PassForm } from "@/hooks/usePassForm";
+import { useAccount } from "@/stores/account";
+import { editDraft } from "@/stores/draft";
+import { PickedValue } from "./PickedValue";
+
+export function TypeField({ form: { passType, bind } }: { form: PassForm }): ReactNode {
+	const { t } = useTranslation();
+	const theme = useTheme();
+	const passTypes = useAccount((account) => account.passTypes);
+	const { ref, error } = bind("passTypeId");
+	const label = t("form.type");
+	const valueText = passType?.label ?? t("form.chooseType");
+
+	return (
+		<Field
+			label={label}
+			error={error}
+			hint={passType?.requiresApproval && t("form.needsApproval")}
+			hintTone="pending"
+		>
+			{(aria) => (
+				<ChoicePicker
+					{...{ ref, label, valueText, theme, ...aria }}
+					doneLabel={t("common.done")}
+					choices={passTypes}
+					value={passType?.id ?? null}
+					onChange={(passTypeId) => editDraft({ passTypeId })}
+				>
+					<PickedValue text={valueText}>
+						<Icon name="expand-more" />
+					</PickedValue>
+				</ChoicePicker>
+			)}
+		</Field>
+	);
+}

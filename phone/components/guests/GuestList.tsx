@@ -1,0 +1,80 @@
+import { type ReactNode, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { Icon } from "@/components/ui/Icon";
+import { TextField } from "@/components/ui/TextField";
+import { MARGIN } from "@/components/ui/theme";
+import { WaitingForSync } from "@/components/ui/Waiting";
+import { Words } from "@/components/ui/Words";
+import { useGuestIdsWithPassToday, useGuests } from "@/hooks/useGuests";
+import { useSendAgain } from "@/hooks/useSendAgain";
+import { searchGuests, shownMobile } from "@/stores/guest-lists";
+import { useGuestBook } from "@/stores/guests";
+import { DeletionStatus } from "./DeletionStatus";
+import { PastGuestRow } from "./PastGuestRow";
+import { SendAgainStatus } from "./SendAgain";
+
+export function GuestList({ editing }: { editing: boolean }): ReactNode {
+	const { t } = useTranslation();
+	const guests = useGuests();
+	const loaded = useGuestBook((book) => book.guests !== null);
+	const withPass = useGuestIdsWithPassToday();
+	const send = useSendAgain();
+	const [query, setQuery] = useState("");
+	const found = useMemo(() => searchGuests(guests, query), [guests, query]);
+
+	const nothing = (
+		<Words size="title" tone="dim">
+			{guests.length === 0 ? t("guests.empty") : t("guests.noMatch", { query: query.trim() })}
+		</Words>
+	);
+	return (
+		<GestureHandlerRootView style={styles.fill}>
+			{guests.length > 0 && (
+				<View style={styles.search}>
+					<TextField
+						label={t("guests.search")}
+						labelUnseen
+						placeholder={t("guests.search")}
+						inputMode="search"
+						autoComplete="off"
+						value={query}
+						onChangeText={setQuery}
+						accessory={query ? undefined : <Icon name="search" />}
+					/>
+				</View>
+			)}
+			<FlatList
+				data={found}
+				keyExtractor={({ id }) => id}
+				initialNumToRender={8}
+				windowSize={5}
+				keyboardShouldPersistTaps="handled"
+				ListEmptyComponent={
+					<View style={styles.empty}>{loaded ? nothing : <WaitingForSync />}</View>
+				}
+				renderItem={({ item }) => (
+					<PastGuestRow
+						guest={item}
+						mobile={shownMobile(item, guests)}
+						hasPassToday={withPass.has(item.id)}
+						editing={editing}
+						onSend={send}
+					/>
+				)}
+			/>
+			<View style={styles.status}>
+				<SendAgainStatus />
+			</View>
+			<DeletionStatus />
+		</GestureHandlerRootView>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	search: { paddingHorizontal: MARGIN, paddingBottom: 10 },
+	empty: { paddingHorizontal: MARGIN, paddingTop: 16 },
+	status: { paddingHorizontal: MARGIN, paddingVertical: 8 },
+});

@@ -1,0 +1,61 @@
+import { type Guest, problemMessage } from "@guest-pass/rules";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Alert } from "@/components/ui/Alert";
+import { Button } from "@/components/ui/Button";
+import { dotted, useWording } from "@/hooks/useWording";
+import { useAccount } from "@/stores/account";
+import { usePresence } from "@/stores/presence";
+import { useResending } from "@/stores/send-again";
+
+export interface GuestRowProps {
+	guest: Guest;
+	/** The guest's mobile as the row shows it. */
+	mobile: string | null;
+	hasPassToday: boolean;
+	onSend(guest: Guest): void;
+}
+
+/** The name and, to tell namesakes apart, the mobile. */
+export function guestLabel({ guest, mobile }: Pick<GuestRowProps, "guest" | "mobile">): string {
+	return mobile ? `${guest.name}, ${mobile}` : guest.name;
+}
+
+/** What Send again would make: "Contractor · needs approval". */
+export function useLastType(guest: Guest): string {
+	const { t } = useTranslation();
+	const type = useAccount(({ passTypes }) =>
+		passTypes.find(({ id }) => id === guest.lastPassTypeId),
+	);
+	if (!type) return t("guests.retiredType");
+	return dotted(type.label, type.requiresApproval && t("guests.needsApproval"));
+}
+
+export function SendAgainButton(row: GuestRowProps): ReactNode {
+	const { t } = useTranslation();
+	const online = usePresence((presence) => presence.online);
+	const busy = useResending(({ guestIds }) => guestIds.includes(row.guest.id));
+	return (
+		<Button
+			look="outline"
+			label={t("guests.sendAgain")}
+			aria-label={t("guests.sendAgainTo", { guest: guestLabel(row) })}
+			busy={busy}
+			disabled={!online}
+			onPress={() => row.onSend(row.guest)}
+		/>
+	);
+}
+
+/** Why Send again is off, or why it failed. It stands apart from the rows, so that none moves. */
+export function SendAgainStatus(): ReactNode {
+	const { t, locale } = useWording();
+	const online = usePresence((presence) => presence.online);
+	const failure = useResending((resending) => resending.failure);
+	if (!online) return <Alert tone="dim" message={t("guests.offline")} />;
+	if (!failure) return null;
+
+	const reason =
+		failure.code === "not_found" ? t("guests.gone") : problemMessage(failure.code, locale);
+	return <Alert message={`${failure.guest.name}: ${reason}`} />;
+}

@@ -1,0 +1,108 @@
+import type { Pass } from "@guest-pass/rules";
+import { router } from "expo-router";
+import { type ReactNode, useMemo, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { FlatList, StyleSheet, View } from "react-native";
+import { PassRow } from "@/components/pass/PassRow";
+import { Button } from "@/components/ui/Button";
+import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
+import { MARGIN } from "@/components/ui/theme";
+import { Words } from "@/components/ui/Words";
+import { PullToRefresh } from "@/device/PullToRefresh";
+import { useColors } from "@/hooks/useColors";
+import { useToday } from "@/stores/day";
+import { refreshNow, useLastUpdate, useLive } from "@/stores/live";
+import { type PassNotice, standingNotices, useDismissals } from "@/stores/notices";
+import { upcomingPasses, usePassBook } from "@/stores/passes";
+import { usePresence } from "@/stores/presence";
+import { NoticeRow } from "./NoticeRow";
+
+type Row = PassNotice | { pass: Pass; notice: null };
+
+function keyOf({ pass, notice }: Row): string {
+	return `${pass.id} ${notice}`;
+}
+
+/** Notices, then the upcoming passes. `children` scroll along after them. */
+export function HomeList({ children }: { children?: ReactNode }): ReactNode {
+	const { t } = useTranslation();
+	const { dim } = useColors();
+	const { passes } = usePassBook();
+	const { marks } = useDismissals();
+	const today = useToday();
+	const online = usePresence((presence) => presence.online);
+	const refreshing = useLive((live) => live.refreshing);
+	const unreachable = useLive((live) => live.unreachable);
+	const known = useLastUpdate(({ atMs }) => atMs !== null);
+
+	const rows = useMemo<Row[]>(
+		() => [
+			...standingNotices(passes, marks, today),
+			...upcomingPasses(passes, today).map((pass) => ({ pass, notice: null })),
+		],
+		[passes, marks, today],
+	);
+	const [firstKeys] = useState(() => new Set(rows.map(keyOf)));
+	const noneUpcoming = rows.at(-1)?.notice !== null;
+
+	const footer = (
+		<>
+			{noneUpcoming && (known || (online && !unreachable)) && (
+				<Words size="title" tone="dim" style={styles.empty}>
+					{t(known ? "home.empty" : "common.loading")}
+				</Words>
+			)}
+			<View style={styles.links}>
+				<Button
+					look="link"
+					tone="dim"
+					label={t("earlier.title")}
+					onPress={() => router.navigate("/earlier")}
+				/>
+				<Button
+					look="link"
+					tone="dim"
+					label={t("home.refresh")}
+					busy={refreshing}
+					disabled={!online}
+					onPress={refreshNow}
+				/>
+			</View>
+			{children}
+		</>
+	);
+
+	return (
+		<FlatList
+			data={rows}
+			keyExtractor={keyOf}
+			initialNumToRender={8}
+			windowSize={5}
+			refreshControl={
+				<PullToRefresh refreshing={refreshing} onRefresh={refreshNow} tintColor={dim} />
+			}
+			ListHeaderComponent={ConnectionBanner}
+			ListFooterComponent={footer}
+			renderItem={({ item }) => {
+				const fresh = firstKeys.size > 0 && !firstKeys.has(keyOf(item));
+				return item.notice ? (
+					<NoticeRow {...item} fresh={fresh} />
+				) : (
+					<PassRow pass={item.pass} fresh={fresh} />
+				);
+			}}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	empty: { marginHorizontal: MARGIN, paddingVertical: 16 },
+	links: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: 16,
+		marginHorizontal: MARGIN,
+		marginBottom: 8,
+	},
+});

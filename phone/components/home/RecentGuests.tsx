@@ -1,0 +1,92 @@
+import { router } from "expo-router";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { GuestLine } from "@/components/guests/GuestLine";
+import {
+	type GuestRowProps,
+	SendAgainButton,
+	SendAgainStatus,
+	useLastType,
+} from "@/components/guests/SendAgain";
+import { Button } from "@/components/ui/Button";
+import { MARGIN } from "@/components/ui/theme";
+import { Words } from "@/components/ui/Words";
+import { useTextScale } from "@/device/typeface";
+import { useColors } from "@/hooks/useColors";
+import { useGuestIdsWithPassToday, useGuests } from "@/hooks/useGuests";
+import { useRecentGuests } from "@/hooks/useRecentGuests";
+import { inviteGuest, useSendAgain } from "@/hooks/useSendAgain";
+import { dotted } from "@/hooks/useWording";
+import { shownMobile } from "@/stores/guest-lists";
+
+/** The height, at the usual text size, that leaves the passes room beside one, two or three rows. */
+const HEIGHTS_FOR_ROWS = [520, 640, 780];
+
+export function useRoomForGuests(): number {
+	const height = useWindowDimensions().height / useTextScale();
+	return HEIGHTS_FOR_ROWS.filter((needed) => height >= needed).length;
+}
+
+function RecentGuest(row: GuestRowProps): ReactNode {
+	const { guest, mobile, hasPassToday } = row;
+	const { t } = useTranslation();
+	const texting =
+		mobile && t(guest.lastTextRequested ? "guests.texts" : "guests.noTextTo", { number: mobile });
+	const plan = dotted(useLastType(guest), texting, hasPassToday && t("guests.hasPass"));
+
+	return (
+		<GuestLine guest={guest} details={[plan]} onPress={() => inviteGuest(guest)}>
+			<SendAgainButton {...row} />
+		</GuestLine>
+	);
+}
+
+export function RecentGuests({ most }: { most: number }): ReactNode {
+	const { t } = useTranslation();
+	const { headerTop } = useColors();
+	const guests = useGuests();
+	const recent = useRecentGuests().slice(0, most);
+	const withPass = useGuestIdsWithPassToday();
+	const send = useSendAgain();
+	if (guests.length === 0 && recent.length === 0) return null;
+
+	return (
+		<View style={[styles.panel, { borderColor: headerTop }]}>
+			<View style={styles.heading}>
+				<Words role="heading" aria-level={2} tone="dim">
+					{t("home.recent")}
+				</Words>
+				<Button
+					look="link"
+					label={t("guests.title")}
+					onPress={() => router.navigate("/past-guests")}
+				/>
+			</View>
+			<View style={styles.rows}>
+				{recent.length > 0 ? <SendAgainStatus /> : <Words tone="dim">{t("home.allInvited")}</Words>}
+				{recent.map((guest) => (
+					<RecentGuest
+						key={guest.id}
+						guest={guest}
+						mobile={shownMobile(guest, guests)}
+						hasPassToday={withPass.has(guest.id)}
+						onSend={send}
+					/>
+				))}
+			</View>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	panel: { marginHorizontal: MARGIN, borderTopWidth: 1, paddingBottom: 10 },
+	heading: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		alignItems: "center",
+		justifyContent: "space-between",
+		columnGap: 12,
+	},
+	rows: { gap: 14 },
+});

@@ -1,0 +1,74 @@
+import { formatCode, PALETTES } from "@guest-pass/rules";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
+import QRCode from "react-native-qrcode-svg";
+import { CODE_POINTS, lettering, useContentWidth } from "@/components/ui/theme";
+import { Words } from "@/components/ui/Words";
+import { spotlight } from "@/device/spotlight";
+import { useTextScale } from "@/device/typeface";
+import { useColors } from "@/hooks/useColors";
+import { usePresence } from "@/stores/presence";
+
+// Eight characters always fit the smallest QR code, which is 21 modules wide.
+const MODULES = 21;
+const QUIET_MODULES = 4;
+/** The width of four of the widest letters, in ems. */
+const HALF_CODE_EMS = 4.3;
+
+/** The panel's side: a whole number of points for each module, so that their edges are sharp. */
+function usePanelSide(): number {
+	const modules = MODULES + 2 * QUIET_MODULES;
+	const room = Math.min(useContentWidth(), Math.max(useWindowDimensions().height * 0.4, 200), 290);
+	return Math.floor(room / modules) * modules;
+}
+
+export function CodePanel({ code }: { code: string }): ReactNode {
+	const { t } = useTranslation();
+	const side = usePanelSide();
+	// However large the text, the code breaks only at its space.
+	const points = Math.min(CODE_POINTS, useContentWidth() / HALF_CODE_EMS / useTextScale());
+	const inFront = usePresence((presence) => presence.inFront);
+	const showing = useIsFocused() && inFront;
+	useEffect(() => (showing ? spotlight() : undefined), [showing]);
+
+	return (
+		<View style={styles.code}>
+			<View accessible role="img" aria-label={t("pass.qr")}>
+				<QRCode
+					value={code}
+					size={side}
+					quietZone={(side / MODULES) * QUIET_MODULES}
+					color={PALETTES.light.text}
+					backgroundColor={PALETTES.light.page}
+				/>
+			</View>
+			<View accessible role="group" aria-label={t("pass.code", { spelled: [...code].join(" ") })}>
+				<Words selectable centred style={[lettering(points), styles.spaced]}>
+					{formatCode(code)}
+				</Words>
+			</View>
+		</View>
+	);
+}
+
+/** Holds the code's place, so that approval fills it in. */
+export function AwaitedCodePanel(): ReactNode {
+	const { t } = useTranslation();
+	const side = usePanelSide();
+	const { dim } = useColors();
+	return (
+		<View style={[styles.awaited, { width: side, minHeight: side, borderColor: dim }]}>
+			<Words size="title" centred>
+				{t("pass.noCodeYet")}
+			</Words>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	code: { alignItems: "center", alignSelf: "stretch", gap: 8 },
+	spaced: { letterSpacing: 2 },
+	awaited: { justifyContent: "center", padding: 16, borderWidth: 1, borderStyle: "dashed" },
+});

@@ -1,0 +1,31 @@
+import { type ReactNode, useCallback, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { Screen } from "@/components/ui/Screen";
+import { Waiting } from "@/components/ui/Waiting";
+import { Words } from "@/components/ui/Words";
+import { useAction } from "@/hooks/useAction";
+import { refreshPass } from "@/stores/passes";
+
+/** Asks the server for a pass that the phone does not have, as after a reload in a browser. */
+export function MissingPass({ id }: { id: string }): ReactNode {
+	const { t } = useTranslation();
+	const { problem, run } = useAction();
+	const [answered, setAnswered] = useState(false);
+	const load = useCallback(
+		() => run(() => refreshPass(id).then(() => setAnswered(true))),
+		[id, run],
+	);
+	useEffect(load, [load]);
+
+	return (
+		<Screen title={t("pass.title")} back>
+			{answered ? (
+				<Words size="title" tone="dim">
+					{t("pass.missing")}
+				</Words>
+			) : (
+				<Waiting failure={problem?.code ?? null} onRetry={load} />
+			)}
+		</Screen>
+	);
+}

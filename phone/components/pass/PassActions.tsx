@@ -1,0 +1,65 @@
+import { isOpen, type Pass, type PassStatus } from "@guest-pass/rules";
+import { router } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { Alert } from "@/components/ui/Alert";
+import { Button } from "@/components/ui/Button";
+import { Words } from "@/components/ui/Words";
+import { openForm, type Outcome } from "@/hooks/navigation";
+import { useCallSecurity } from "@/hooks/useCallSecurity";
+import { useSharing } from "@/hooks/useSharing";
+import { startAlongside, startFromPass } from "@/stores/draft";
+import { usePresence } from "@/stores/presence";
+
+const DOUBLE_TAP_MS = 400;
+
+interface Props {
+	pass: Pass;
+	status: PassStatus;
+	outcome: Outcome | undefined;
+}
+
+export function PassActions({ pass, status, outcome }: Props): ReactNode {
+	const { t } = useTranslation();
+	const online = usePresence((presence) => presence.online);
+	const sharing = useSharing(pass);
+	const security = useCallSecurity();
+
+	// These appear where Send just was, so the second tap of a double tap must not reach them.
+	const [shielded, setShielded] = useState(outcome !== undefined);
+	useEffect(() => {
+		const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
+		return () => clearTimeout(timer);
+	}, []);
+
+	const invite = (prepare: (pass: Pass) => void) => (): void => {
+		prepare(pass);
+		openForm();
+	};
+
+	return (
+		<View style={{ pointerEvents: shielded ? "none" : "auto" }}>
+			<Alert tone="text" message={sharing.notice ?? security.notice} />
+			{outcome === "edited" && <Button label={t("pass.backToEdits")} onPress={openForm} />}
+			{status === "ready" && (
+				<Button label={t("pass.share")} busy={sharing.busy} onPress={sharing.share} />
+			)}
+			{status === "pending" && <Button label={t("security.call")} onPress={security.call} />}
+			{outcome === "sent" && (
+				<Button label={t("pass.inviteAnother")} onPress={invite(startAlongside)} />
+			)}
+			{outcome !== "edited" && (
+				<Button label={t("pass.inviteAgain")} onPress={invite(startFromPass)} />
+			)}
+			{isOpen(status) && (
+				<Button
+					label={t("pass.cancel")}
+					disabled={!online}
+					onPress={() => router.navigate({ pathname: "/cancel/[id]", params: { id: pass.id } })}
+				/>
+			)}
+			{isOpen(status) && !online && <Words tone="dim">{t("pass.cancelOffline")}</Words>}
+		</View>
+	);
+}

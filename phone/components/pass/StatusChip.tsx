@@ -1,0 +1,49 @@
+import type { PassStatus } from "@guest-pass/rules";
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { Icon, type IconName } from "@/components/ui/Icon";
+import { Entrance } from "@/components/ui/Motion";
+import { Words } from "@/components/ui/Words";
+import { type Tone, useColors } from "@/hooks/useColors";
+
+const LOOKS: Record<PassStatus, { icon: IconName; tone: Tone }> = {
+	ready: { icon: "check", tone: "ready" },
+	pending: { icon: "schedule", tone: "pending" },
+	denied: { icon: "block", tone: "error" },
+	cancelled: { icon: "close", tone: "dim" },
+	used: { icon: "done-all", tone: "dim" },
+	expired: { icon: "history", tone: "dim" },
+};
+
+export function StatusChip({ status }: { status: PassStatus }): ReactNode {
+	const { t } = useTranslation();
+	const { icon, tone } = LOOKS[status];
+	const borderColor = useColors()[tone];
+	const [firstStatus] = useState(status);
+
+	return (
+		<Entrance key={status} as="chip" when={status !== firstStatus}>
+			<View style={[styles.chip, { borderColor }]}>
+				<Icon name={icon} size={16} tone={tone} />
+				<Words size="small" tone={tone}>
+					{t(`status.${status}`)}
+				</Words>
+			</View>
+		</Entrance>
+	);
+}
+
+const styles = StyleSheet.create({
+	chip: {
+		flexDirection: "row",
+		alignItems: "center",
+		maxWidth: "100%",
+		gap: 4,
+		borderWidth: 1,
+		borderRadius: 22,
+		paddingLeft: 8,
+		paddingRight: 11,
+		paddingVertical: 2,
+	},
+});

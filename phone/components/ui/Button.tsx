@@ -1,0 +1,82 @@
+import type { ReactNode } from "react";
+import { ActivityIndicator, StyleSheet } from "react-native";
+import { type Tone, useColors } from "@/hooks/useColors";
+import { Icon, type IconName } from "./Icon";
+import { Tap, type TapProps } from "./Tap";
+import { Words } from "./Words";
+
+const TEXT_SIZES = { solid: "action", plain: "action", outline: "body", link: "body" } as const;
+
+interface Props extends TapProps {
+	label: string;
+	look?: keyof typeof TEXT_SIZES;
+	tone?: Tone;
+	busy?: boolean;
+}
+
+export function Button({
+	label,
+	look = "plain",
+	tone = "text",
+	busy,
+	style,
+	...rest
+}: Props): ReactNode {
+	const colors = useColors();
+	const ink = look === "solid" ? "page" : tone;
+	const boxed = look === "solid" || look === "outline";
+
+	return (
+		<Tap
+			aria-label={label}
+			aria-busy={busy}
+			{...rest}
+			style={[
+				styles[look],
+				look === "solid" && { backgroundColor: colors[tone] },
+				look === "outline" && { borderColor: colors[tone] },
+				rest.disabled && styles.disabled,
+				style,
+			]}
+		>
+			<Words
+				size={TEXT_SIZES[look]}
+				tone={ink}
+				centred={boxed}
+				style={[
+					look === "link" && styles.underlined,
+					busy && (boxed ? styles.unseen : styles.disabled),
+				]}
+			>
+				{label}
+			</Words>
+			{busy && boxed && (
+				<ActivityIndicator aria-hidden color={colors[ink]} style={StyleSheet.absoluteFill} />
+			)}
+		</Tap>
+	);
+}
+
+interface IconButtonProps extends TapProps {
+	icon: IconName;
+	label: string;
+}
+
+export function IconButton({ icon, label, style, ...rest }: IconButtonProps): ReactNode {
+	return (
+		<Tap aria-label={label} {...rest} style={[styles.icon, style]}>
+			<Icon name={icon} />
+		</Tap>
+	);
+}
+
+const styles = StyleSheet.create({
+	solid: { minHeight: 56, paddingHorizontal: 12, paddingVertical: 8 },
+	outline: { borderWidth: 1, paddingHorizontal: 12, paddingVertical: 6 },
+	plain: { paddingVertical: 9 },
+	link: {},
+	icon: { alignItems: "flex-end" },
+	underlined: { textDecorationLine: "underline" },
+	disabled: { opacity: 0.4 },
+	unseen: { opacity: 0 },
+});

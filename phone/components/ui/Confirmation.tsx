@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+import { goBack } from "@/hooks/navigation";
+import { useAction } from "@/hooks/useAction";
+import { usePresence } from "@/stores/presence";
+import { Alert, ProblemAlert } from "./Alert";
+import { Button } from "./Button";
+import { Screen } from "./Screen";
+import { Words } from "./Words";
+
+interface Props {
+	title: string;
+	question: string;
+	consequence: string;
+	confirmLabel: string;
+	keepLabel: string;
+	offlineReason: string;
+	onConfirm(): Promise<void>;
+}
+
+/** A screen that asks before something that cannot be undone. */
+export function Confirmation(props: Props): ReactNode {
+	const { busy, problem, run } = useAction();
+	const online = usePresence((presence) => presence.online);
+
+	return (
+		<Screen title={props.title} back>
+			<View style={styles.question}>
+				<Words size="name">{props.question}</Words>
+				<Words size="body" tone="dim">
+					{props.consequence}
+				</Words>
+			</View>
+			<ProblemAlert code={problem?.code} />
+			<Alert tone="dim" message={online ? null : props.offlineReason} />
+			{/* The safe choice is last, where the second tap of a double tap would land. */}
+			<View style={styles.choices}>
+				<Button
+					look="solid"
+					label={props.confirmLabel}
+					busy={busy}
+					disabled={!online}
+					onPress={() => run(props.onConfirm)}
+				/>
+				<Button label={props.keepLabel} onPress={goBack} style={styles.keep} />
+			</View>
+		</Screen>
+	);
+}
+
+const styles = StyleSheet.create({
+	question: { flexGrow: 1, gap: 12, paddingTop: 24 },
+	choices: { gap: 12 },
+	keep: { alignItems: "center" },
+});

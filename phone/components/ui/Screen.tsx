@@ -1,0 +1,70 @@
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect } from "react";
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { nameWindow } from "@/device/surroundings";
+import { useColors } from "@/hooks/useColors";
+import { COLUMN_WIDTH, MARGIN, useCramped } from "./theme";
+import { TitleBar, type TitleBarProps } from "./TitleBar";
+
+interface Props extends TitleBarProps {
+	/** The content is a list that scrolls by itself. */
+	list?: boolean;
+	/** The tab bar stands below, and keeps clear of the home bar itself. */
+	tab?: boolean;
+	/** Stays in reach, above the keyboard. */
+	footer?: ReactNode;
+	children: ReactNode;
+}
+
+/** The shell of every screen: the title bar, one centred column, and the safe area. */
+export function Screen({ list, tab, footer, children, ...bar }: Props): ReactNode {
+	const { page } = useColors();
+	const { bottom, left, right } = useSafeAreaInsets();
+	const focused = useIsFocused();
+	// With very large text a title can fill the screen, so it scrolls away with the rest.
+	const titleScrolls = useCramped() && !list;
+
+	useEffect(() => {
+		if (focused) nameWindow(bar.title);
+	}, [focused, bar.title]);
+
+	return (
+		<View
+			role="main"
+			style={[
+				styles.fill,
+				{
+					backgroundColor: page,
+					paddingBottom: tab ? 0 : bottom,
+					paddingLeft: left,
+					paddingRight: right,
+				},
+				// A browser would let Tab reach the controls of a tab that is not showing.
+				Platform.OS === "web" && !focused && styles.hidden,
+			]}
+		>
+			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
+				{!titleScrolls && <TitleBar {...bar} />}
+				{list ? (
+					<View style={[styles.fill, styles.column]}>{children}</View>
+				) : (
+					<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grows}>
+						{titleScrolls && <TitleBar {...bar} />}
+						<View style={[styles.column, styles.grows, styles.content]}>{children}</View>
+					</ScrollView>
+				)}
+				{footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
+			</KeyboardAvoidingView>
+		</View>
+	);
+}
+
+const styles = StyleSheet.create({
+	fill: { flex: 1 },
+	grows: { flexGrow: 1 },
+	hidden: { display: "none" },
+	column: { alignSelf: "center", width: "100%", maxWidth: COLUMN_WIDTH },
+	content: { paddingHorizontal: MARGIN, paddingBottom: 16, gap: 20 },
+	footer: { paddingHorizontal: MARGIN, paddingTop: 8, paddingBottom: 16, gap: 10 },
+});

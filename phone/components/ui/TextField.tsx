@@ -1,0 +1,66 @@
+import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import type { Focusable } from "@/device/pickers/props";
+import { useColors } from "@/hooks/useColors";
+import { IconButton } from "./Button";
+import { Field, type FieldProps } from "./Field";
+import { sizes, TOUCH } from "./theme";
+
+export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "ref"> {
+	ref?: Ref<Focusable>;
+	value: string;
+	onChangeText(text: string): void;
+	/** Takes the place of the clear button. */
+	accessory?: ReactNode;
+}
+
+export function TextField(props: TextFieldProps): ReactNode {
+	const { ref, label, labelUnseen, aside, hint, hintTone, error, accessory, ...input } = props;
+	const { t } = useTranslation();
+	const { text, dim } = useColors();
+	const [focused, setFocused] = useState(false);
+	const control = useRef<TextInput>(null);
+	useImperativeHandle(ref, () => ({ focus: () => control.current?.focus() }));
+
+	const clearButton = input.value !== "" && (
+		<IconButton
+			icon="close"
+			label={t("common.clearField", { label })}
+			// From a keyboard the text is as easy to delete, and Tab should reach the next field.
+			tabIndex={-1}
+			onPress={() => {
+				input.onChangeText("");
+				control.current?.focus();
+			}}
+		/>
+	);
+
+	return (
+		<Field {...{ label, labelUnseen, aside, hint, hintTone, error, focused }}>
+			{(aria) => (
+				<View style={styles.row}>
+					<TextInput
+						ref={control}
+						aria-label={label}
+						accessibilityHint={error ?? (hint || undefined)}
+						autoCorrect={false}
+						placeholderTextColor={dim}
+						cursorColor={text}
+						{...aria}
+						{...input}
+						onFocus={() => setFocused(true)}
+						onBlur={() => setFocused(false)}
+						style={[sizes.action, styles.input, { color: text }]}
+					/>
+					{accessory ?? clearButton}
+				</View>
+			)}
+		</Field>
+	);
+}
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center" },
+	input: { flex: 1, minWidth: 0, minHeight: TOUCH, paddingHorizontal: 0, paddingVertical: 8 },
+});

@@ -1,0 +1,66 @@
+import { LinearGradient } from "expo-linear-gradient";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { goBack } from "@/hooks/navigation";
+import { useColors } from "@/hooks/useColors";
+import { IconButton } from "./Button";
+import { COLUMN_WIDTH, MARGIN, TOUCH, useCramped } from "./theme";
+import { Words } from "./Words";
+
+export interface TitleBarProps {
+	title: string;
+	/** Home's title stands at the left. Every other is centred. */
+	leading?: boolean;
+	back?: boolean;
+	action?: ReactNode;
+}
+
+export function TitleBar({ title, leading, back, action }: TitleBarProps): ReactNode {
+	const { t } = useTranslation();
+	const { headerTop, page } = useColors();
+	const { top } = useSafeAreaInsets();
+	const cramped = useCramped();
+	const centred = !leading && !cramped;
+
+	const backButton = back && (
+		<IconButton
+			icon="arrow-back-ios-new"
+			label={t("common.back")}
+			onPress={goBack}
+			style={styles.back}
+		/>
+	);
+	return (
+		<LinearGradient colors={[headerTop, page]} style={{ paddingTop: top }}>
+			<View style={[styles.bar, !centred && styles.wrapping]}>
+				{centred ? <View style={styles.side}>{backButton}</View> : backButton}
+				<Words role="heading" size="title" centred={centred} style={!centred && styles.grows}>
+					{title}
+				</Words>
+				{centred ? <View style={[styles.side, styles.end]}>{action}</View> : action}
+			</View>
+		</LinearGradient>
+	);
+}
+
+const styles = StyleSheet.create({
+	bar: {
+		flexDirection: "row",
+		alignItems: "center",
+		alignSelf: "center",
+		width: "100%",
+		maxWidth: COLUMN_WIDTH,
+		minHeight: 64,
+		paddingHorizontal: MARGIN,
+		paddingVertical: 8,
+		columnGap: 8,
+	},
+	wrapping: { flexWrap: "wrap", alignContent: "center" },
+	side: { flex: 1, minWidth: TOUCH + 8, alignItems: "flex-start" },
+	end: { alignItems: "flex-end" },
+	grows: { flexGrow: 1 },
+	// The chevron's glyph has room at its left, which would push it off the margin.
+	back: { alignItems: "flex-start", marginLeft: -6 },
+});

@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { StyleSheet, Text, type TextProps } from "react-native";
+import { type Tone, useColors } from "@/hooks/useColors";
+import { sizes } from "./theme";
+
+export interface WordsProps extends TextProps {
+	size?: keyof typeof sizes;
+	tone?: Tone;
+	centred?: boolean;
+}
+
+export function Words({
+	size = "detail",
+	tone = "text",
+	centred,
+	style,
+	...rest
+}: WordsProps): ReactNode {
+	const color = useColors()[tone];
+	return (
+		<Text
+			{...rest}
+			style={[styles.wraps, sizes[size], { color }, centred && styles.centred, style]}
+		/>
+	);
+}
+
+const styles = StyleSheet.create({
+	// On the web a name in Arabic or Hebrew would otherwise jump to the right margin.
+	wraps: { flexShrink: 1, maxWidth: "100%", textAlign: "left" },
+	centred: { textAlign: "center" },
+});

@@ -1,0 +1,34 @@
+import { StyleSheet, type TextStyle, useWindowDimensions } from "react-native";
+import { FONT_FAMILY, textUnits, useTextScale } from "@/device/typeface";
+
+export const MARGIN = 28;
+export const TOUCH = 48;
+export const COLUMN_WIDTH = 560;
+export const CODE_POINTS = 44;
+
+export function lettering(points: number): TextStyle {
+	return {
+		fontFamily: FONT_FAMILY,
+		fontSize: textUnits(points),
+		lineHeight: textUnits(Math.round(points * 1.28)),
+	};
+}
+
+export const sizes = StyleSheet.create({
+	name: lettering(28),
+	action: lettering(24),
+	title: lettering(20),
+	body: lettering(17),
+	detail: lettering(15),
+	small: lettering(14),
+});
+
+/** The width between the side margins. */
+export function useContentWidth(): number {
+	return Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * MARGIN;
+}
+
+/** True where the text is so large for the screen that things must stack, not stand side by side. */
+export function useCramped(): boolean {
+	return useContentWidth() / useTextScale() < 250;
+}

@@ -1,0 +1,34 @@
+import { type ReactNode, useImperativeHandle, useRef } from "react";
+import { AccessibilityInfo, Keyboard, Pressable, type View } from "react-native";
+import { feelPress } from "../haptics";
+import type { PickerProps } from "./props";
+
+type Props = Pick<PickerProps, "ref" | "label" | "valueText" | "children"> & { onOpen(): void };
+
+/** The row that opens a phone's picker. */
+export function Opener({ ref, label, valueText, children, onOpen }: Props): ReactNode {
+	const row = useRef<View>(null);
+	useImperativeHandle(ref, () => ({
+		focus() {
+			Keyboard.dismiss();
+			if (row.current) AccessibilityInfo.sendAccessibilityEvent(row.current, "focus");
+		},
+	}));
+
+	return (
+		<Pressable
+			ref={row}
+			role="button"
+			aria-label={label}
+			aria-valuetext={valueText}
+			style={({ pressed }) => pressed && { opacity: 0.6 }}
+			onPress={() => {
+				feelPress();
+				Keyboard.dismiss();
+				onOpen();
+			}}
+		>
+			{children}
+		</Pressable>
+	);
+}

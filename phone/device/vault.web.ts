@@ -1,0 +1,18 @@
+const KEY = "guest-pass.sign-in";
+
+// Tabs share one sign-in. When another tab begins or ends it, this one starts over.
+window.addEventListener("storage", ({ key, oldValue, newValue }) => {
+	if (key === KEY && (oldValue === null || newValue === null)) window.location.reload();
+});
+
+export async function readVault(): Promise<string | null> {
+	return localStorage.getItem(KEY);
+}
+
+export async function writeVault(secret: string): Promise<void> {
+	localStorage.setItem(KEY, secret);
+}
+
+export async function emptyVault(): Promise<void> {
+	localStorage.removeItem(KEY);
+}

@@ -1,0 +1,41 @@
+import { router, useNavigation } from "expo-router";
+import { useCallback } from "react";
+import { feelNews } from "@/device/haptics";
+import type { Sent } from "@/stores/sending";
+
+/** How Pass Detail was reached, when it was by sending. */
+export type Outcome = "sent" | "earlier" | "edited";
+
+export function goHome(): void {
+	router.dismissTo("/");
+}
+
+export function goBack(): void {
+	if (router.canGoBack()) router.back();
+	else router.replace("/");
+}
+
+export function openPass(id: string): void {
+	router.navigate({ pathname: "/pass/[id]", params: { id } });
+}
+
+/** Opens the form directly above Home, whatever was open. There is only ever one form. */
+export function openForm(): void {
+	if (router.canDismiss()) router.dismissAll();
+	router.push("/new-pass");
+}
+
+/** Shows a pass that was just sent, with Home behind it, unless the resident has moved on. */
+export function useShowSent(): (sent: Sent, ifEarlier: Outcome) => void {
+	const navigation = useNavigation();
+	return useCallback(
+		({ pass, earlier }, ifEarlier) => {
+			feelNews(!earlier);
+			if (!navigation.isFocused()) return;
+			if (router.canDismiss()) router.dismissAll();
+			const outcome = earlier ? ifEarlier : "sent";
+			router.push({ pathname: "/pass/[id]", params: { id: pass.id, outcome } });
+		},
+		[navigation],
+	);
+}

@@ -1,0 +1,32 @@
+import type { Guest } from "@guest-pass/rules";
+import { useFocusEffect, useNavigation } from "expo-router";
+import { useCallback } from "react";
+import { startFromGuest } from "@/stores/draft";
+import { sendAgain, useResending } from "@/stores/send-again";
+import { openForm, useShowSent } from "./navigation";
+
+export function inviteGuest(guest: Guest): void {
+	startFromGuest(guest);
+	openForm();
+}
+
+function forgetFailureOnLeaving(): () => void {
+	return () => useResending.setState({ failure: null });
+}
+
+export function useSendAgain(): (guest: Guest) => Promise<void> {
+	const navigation = useNavigation();
+	const showSent = useShowSent();
+	useFocusEffect(forgetFailureOnLeaving);
+
+	return useCallback(
+		async (guest) => {
+			// The second tap of a double tap can come after a quick reply has opened the pass.
+			if (!navigation.isFocused()) return;
+			const result = await sendAgain(guest);
+			if (result !== "retired") return result ? showSent(result, "earlier") : undefined;
+			if (navigation.isFocused()) inviteGuest(guest);
+		},
+		[navigation, showSent],
+	);
+}

@@ -1,0 +1,48 @@
+import { meSchema, passTypeSchema } from "@guest-pass/rules";
+import * as z from "zod";
+import { create } from "zustand";
+import * as api from "@/api/accounts";
+import { personal, savedStore } from "./kinds";
+import { keepingLatest } from "./latest";
+import { currentLocale } from "./preferences";
+
+const schema = z.object({
+	me: meSchema.nullable(),
+	passTypes: z.array(passTypeSchema),
+	/** The server's clock less the phone's. */
+	clockOffsetMs: z.number(),
+});
+
+/** The resident, their community and what it allows. */
+export const useAccount = personal(
+	savedStore({ name: "account", schema, initial: { me: null, passTypes: [], clockOffsetMs: 0 } }),
+);
+
+export const useDeletionRequest = personal(create(() => ({ made: false })));
+
+export function serverNow(): number {
+	return Date.now() + useAccount.getState().clockOffsetMs;
+}
+
+export const refreshAccount = keepingLatest(
+	async () => {
+		const [clocked, passTypes] = await Promise.all([
+			api.fetchMe().then((me) => ({ me, clockOffsetMs: Date.parse(me.now) - Date.now() })),
+			api.fetchPassTypes(),
+		]);
+		return { ...clocked, passTypes };
+	},
+	(account) => useAccount.setState(account),
+);
+
+/** Also tells the server the language in use, since texts and mail follow it. */
+export async function syncAccount(): Promise<void> {
+	await refreshAccount();
+	const locale = currentLocale();
+	if (useAccount.getState().me?.resident.locale !== locale) await api.saveLocale(locale);
+}
+
+export async function requestDeletion(): Promise<void> {
+	await api.requestDeletion();
+	useDeletionRequest.setState({ made: true });
+}

@@ -1,0 +1,54 @@
+import {
+	type CalendarDate,
+	covers,
+	formatPhoneNumber,
+	type Guest,
+	isOpen,
+	maskPhoneNumber,
+	nameKey,
+	type Pass,
+	searchKey,
+} from "@guest-pass/rules";
+
+// Worked out once for each guest, so that a keystroke costs one substring test a row.
+const searchKeys = new WeakMap<Guest, string>();
+
+function searchKeyOf(guest: Guest): string {
+	const key = searchKeys.get(guest) ?? searchKey(guest.name);
+	searchKeys.set(guest, key);
+	return key;
+}
+
+/** By any part of the name, whatever its case and accents, or by digits of the mobile. */
+export function searchGuests(guests: readonly Guest[], typed: string): readonly Guest[] {
+	const wanted = searchKey(typed);
+	if (!wanted) return guests;
+	const digits = wanted.replace(/[ ().-]/g, "");
+	return guests.filter(
+		(guest) => searchKeyOf(guest).includes(wanted) || (digits && guest.mobile?.includes(digits)),
+	);
+}
+
+/** Masked, unless that would make two guests look the same. */
+export function shownMobile({ id, name, mobile }: Guest, guests: readonly Guest[]): string | null {
+	if (!mobile) return null;
+	const ending = mobile.slice(-4);
+	const hasDouble = guests.some(
+		(other) =>
+			other.mobile?.endsWith(ending) && other.id !== id && nameKey(other.name) === nameKey(name),
+	);
+	return hasDouble ? formatPhoneNumber(mobile) : maskPhoneNumber(mobile);
+}
+
+export function guestsWithPassOn(passes: readonly Pass[], date: CalendarDate): Set<string> {
+	const good = passes.filter((pass) => isOpen(pass.status) && covers(pass, date));
+	return new Set(good.map(({ guestId }) => guestId));
+}
+
+/** Regulars first, so that a party does not push out the weekly cleaner. Then the latest. */
+export function likeliestGuests(guests: readonly Guest[], excluded: Set<string>): Guest[] {
+	// The sort is stable, and the list comes with the latest first.
+	return guests
+		.filter(({ id }) => !excluded.has(id))
+		.sort((one, other) => other.recentInvites - one.recentInvites);
+}

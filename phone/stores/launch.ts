@@ -1,0 +1,63 @@
+import { matchSurroundings } from "@/device/surroundings";
+import { i18n } from "@/locales";
+import { syncAccount } from "./account";
+import { updateDay, useDay } from "./day";
+import { startFollowing, stopFollowing } from "./live";
+import { watchForNews } from "./news";
+import { currentLocale, usePreferences } from "./preferences";
+import { usePresence, watchPresence } from "./presence";
+import { resume, useSignIn } from "./sign-in";
+
+// A saved store is loaded only if it exists by then, and a route's imports may not have run yet.
+import "./draft";
+import "./send-again";
+
+const CLOCK_TICK_MS = 1000;
+
+function applyPreferences(): void {
+	const locale = currentLocale();
+	if (i18n.language !== locale) void i18n.changeLanguage(locale);
+	matchSurroundings(usePreferences.getState().theme, locale);
+}
+
+/** What runs while a resident has the app in front. Returns the way to stop it. */
+function attend(online: boolean): () => void {
+	updateDay();
+	const clock = setInterval(updateDay, CLOCK_TICK_MS);
+	const resync = (): void => void (online && syncAccount().catch(() => {}));
+	const stops = [
+		() => clearInterval(clock),
+		stopFollowing,
+		watchForNews(),
+		// The phone counts days of 24 hours, and the server knows which ones are not.
+		useDay.subscribe((day, before) => day.today !== before.today && resync()),
+		usePreferences.subscribe((now, before) => now.locale !== before.locale && resync()),
+	];
+	if (online) startFollowing();
+	return () => stops.forEach((stop) => stop());
+}
+
+/** Starts the app's life outside its screens. Returns the way to end it. */
+export function launch(): () => void {
+	let attending = { circumstances: "", stop: (): void => {} };
+
+	function adapt(): void {
+		const { online, inFront } = usePresence.getState();
+		const present = inFront && useSignIn.getState().phase === "in";
+		const circumstances = `${present} ${online}`;
+		if (circumstances === attending.circumstances) return;
+		attending.stop();
+		attending = { circumstances, stop: present ? attend(online) : () => {} };
+	}
+
+	applyPreferences();
+	const stops = [
+		watchPresence(),
+		usePresence.subscribe(adapt),
+		useSignIn.subscribe(adapt),
+		usePreferences.subscribe(applyPreferences),
+		() => attending.stop(),
+	];
+	void resume();
+	return () => stops.forEach((stop) => stop());
+}
