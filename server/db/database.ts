@@ -1,0 +1,60 @@
+import type { Engine, Sql } from "./engine";
+import { migrate } from "./migrate";
+import type { Signals } from "./signals";
+
+const MOST_ATTEMPTS = 10;
+
+export interface Transaction {
+	sql: Sql;
+	/** Wakes whoever waits on this topic, once the transaction has committed. */
+	signal(topic: string): void;
+}
+
+export interface Database {
+	/** For reads and single statements. On SQLite, using it inside `transact` would hang. */
+	sql: Sql;
+	signals: Signals;
+	/**
+	 * Runs `work` atomically, and again from the start if it meets a deadlock or a unique index.
+	 * So `work` checks for what it must not repeat, and waits on nothing but its own queries.
+	 */
+	transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+	dropOldCopies(): Promise<void>;
+	close(): Promise<void>;
+}
+
+/** Opens a `postgres://` URL, or else the SQLite file at this path. Loads that engine alone. */
+export async function openEngine(location: string): Promise<Engine> {
+	return /^postgres(ql)?:\/\//.test(location)
+		? (await import("./postgres")).openPostgres(location)
+		: (await import("./sqlite")).openSqlite(location);
+}
+
+/** Opens the database and brings its schema up to date. */
+export async function openDatabase(location: string): Promise<Database> {
+	const engine = await openEngine(location);
+	try {
+		await engine.sql.transaction().execute((transaction) => migrate(engine, transaction));
+	} catch (error) {
+		await engine.close();
+		throw error;
+	}
+
+	async function transact<Result>(work: (tx: Transaction) => Promise<Result>): Promise<Result> {
+		for (let attempt = 1; ; attempt++) {
+			const topics = new Set<string>();
+			try {
+				const result = await engine.sql
+					.transaction()
+					.execute((sql) => work({ sql, signal: (topic) => topics.add(topic) }));
+				if (topics.size > 0) engine.signals.publish([...topics]);
+				return result;
+			} catch (error) {
+				if (attempt === MOST_ATTEMPTS || !engine.lostRace(error)) throw error;
+			}
+		}
+	}
+
+	const { sql, signals, dropOldCopies, close } = engine;
+	return { sql, signals, transact, dropOldCopies, close };
+}
