@@ -1,0 +1,121 @@
+import { type AccountStatus, type Resident, searchKey } from "@guest-pass/rules";
+import { instant } from "../core/clock";
+import type { Account } from "../core/context";
+import { newId } from "../core/ids";
+import { notFound, Problem } from "../core/problem";
+import type { Transaction } from "../db/database";
+import type { Sql } from "../db/engine";
+import type { AccountRow, Realm, Role } from "../db/tables";
+
+export interface Person {
+	displayName: string;
+	email: string;
+	unit: string;
+}
+
+export function realmOf(role: Role): Realm {
+	return role === "resident" ? "resident" : "staff";
+}
+
+export function residentView({
+	id,
+	communityId,
+	unit,
+	displayName,
+	email,
+	status,
+	locale,
+}: Account): Resident {
+	return { id, authUserId: id, communityId, unit, displayName, email, status, locale };
+}
+
+export function personSearchKey({ displayName, unit }: Person): string {
+	return `${searchKey(displayName)}\t${searchKey(unit)}`;
+}
+
+export function newAccount(
+	communityId: string,
+	role: Role,
+	person: Person,
+	nowMs: number,
+): AccountRow {
+	return {
+		id: newId(),
+		communityId,
+		realm: realmOf(role),
+		role,
+		displayName: person.displayName,
+		email: person.email,
+		unit: person.unit,
+		searchKey: personSearchKey(person),
+		status: "invited",
+		locale: "en",
+		passwordHash: null,
+		closedAt: null,
+		createdAt: instant(nowMs),
+	};
+}
+
+/** The one account of a realm that holds this email and is not deactivated. */
+export function findByEmail(
+	sql: Sql,
+	realm: Realm,
+	email: string,
+): Promise<AccountRow | undefined> {
+	return sql
+		.selectFrom("accounts")
+		.selectAll()
+		.where("email", "=", email)
+		.where("realm", "=", realm)
+		.where("status", "<>", "deactivated")
+		.executeTakeFirst();
+}
+
+export async function requireFreeEmail(
+	tx: Transaction,
+	realm: Realm,
+	email: string,
+): Promise<void> {
+	if (await findByEmail(tx.sql, realm, email)) throw new Problem(409, "email_taken");
+}
+
+export async function addAccount(tx: Transaction, account: AccountRow): Promise<AccountRow> {
+	await requireFreeEmail(tx, account.realm, account.email);
+	await tx.sql.insertInto("accounts").values(account).execute();
+	return account;
+}
+
+/** Makes all else that changes this account, its sign-ins or its guests wait for the transaction. */
+export function lockAccount(tx: Transaction, id: string): Promise<AccountRow> {
+	return tx.sql
+		.selectFrom("accounts")
+		.selectAll()
+		.where("id", "=", id)
+		.forNoKeyUpdate()
+		.executeTakeFirstOrThrow(notFound);
+}
+
+/** Like `lockAccount`, for an id that an office has given. */
+export async function lockOwnAccount(
+	tx: Transaction,
+	office: Account,
+	realm: Realm,
+	id: string,
+): Promise<AccountRow> {
+	const account = await lockAccount(tx, id);
+	if (account.communityId !== office.communityId || account.realm !== realm) throw notFound();
+	return account;
+}
+
+export async function updateAccount(
+	tx: Transaction,
+	account: AccountRow,
+	changes: Partial<AccountRow>,
+): Promise<AccountRow> {
+	await tx.sql.updateTable("accounts").set(changes).where("id", "=", account.id).execute();
+	return { ...account, ...changes };
+}
+
+export function statusWhenOpen({ passwordHash }: AccountRow): AccountStatus {
+	return passwordHash ? "active" : "invited";
+}

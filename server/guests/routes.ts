@@ -1,0 +1,33 @@
+import { guestSchema } from "@guest-pass/rules";
+import * as z from "zod";
+import type { Context } from "../core/context";
+import { type Api, idParams, noContent } from "../http/api";
+import { deleteGuest, listGuests } from "./guests";
+
+export function guestRoutes(api: Api, context: Context): void {
+	const config = { access: "resident" } as const;
+
+	api.get(
+		"/guests",
+		{
+			config,
+			schema: {
+				summary: "List saved guests, last invited first",
+				response: { 200: z.array(guestSchema) },
+			},
+		},
+		({ caller }) => listGuests(context, caller),
+	);
+
+	api.delete(
+		"/guests/:id",
+		{
+			config,
+			schema: { summary: "Delete a saved guest", params: idParams, response: { 204: noContent } },
+		},
+		async ({ caller, params }, reply) => {
+			await deleteGuest(context, caller, params.id);
+			return reply.code(204).send();
+		},
+	);
+}
