@@ -20,7 +20,7 @@ const config: ExpoConfig = {
 	ios: {
 		bundleIdentifier: appId,
 		supportsTablet: true,
-		associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+		associatedDomains: linkHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
 		config: { usesNonExemptEncryption: false },
 	},
 	android: {

@@ -1,6 +1,6 @@
 import { type Guest, type Pass, type PassRequest, passSchema } from "@guest-pass/rules";
 import { type Call, readBody } from "./http";
-import { fetchPage, type Page } from "./pages";
+
 import { request } from "./session";
 
 const passesSchema = passSchema.array();
@@ -32,8 +32,14 @@ export async function fetchHomeList(
 	return { passes: readBody(passesSchema, reply), etag: reply.headers.get("ETag") };
 }
 
-export function fetchPassPage(query: string): Promise<Page<Pass>> {
-	return fetchPage(passesSchema, "/passes", query);
+/** `next` is the query that asks for the next page, or null after the last. */
+export async function fetchPassPage(
+	query: string,
+): Promise<{ items: Pass[]; next: string | null }> {
+	const reply = await request({ path: `/passes${query}` });
+	// Only the link's query is used, so the token goes to no address but the app's own server.
+	const next = reply.headers.get("Link")?.match(/(\?[^>]*)>;\s*rel="next"/)?.[1] ?? null;
+	return { items: readBody(passesSchema, reply), next };
 }
 
 export function fetchPass(id: string): Promise<Pass> {

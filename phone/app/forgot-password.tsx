@@ -3,9 +3,10 @@ import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { EmailField } from "@/components/account/fields";
-import { Alert, ProblemAlert } from "@/components/ui/Alert";
+import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
+import { Submit } from "@/components/ui/Submit";
 import { Words } from "@/components/ui/Words";
 import { useAccountForm } from "@/hooks/useAccountForm";
 import { askForPasswordLink } from "@/stores/sign-in";
@@ -38,14 +39,18 @@ export default function ForgotPassword(): ReactNode {
 			title={t("signIn.forgot")}
 			back
 			footer={
-				<Button look="solid" label={t("forgot.send")} busy={form.busy} onPress={form.submit} />
+				<Submit
+					label={t("forgot.send")}
+					refusal={form.refusal}
+					busy={form.busy}
+					onPress={form.submit}
+				/>
 			}
 		>
 			<Words size="body" tone="dim">
 				{t("forgot.intro")}
 			</Words>
 			<EmailField {...form.bind("email")} autoFocus enterKeyHint="send" />
-			<ProblemAlert code={form.refusal} />
 		</Screen>
 	);
 }

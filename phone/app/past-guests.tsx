@@ -10,7 +10,7 @@ export default function PastGuests(): ReactNode {
 	const [editing, setEditing] = useState(false);
 	const action = useGuests().length > 0 && (
 		<Button
-			look="link"
+			look="corner"
 			label={t(editing ? "common.done" : "guests.edit")}
 			onPress={() => setEditing(!editing)}
 		/>

@@ -4,9 +4,8 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import { PasswordField } from "@/components/account/fields";
-import { ProblemAlert } from "@/components/ui/Alert";
-import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
+import { Submit } from "@/components/ui/Submit";
 import { Words } from "@/components/ui/Words";
 import { useAccountForm } from "@/hooks/useAccountForm";
 import { setPassword } from "@/stores/sign-in";
@@ -35,7 +34,12 @@ export default function SetPassword(): ReactNode {
 			title={t("setPassword.title")}
 			back
 			footer={
-				<Button look="solid" label={t("setPassword.save")} busy={form.busy} onPress={form.submit} />
+				<Submit
+					label={t("setPassword.save")}
+					refusal={token ? form.refusal : "link_expired"}
+					busy={form.busy}
+					onPress={form.submit}
+				/>
 			}
 		>
 			<PasswordField
@@ -52,7 +56,6 @@ export default function SetPassword(): ReactNode {
 				label={t("setPassword.confirmation")}
 				autoComplete="new-password"
 			/>
-			<ProblemAlert code={token ? form.refusal : "link_expired"} />
 			{Platform.OS === "web" && (
 				<Link
 					href={`guestpass://set-password?token=${encodeURIComponent(token)}`}

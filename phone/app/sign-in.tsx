@@ -3,9 +3,9 @@ import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmailField, PasswordField } from "@/components/account/fields";
-import { ProblemAlert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
+import { Submit } from "@/components/ui/Submit";
 import { Words } from "@/components/ui/Words";
 import { useAccountForm } from "@/hooks/useAccountForm";
 import { signIn, useSignIn } from "@/stores/sign-in";
@@ -23,7 +23,12 @@ export default function SignIn(): ReactNode {
 		<Screen
 			title="Guest Pass"
 			footer={
-				<Button look="solid" label={t("signIn.title")} busy={form.busy} onPress={form.submit} />
+				<Submit
+					label={t("signIn.title")}
+					refusal={form.refusal ?? refusal}
+					busy={form.busy}
+					onPress={form.submit}
+				/>
 			}
 		>
 			<Words size="body" tone="dim">
@@ -40,7 +45,6 @@ export default function SignIn(): ReactNode {
 				label={t("signIn.password")}
 				autoComplete="current-password"
 			/>
-			<ProblemAlert code={form.refusal ?? refusal} />
 			<Button
 				look="link"
 				label={t("signIn.forgot")}

@@ -2,6 +2,7 @@ import { router, useNavigation } from "expo-router";
 import { useCallback } from "react";
 import { feelNews } from "@/device/haptics";
 import type { Sent } from "@/stores/sending";
+import { useSignIn } from "@/stores/sign-in";
 
 /** How Pass Detail was reached, when it was by sending. */
 export type Outcome = "sent" | "earlier" | "edited";
@@ -12,7 +13,7 @@ export function goHome(): void {
 
 export function goBack(): void {
 	if (router.canGoBack()) router.back();
-	else router.replace("/");
+	else router.replace(useSignIn.getState().phase === "in" ? "/" : "/sign-in");
 }
 
 export function openPass(id: string): void {

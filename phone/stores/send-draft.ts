@@ -66,14 +66,16 @@ export async function sendDraft(request: PassRequest): Promise<Sent | null> {
 
 	const key = useDraft.getState().key ?? randomUUID();
 	// The key reaches the disk before the request leaves, in case the app is closed mid-send.
-	const saved = useDraft.setState({ key, passTypeId: request.passTypeId });
-	const asSent = useDraft.getState();
-	await Promise.all([saved, finishDeletions()]);
+	await Promise.all([
+		useDraft.setState({ key, passTypeId: request.passTypeId }),
+		finishDeletions(),
+	]);
 
 	try {
 		const sent = await receivePass(createPass(request, key));
-		// What was typed since, or differs from an earlier try, is a further pass to come.
-		if (sent.earlier || useDraft.getState() !== asSent) useDraft.setState({ key: null });
+		// Edits that an earlier try lacks, or a guest begun meanwhile, are a further pass to come.
+		const movedOn = useDraft.getState().guestName !== request.guestName;
+		if (sent.earlier || movedOn) useDraft.setState({ key: null });
 		else clearDraft();
 		return sent;
 	} catch (error) {

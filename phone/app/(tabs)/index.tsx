@@ -4,6 +4,7 @@ import { StyleSheet } from "react-native";
 import { HomeList } from "@/components/home/HomeList";
 import { RecentGuests, useRoomForGuests } from "@/components/home/RecentGuests";
 import { Alert } from "@/components/ui/Alert";
+import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { Icon } from "@/components/ui/Icon";
 import { Screen } from "@/components/ui/Screen";
 import { Tap } from "@/components/ui/Tap";
@@ -27,9 +28,16 @@ export default function Home(): ReactNode {
 	return (
 		<Screen title={communityName ?? t("tabs.passes")} leading action={callSecurity} list tab>
 			<Alert tone="pending" message={security.notice} style={styles.notice} />
-			{/* Where there is no room to keep a guest in view, one follows the passes. */}
-			<HomeList>{room === 0 && <RecentGuests most={1} />}</HomeList>
-			{room > 0 && <RecentGuests most={room} />}
+			{room > 0 ? (
+				<>
+					<ConnectionBanner />
+					<HomeList />
+					<RecentGuests most={room} />
+				</>
+			) : (
+				// With no room to keep them in view, these scroll with the passes.
+				<HomeList above={<ConnectionBanner />} below={<RecentGuests most={1} />} />
+			)}
 		</Screen>
 	);
 }

@@ -1,9 +1,10 @@
 import type { Community } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Alert, ProblemAlert } from "@/components/ui/Alert";
+import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
+import { Submit } from "@/components/ui/Submit";
 import { TextField } from "@/components/ui/TextField";
 import { usePassForm } from "@/hooks/usePassForm";
 import { editDraft } from "@/stores/draft";
@@ -20,14 +21,10 @@ export function NewPassForm({ community }: { community: Community }): ReactNode 
 
 	const footer = (
 		<>
-			{online ? (
-				<ProblemAlert code={form.refusal} />
-			) : (
-				<Alert tone="dim" message={t("form.offline")} />
-			)}
-			<Button
-				look="solid"
+			<Alert tone="dim" message={online ? null : t("form.offline")} />
+			<Submit
 				label={t("form.send")}
+				refusal={online ? form.refusal : null}
 				busy={form.sending}
 				disabled={!online}
 				onPress={form.send}
@@ -35,7 +32,7 @@ export function NewPassForm({ community }: { community: Community }): ReactNode 
 		</>
 	);
 	const clear = form.draft.passTypeId !== null && (
-		<Button look="link" label={t("form.clear")} disabled={form.sending} onPress={form.clear} />
+		<Button look="corner" label={t("form.clear")} disabled={form.sending} onPress={form.clear} />
 	);
 
 	return (

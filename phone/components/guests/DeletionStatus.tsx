@@ -29,7 +29,7 @@ export function DeletionStatus(): ReactNode {
 				<View key={guest.id} style={[styles.bar, { backgroundColor: text }]}>
 					<Alert size="body" tone="page" message={t("guests.deleted", { name: guest.name })} />
 					<Button
-						look="link"
+						look="corner"
 						tone="page"
 						label={t("guests.undo")}
 						aria-label={t("guests.undoFor", { name: guest.name })}

@@ -5,7 +5,6 @@ import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
 import { PassRow } from "@/components/pass/PassRow";
 import { Button } from "@/components/ui/Button";
-import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
 import { PullToRefresh } from "@/device/PullToRefresh";
@@ -23,8 +22,8 @@ function keyOf({ pass, notice }: Row): string {
 	return `${pass.id} ${notice}`;
 }
 
-/** Notices, then the upcoming passes. `children` scroll along after them. */
-export function HomeList({ children }: { children?: ReactNode }): ReactNode {
+/** Notices, then the upcoming passes. What is `above` and `below` scrolls along with them. */
+export function HomeList({ above, below }: { above?: ReactNode; below?: ReactNode }): ReactNode {
 	const { t } = useTranslation();
 	const { dim } = useColors();
 	const { passes } = usePassBook();
@@ -68,7 +67,7 @@ export function HomeList({ children }: { children?: ReactNode }): ReactNode {
 					onPress={refreshNow}
 				/>
 			</View>
-			{children}
+			{below}
 		</>
 	);
 
@@ -81,7 +80,7 @@ export function HomeList({ children }: { children?: ReactNode }): ReactNode {
 			refreshControl={
 				<PullToRefresh refreshing={refreshing} onRefresh={refreshNow} tintColor={dim} />
 			}
-			ListHeaderComponent={ConnectionBanner}
+			ListHeaderComponent={<>{above}</>}
 			ListFooterComponent={footer}
 			renderItem={({ item }) => {
 				const fresh = firstKeys.size > 0 && !firstKeys.has(keyOf(item));

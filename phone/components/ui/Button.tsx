@@ -3,9 +3,16 @@ import { ActivityIndicator, StyleSheet } from "react-native";
 import { type Tone, useColors } from "@/hooks/useColors";
 import { Icon, type IconName } from "./Icon";
 import { Tap, type TapProps } from "./Tap";
+import { useCramped } from "./theme";
 import { Words } from "./Words";
 
-const TEXT_SIZES = { solid: "action", plain: "action", outline: "body", link: "body" } as const;
+const TEXT_SIZES = {
+	solid: "action",
+	plain: "action",
+	outline: "body",
+	link: "body",
+	corner: "body",
+} as const;
 
 interface Props extends TapProps {
 	label: string;
@@ -23,6 +30,7 @@ export function Button({
 	...rest
 }: Props): ReactNode {
 	const colors = useColors();
+	const cramped = useCramped();
 	const ink = look === "solid" ? "page" : tone;
 	const boxed = look === "solid" || look === "outline";
 
@@ -40,11 +48,11 @@ export function Button({
 			]}
 		>
 			<Words
-				size={TEXT_SIZES[look]}
+				size={cramped && look === "solid" ? "title" : TEXT_SIZES[look]}
 				tone={ink}
 				centred={boxed}
 				style={[
-					look === "link" && styles.underlined,
+					(look === "link" || look === "corner") && styles.underlined,
 					busy && (boxed ? styles.unseen : styles.disabled),
 				]}
 			>
@@ -75,6 +83,7 @@ const styles = StyleSheet.create({
 	outline: { borderWidth: 1, paddingHorizontal: 12, paddingVertical: 6 },
 	plain: { paddingVertical: 9 },
 	link: {},
+	corner: { alignItems: "flex-end" },
 	icon: { alignItems: "flex-end" },
 	underlined: { textDecorationLine: "underline" },
 	disabled: { opacity: 0.4 },

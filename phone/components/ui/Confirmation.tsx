@@ -26,7 +26,7 @@ export function Confirmation(props: Props): ReactNode {
 	return (
 		<Screen title={props.title} back>
 			<View style={styles.question}>
-				<Words size="name">{props.question}</Words>
+				<Words size="action">{props.question}</Words>
 				<Words size="body" tone="dim">
 					{props.consequence}
 				</Words>

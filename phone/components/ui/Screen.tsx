@@ -65,6 +65,6 @@ const styles = StyleSheet.create({
 	grows: { flexGrow: 1 },
 	hidden: { display: "none" },
 	column: { alignSelf: "center", width: "100%", maxWidth: COLUMN_WIDTH },
-	content: { paddingHorizontal: MARGIN, paddingBottom: 16, gap: 20 },
+	content: { paddingHorizontal: MARGIN, paddingTop: 8, paddingBottom: 16, gap: 20 },
 	footer: { paddingHorizontal: MARGIN, paddingTop: 8, paddingBottom: 16, gap: 10 },
 });

@@ -36,7 +36,12 @@ export function TitleBar({ title, leading, back, action }: TitleBarProps): React
 		<LinearGradient colors={[headerTop, page]} style={{ paddingTop: top }}>
 			<View style={[styles.bar, !centred && styles.wrapping]}>
 				{centred ? <View style={styles.side}>{backButton}</View> : backButton}
-				<Words role="heading" size="title" centred={centred} style={!centred && styles.grows}>
+				<Words
+					role="heading"
+					size="title"
+					centred={centred}
+					style={!centred && (back ? styles.besideBack : styles.grows)}
+				>
 					{title}
 				</Words>
 				{centred ? <View style={[styles.side, styles.end]}>{action}</View> : action}
@@ -61,6 +66,7 @@ const styles = StyleSheet.create({
 	side: { flex: 1, minWidth: TOUCH + 8, alignItems: "flex-start" },
 	end: { alignItems: "flex-end" },
 	grows: { flexGrow: 1 },
+	besideBack: { flexGrow: 1, flexBasis: "70%", marginLeft: -8 },
 	// The chevron's glyph has room at its left, which would push it off the margin.
 	back: { alignItems: "flex-start", marginLeft: -6 },
 });

@@ -1,0 +1,2 @@
+import "./device/no-eval";
+import "expo-router/entry";
