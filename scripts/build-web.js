@@ -1,0 +1,30 @@
+import { mkdtempSync, readdirSync, readFileSync, renameSync, rmSync, writeFileSync } from "node:fs";
+import { join } from "node:path";
+import { brotliCompressSync, gzipSync } from "node:zlib";
+import { npm } from "./checkout.js";
+
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|ico)$/;
+
+/**
+ * Exports the residents' app to `folder`/web, with the compressed copies that the server sends.
+ * @param {string} folder
+ * @returns {void}
+ */
+export function buildWeb(folder) {
+	// Made apart and then swapped in, so that a running server never has half an app.
+	const draft = mkdtempSync(join(folder, ".web-"));
+	process.once("exit", () => rmSync(draft, { recursive: true, force: true }));
+	const web = join(draft, "web");
+	npm(["exec", "-w", "phone", "--", "expo", "export", "--platform", "web", "--output-dir", web], {
+		EXPO_OFFLINE: "1",
+		EXPO_NO_TELEMETRY: "1",
+	});
+	for (const name of readdirSync(web, { recursive: true, encoding: "utf8" })) {
+		if (!COMPRESSIBLE.test(name)) continue;
+		const content = readFileSync(join(web, name));
+		writeFileSync(join(web, `${name}.gz`), gzipSync(content, { level: 9 }));
+		writeFileSync(join(web, `${name}.br`), brotliCompressSync(content));
+	}
+	rmSync(join(folder, "web"), { recursive: true, force: true });
+	renameSync(web, join(folder, "web"));
+}

@@ -1,0 +1,22 @@
+import { spawnSync } from "node:child_process";
+import { fileURLToPath } from "node:url";
+
+export const ROOT = fileURLToPath(new URL("..", import.meta.url));
+
+/**
+ * Runs npm in the checkout, and ends this process if it fails. All that it prints goes to stderr,
+ * since `npm pack` answers on stdout.
+ * @param {string[]} args
+ * @param {NodeJS.ProcessEnv} env
+ * @returns {void}
+ */
+export function npm(args, env) {
+	const cli = process.env.npm_execpath;
+	if (!cli) throw new Error("Run this through npm, as in: npm run build");
+	const { status } = spawnSync(process.execPath, [cli, ...args], {
+		cwd: ROOT,
+		stdio: ["ignore", 2, 2],
+		env: { ...process.env, ...env },
+	});
+	if (status !== 0) process.exit(status ?? 1);
+}
