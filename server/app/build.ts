@@ -12,6 +12,7 @@ import type { Api } from "../http/api";
 import { compileSerializer, compileValidator } from "../http/compilers";
 import { sendProblem } from "../http/errors";
 import { pages } from "../pages/pages";
+import { drainOnClose } from "./draining";
 import { jsonApi } from "./json-api";
 import { describeApi } from "./openapi";
 import type { Settings } from "./settings";
@@ -55,6 +56,8 @@ export async function buildApp(
 		requestTimeout: MINUTE_MS,
 		trustProxy: proxyTrust(settings),
 		frameworkErrors: sendProblem,
+		// A request that arrives while stopping is served, and told to take the next elsewhere.
+		return503OnClosing: false,
 	}).withTypeProvider<ZodTypeProvider>();
 
 	const routes: RouteOptions[] = [];
@@ -62,11 +65,7 @@ export async function buildApp(
 		if (!route.config?.access) throw new Error(`${route.method} ${route.url} states no access.`);
 		routes.push(route);
 	});
-	// Closing only ends idle connections, so those in flight are told not to linger.
-	server.addHook("onSend", (_, reply, payload, done) => {
-		if (context.stopping.aborted) reply.header("connection", "close");
-		done(null, payload);
-	});
+	drainOnClose(server, context.stopping);
 	server.decorateRequest("caller");
 	server.setValidatorCompiler(compileValidator);
 	server.setSerializerCompiler(compileSerializer);

@@ -12,6 +12,7 @@ import { officePassRoutes } from "../passes/office-routes";
 import { residentPassRoutes } from "../passes/resident-routes";
 import { officeResidentRoutes } from "../residents/office-routes";
 import { ownAccountRoutes } from "../residents/own-routes";
+import { rosterRoutes } from "../residents/roster/routes";
 
 // Many clients send the JSON content type on every POST, with or without a body.
 function acceptEmptyJson(api: Api): void {
@@ -41,6 +42,7 @@ export function jsonApi(api: Api, context: Context): void {
 	authRoutes(api, context, "staff");
 	communityRoutes(api, context);
 	officeResidentRoutes(api, context);
+	rosterRoutes(api, context);
 	memberRoutes(api, context);
 	officePassRoutes(api, context);
 	gateRoutes(api, context);

@@ -6,6 +6,7 @@ import {
 	type DatabaseConnection,
 	Kysely,
 	type QueryCompiler,
+	type SelectModifierNode,
 	sql,
 	type SqliteDatabase,
 	SqliteDialect,
@@ -61,7 +62,9 @@ function prepare(file: BetterSqlite.Database, text: string): SqliteStatement {
 
 class Compiler extends SqliteQueryCompiler {
 	// Row locks are dropped: a transaction here already holds the only write lock.
-	protected override visitSelectModifier(): void {}
+	protected override visitSelectModifier(node: SelectModifierNode): void {
+		if (node.modifier === "Distinct") super.visitSelectModifier(node);
+	}
 }
 
 class Driver extends SqliteDriver {

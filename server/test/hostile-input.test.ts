@@ -1,0 +1,99 @@
+import fc from "fast-check";
+import { expect, test } from "vitest";
+import { openRouteTable } from "./route-table";
+
+const hostileText = fc.oneof(
+	fc.constantFrom(
+		"",
+		" ",
+		"\0",
+		"a\0b",
+		"%",
+		"_",
+		"\\",
+		"'; drop table passes; --",
+		"<script>",
+		"__proto__",
+		"constructor",
+		"..",
+		"{a,b}",
+		"NULL",
+		"0000-00-00",
+		"0000-01-01",
+		"9999-12-31",
+		"2027-02-30",
+		"-1",
+		"1e99",
+		"a@b.co\r\nBcc: c@d.co",
+		"İ".repeat(60),
+		"x".repeat(3000),
+	),
+	fc.string({ unit: "binary", maxLength: 20 }),
+);
+const hostileValue = fc.oneof(
+	hostileText,
+	fc.constantFrom("\ud800", 2 ** 53, -0.5, null, [], { length: 1e9 }),
+	fc.jsonValue({ maxDepth: 2 }),
+);
+
+function fieldsOf(schema) {
+	return Object.keys((schema?.unwrap?.().unwrap?.() ?? schema)?.shape ?? {});
+}
+
+function someOf(fields, values) {
+	return fields.length > 0
+		? fc.dictionary(fc.constantFrom(...fields), values, { maxKeys: 2 })
+		: fc.constant({});
+}
+
+test("malformed and hostile values get no 500 from any JSON route", async () => {
+	const { routes, anyone, resident, gate, office } = await openRouteTable();
+	const callers = { anyone, resident, gate, office };
+
+	for (const { name, method, url, path, body, access, schema } of routes) {
+		const anyRequest = fc.record({
+			param: fc.option(hostileText, { freq: 2 }),
+			query: someOf(fieldsOf(schema.querystring), hostileText),
+			body: fc.oneof(
+				{
+					weight: 5,
+					arbitrary: someOf(fieldsOf(schema.body), hostileValue).map((changes) =>
+						JSON.stringify({ ...body, ...changes }),
+					),
+				},
+				{
+					weight: 1,
+					arbitrary: fc.oneof(
+						hostileValue.map((value) => JSON.stringify(value)),
+						hostileText,
+					),
+				},
+			),
+			headers: someOf(
+				["idempotency-key", "if-none-match", "accept-language", "content-type"],
+				fc.oneof(fc.string(), fc.constant("text/csv")),
+			),
+		});
+		await fc.assert(
+			fc.asyncProperty(anyRequest, async (request) => {
+				const target =
+					request.param === null
+						? path
+						: url.replace(/:\w+/, () => encodeURIComponent(request.param));
+				const answer = await callers[access].send(
+					method,
+					`${target}?${new URLSearchParams(request.query)}`,
+					body && request.body,
+					request.headers,
+				);
+				expect(answer.status, name).toBeLessThan(500);
+				if (answer.status >= 400)
+					expect(answer.body, name).toMatchObject({
+						status: answer.status,
+						code: expect.any(String),
+					});
+			}),
+			{ seed: 13, numRuns: 50 },
+		);
+	}
+});
