@@ -1,0 +1,105 @@
+.desk {
+	flex: 1;
+	align-items: stretch;
+	gap: 1rem;
+	padding: 0.25rem 0 0;
+}
+.desk > .search {
+	padding-inline: var(--margin);
+}
+.desk > .notice {
+	margin-inline: var(--margin);
+}
+#code {
+	font-size: 1.75rem;
+	letter-spacing: 0.08em;
+	text-transform: uppercase;
+}
+.desk .search .field {
+	flex-basis: 10rem;
+}
+#viewfinder {
+	width: 9rem;
+	aspect-ratio: 4 / 3;
+	object-fit: cover;
+}
+#verdict {
+	display: grid;
+	flex: 1;
+}
+
+.panel {
+	display: flex;
+	flex-direction: column;
+	align-items: flex-start;
+	gap: 0.75rem;
+	padding: 1.5rem var(--margin) 2rem;
+}
+.on-ready {
+	--fill: var(--ready);
+}
+.on-pending {
+	--fill: var(--pending);
+}
+.on-error {
+	--fill: var(--error);
+}
+/* On a verdict's colour, all that was white turns to the page's black. */
+.filled {
+	--text: var(--page);
+	--dim: var(--page);
+	background: var(--fill);
+	color: var(--text);
+}
+.filled .primary {
+	color: var(--fill);
+}
+.panel h2 {
+	display: flex;
+	align-items: center;
+	gap: 0.25em;
+	margin: 0;
+	font-size: clamp(2.5rem, 9vw, 5rem);
+	line-height: 1.1;
+}
+.panel:not(.filled) h2 {
+	font-size: clamp(1.75rem, 6vw, 2.75rem);
+}
+.who {
+	font-size: clamp(1.75rem, 5vw, 2.75rem);
+	line-height: 1.2;
+}
+.flag {
+	padding: 0.5rem 1rem;
+	background: var(--page);
+	color: var(--pending);
+	font-size: 1.25rem;
+}
+.panel dl {
+	display: flex;
+	flex-wrap: wrap;
+	gap: 0.75rem 2.5rem;
+}
+.panel dd {
+	font-size: clamp(1.25rem, 3vw, 1.5rem);
+}
+.panel .note {
+	width: 100%;
+}
+.admission {
+	display: grid;
+	gap: 1.25rem;
+	width: 100%;
+	margin-top: auto;
+	padding-top: 0.75rem;
+}
+.admission .primary {
+	width: 100%;
+	min-height: 4.5rem;
+	font-size: 1.75rem;
+}
+
+/* Once the next code is being typed, the last car can no longer be admitted. */
+.desk:has(#code:not(:placeholder-shown)) .admission {
+	visibility: hidden;
+}

@@ -1,0 +1,39 @@
+import { keepApprovalsCurrent } from "./approvals";
+import { runGate } from "./gate";
+import { byId } from "./page";
+
+// The pages work without this script. It adds what only a script can do.
+
+function offer(id: string, action: (button: HTMLElement) => void): void {
+	const button = document.getElementById(id);
+	if (!button) return;
+	button.hidden = false;
+	button.addEventListener("click", () => action(button));
+}
+
+offer("print", () => print());
+offer("copy", (button) => {
+	byId<HTMLInputElement>("link").select();
+	// Unlike the clipboard API, this also works on a network without HTTPS.
+	if (document.execCommand("copy")) button.textContent = "Copied";
+});
+
+// The second half of a double click would land on whatever has taken the button's place.
+document.addEventListener("click", (event) => {
+	if (event.detail > 1 && (event.target as Element).closest("form button")) event.preventDefault();
+});
+
+// The cursor goes straight to the field that a button such as Deny reveals.
+document.addEventListener(
+	"toggle",
+	({ target }) => {
+		const details = target as HTMLDetailsElement;
+		if (details.open) details.querySelector<HTMLElement>(".field input")?.focus();
+	},
+	{ capture: true },
+);
+
+const approvals = document.getElementById("approvals");
+if (approvals) keepApprovalsCurrent(approvals);
+const code = document.querySelector<HTMLInputElement>("input#code");
+if (code) runGate(code);

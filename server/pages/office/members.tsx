@@ -1,0 +1,70 @@
+import type { VNode } from "preact";
+import {
+	addMember,
+	deactivateMember,
+	listMembers,
+	type Member,
+	newMemberSchema,
+} from "../../accounts/members";
+import type { Context } from "../../core/context";
+import { parseFields } from "../../core/problem";
+import { AccountChip, HandOver } from "../parts/account";
+import { Disclosure, Field, Form } from "../parts/form";
+import { Facts, Row } from "../parts/list";
+import { Shell } from "../parts/shell";
+import type { Visit } from "../parts/visit";
+import type { Site } from "../staff/site";
+
+const STAFF = "/office/staff";
+const ROLES = { gate: "Gate", office: "Office and gate" };
+
+function MemberRow({ id, displayName, email, role, status }: Member): VNode {
+	const action = `${STAFF}/${id}/deactivate`;
+	const aside = (
+		<>
+			<AccountChip status={status} />
+			{status !== "deactivated" && (
+				<Disclosure summary="Deactivate" action={action}>
+					<p>They are signed out at once. To let them back in, invite them again.</p>
+					<Form action={action} submit="Yes, deactivate" about={displayName} />
+				</Disclosure>
+			)}
+		</>
+	);
+	return (
+		<Row title={displayName} aside={aside}>
+			<Facts of={[ROLES[role], email]} />
+		</Row>
+	);
+}
+
+export function memberPages(site: Site, context: Context): void {
+	async function view({ caller }: Visit, invited?: Member & { link: string }): Promise<VNode> {
+		const members = await listMembers(context, caller);
+		return (
+			<Shell title="Staff" section="Staff">
+				{invited && <HandOver account={invited} context={context} />}
+				<ul class="rows">
+					{members.map((member) => (
+						<MemberRow {...member} />
+					))}
+				</ul>
+				<h2>Invite a member of staff</h2>
+				<Form action={STAFF} submit="Send invitation">
+					<Field name="displayName" label="Name" />
+					<Field name="email" label="Email" type="email" />
+					<Field name="role" label="Works at" choices={ROLES} />
+				</Form>
+			</Shell>
+		);
+	}
+
+	site.page(STAFF, view);
+	site.form(STAFF, view, async (visit) =>
+		view(visit, await addMember(context, visit.caller, parseFields(newMemberSchema, visit.typed))),
+	);
+	site.form(`${STAFF}/:id/deactivate`, view, async ({ caller, id }) => {
+		await deactivateMember(context, caller, id);
+		return `${STAFF}?done=deactivated`;
+	});
+}

@@ -1,0 +1,135 @@
+import { formatCode, isUpcoming, PASS_STATUSES, statusOn } from "@guest-pass/rules";
+import type { VNode } from "preact";
+import { type Context, todayIn } from "../../core/context";
+import { parseFields } from "../../core/problem";
+import { listEntries } from "../../gate/entries";
+import { decide, searchPasses } from "../../passes/office";
+import { passSearchQuery } from "../../passes/office-routes";
+import { readStaffPass, type StaffPass } from "../../passes/staff-view";
+import { PASS_LOOKS, PassChip } from "../parts/chip";
+import { Field, Form, Search } from "../parts/form";
+import { Facts, List, Row } from "../parts/list";
+import { formatMoment, hostFacts, nameOrErased, PassFacts } from "../parts/pass";
+import { Shell } from "../parts/shell";
+import { useVisit, type Visit } from "../parts/visit";
+import type { Site } from "../staff/site";
+
+const PASSES = "/office/passes";
+const SEARCH_LABEL = "Guest, host, unit or code";
+const STATUS_CHOICES = {
+	"": "Any",
+	...Object.fromEntries(PASS_STATUSES.map((status) => [status, PASS_LOOKS[status].en])),
+};
+
+function wordDecision({ decidedBy, endedAs }: StaffPass): string | null {
+	if (!decidedBy) return null;
+	if (endedAs === "denied") return `Denied by ${decidedBy}`;
+	return `${endedAs === "cancelled_by_office" ? "Cancelled" : "Approved"} by ${decidedBy}`;
+}
+
+interface PassRowProps {
+	pass: StaffPass;
+	today: string;
+	/** Where to return after cancelling. */
+	back: string;
+}
+
+export function PassRow({ pass, today, back }: PassRowProps): VNode {
+	const { caller } = useVisit();
+	const aside = (
+		<>
+			<PassChip status={statusOn(pass, today)} />
+			{isUpcoming(pass, today) && (
+				<a
+					class="link"
+					href={`${PASSES}/${pass.id}/cancel?${new URLSearchParams({ back })}`}
+					aria-label={`Cancel pass: ${pass.guestName}`}
+				>
+					Cancel pass
+				</a>
+			)}
+		</>
+	);
+	return (
+		<Row title={nameOrErased(pass.guestName)} aside={aside}>
+			<PassFacts pass={pass} today={today} />
+			<Facts
+				of={[
+					pass.code && `Code ${formatCode(pass.code)}`,
+					wordDecision(pass),
+					pass.denyReason,
+					pass.lastEntryAt && `Last admitted ${formatMoment(pass.lastEntryAt, caller)}`,
+				]}
+			/>
+		</Row>
+	);
+}
+
+function wayBack({ query, typed }: Visit): string {
+	const back = typed.back ?? query.back ?? "";
+	return /^\/office\/residents\/[\w/-]+$/.test(back) ? back : PASSES;
+}
+
+export function passPages(site: Site, context: Context): void {
+	site.page(PASSES, async ({ caller, query }) => {
+		const page = await searchPasses(context, caller, parseFields(passSearchQuery, query));
+		const today = todayIn(caller.community, context.clock());
+		return (
+			<Shell title="Passes" section="Passes">
+				<Search label={SEARCH_LABEL}>
+					<Field name="status" label="Status" choices={STATUS_CHOICES} value={query.status} />
+				</Search>
+				<List {...page} empty="The passes that residents send will appear here.">
+					{(pass) => <PassRow pass={pass} today={today} back={PASSES} />}
+				</List>
+			</Shell>
+		);
+	});
+
+	async function viewCancel(visit: Visit): Promise<VNode> {
+		const { account, community } = visit.caller;
+		const pass = await readStaffPass(context, context.db.sql, account, visit.id);
+		const back = wayBack(visit);
+		return (
+			<Shell title={`Cancel the pass for ${nameOrErased(pass.guestName)}?`} section="Passes">
+				<div>
+					<PassFacts pass={pass} today={todayIn(community, context.clock())} />
+				</div>
+				<p>The gate will refuse it, and the resident will see that the office cancelled it.</p>
+				<div class="actions">
+					<Form
+						action={`${PASSES}/${pass.id}/cancel`}
+						submit="Yes, cancel pass"
+						hidden={{ back }}
+					/>
+					<a class="link" href={back}>
+						Keep the pass
+					</a>
+				</div>
+			</Shell>
+		);
+	}
+
+	site.page(`${PASSES}/:id/cancel`, viewCancel);
+	site.form(`${PASSES}/:id/cancel`, viewCancel, async (visit) => {
+		await decide(context, visit.caller, visit.id, { action: "cancel" });
+		return `${wayBack(visit)}?done=cancelled`;
+	});
+
+	site.page("/office/log", async ({ caller, query }) => {
+		const page = await listEntries(context, caller, parseFields(passSearchQuery, query));
+		return (
+			<Shell title="Gate log" section="Gate log">
+				<Search label={SEARCH_LABEL} />
+				<List {...page} empty="Each guest whom the gate admits will appear here.">
+					{({ guestName, host, createdAt, admittedBy }) => (
+						<Row title={nameOrErased(guestName)}>
+							<Facts of={[formatMoment(createdAt, caller), `Admitted by ${admittedBy}`]} />
+							<Facts of={hostFacts(host)} />
+						</Row>
+					)}
+				</List>
+			</Shell>
+		);
+	});
+}

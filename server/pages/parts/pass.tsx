@@ -1,0 +1,31 @@
+import { formatDateRange } from "@guest-pass/rules";
+import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import type { VNode } from "preact";
+import type { Caller } from "../../core/context";
+import type { StaffPass } from "../../passes/staff-view";
+import { Facts } from "./list";
+
+/** Stands for a name that was erased at its owner's request. */
+export function nameOrErased(name: string): string {
+	return name || "Name erased";
+}
+
+export function hostFacts({ displayName, unit, status }: StaffPass["host"]): (string | false)[] {
+	if (!displayName) return ["Host erased"];
+	return [`Host ${displayName}`, `Unit ${unit}`, status === "deactivated" && "Host is deactivated"];
+}
+
+/** "Mar 10, 2027 at 9:41 AM", on the community's clocks. */
+export function formatMoment(moment: string | number, { community }: Caller): string {
+	return formatInTimeZone(moment, community.timezone, "MMM d, yyyy 'at' h:mm a");
+}
+
+export function PassFacts({ pass, today }: { pass: StaffPass; today: string }): VNode {
+	return (
+		<>
+			<Facts of={[pass.passTypeLabel, formatDateRange(pass, "en", today)]} />
+			<Facts of={hostFacts(pass.host)} />
+			{pass.note && <p class="note">{pass.note}</p>}
+		</>
+	);
+}
