@@ -155,13 +155,13 @@ describe("mail", () => {
 		env: { SMTP_URL: `smtp://127.0.0.1:${port}`, MAIL_FROM: "Guest Pass <passes@example.com>" },
 	});
 
-	async function openWithSmtp(refuse = (_address): number | undefined => undefined) {
+	async function openWithSmtp(refuse?: (address: string) => number | undefined) {
 		const inbox = [];
 		const smtp = new SMTPServer({
 			disabledCommands: ["AUTH", "STARTTLS"],
 			disableReverseLookup: true,
 			onRcptTo({ address }, _, done) {
-				const responseCode = refuse(address);
+				const responseCode = refuse?.(address);
 				done(responseCode && Object.assign(new Error("Refused"), { responseCode }));
 			},
 			async onData(stream, { envelope }, done) {
