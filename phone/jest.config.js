@@ -5,7 +5,12 @@ function project(platform) {
 		displayName: platform,
 		roots: ["<rootDir>"],
 		testMatch: ["<rootDir>/test/*.test.{ts,tsx}"],
-		moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
+		moduleNameMapper: {
+			"^@/(.*)$": "<rootDir>/$1",
+			// Metro takes its source, in which the worklets can still be recognised.
+			"^react-native-gesture-handler/ReanimatedSwipeable$":
+				require.resolve("react-native-gesture-handler/src/components/ReanimatedSwipeable/index.ts"),
+		},
 		transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
 			pattern.replace("(?!(", "(?!(moti|"),
 		),

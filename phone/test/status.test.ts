@@ -147,7 +147,6 @@ describe("live", () => {
 		const newer = network.holdReply(LIST);
 		stale.release();
 		await newer.answered;
-		await act(async () => {});
 		expect(screen.queryByText("Ready")).toBeNull();
 	});
 

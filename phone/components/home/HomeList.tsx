@@ -41,7 +41,9 @@ export function HomeList({ above, below }: { above?: ReactNode; below?: ReactNod
 		],
 		[passes, marks, today],
 	);
-	const [firstKeys] = useState(() => new Set(rows.map(keyOf)));
+	// The rows of the first list just appear. Those that join it later ease in.
+	const [firstKeys, setFirstKeys] = useState(() => (known ? new Set(rows.map(keyOf)) : null));
+	if (known && !firstKeys) setFirstKeys(new Set(rows.map(keyOf)));
 	const noneUpcoming = rows.at(-1)?.notice !== null;
 
 	const footer = (
@@ -83,7 +85,7 @@ export function HomeList({ above, below }: { above?: ReactNode; below?: ReactNod
 			ListHeaderComponent={<>{above}</>}
 			ListFooterComponent={footer}
 			renderItem={({ item }) => {
-				const fresh = firstKeys.size > 0 && !firstKeys.has(keyOf(item));
+				const fresh = firstKeys !== null && !firstKeys.has(keyOf(item));
 				return item.notice ? (
 					<NoticeRow {...item} fresh={fresh} />
 				) : (

@@ -90,7 +90,7 @@ export async function synced() {
 		expect(heldRequests()).toHaveLength(1);
 		expect(useLastUpdate.getState().atMs).not.toBeNull();
 	});
-	await act(async () => {});
+	await new Promise(setImmediate);
 }
 
 export async function signIn() {

@@ -1,6 +1,7 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a mock's factory cannot use imports */
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
-import { AccessibilityInfo, Linking, Share } from "react-native";
+import { AccessibilityInfo, Linking, Share, UIManager } from "react-native";
 import { closeApp } from "./app";
 import { appFetch, network } from "./network";
 import { installPhone, phone } from "./phone";
@@ -59,6 +60,7 @@ configure({ asyncUtilTimeout: 20_000 });
 installPhone();
 Object.defineProperty(globalThis, "fetch", { value: appFetch });
 AccessibilityInfo.announceForAccessibilityWithOptions = jest.fn();
+UIManager.getViewManagerConfig = () => ({}) as any;
 Linking.openURL = jest.fn(async () => {});
 Share.share = jest.fn(async () => ({ action: "sharedAction" as const }));
 
