@@ -6,7 +6,11 @@ const TESTS = ["**/test/**", "e2e/**"];
 
 export default defineConfig([
 	globalIgnores(["**/dist", "**/.expo", "phone/android", "phone/ios", "**/test-results"]),
-	{ files: ["phone/**"], extends: [expo] },
+	{
+		files: ["phone/**"],
+		extends: [expo],
+		settings: { "import/resolver": { typescript: { project: "phone/tsconfig.json" } } },
+	},
 	{ ignores: ["phone/**"], extends: [typescript.configs.recommended] },
 	{
 		files: ["**/*.{ts,tsx}"],
