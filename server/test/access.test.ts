@@ -3,6 +3,7 @@ import { buildApp } from "../app/build";
 import { readSettings } from "../app/settings";
 import { createClient } from "./client";
 import { openRouteTable } from "./route-table";
+import { PASSWORD } from "./stand-in";
 import { openWorld } from "./world";
 
 async function snapshot(sql, communityId) {
@@ -108,6 +109,57 @@ test("only signing in and the health check are open to anyone, and five routes t
 		"/staff/passes/:id/use",
 	]);
 	expect(named("resident").filter((url) => url.startsWith("/staff"))).toEqual([]);
+});
+
+test("every staff page refuses no one, a resident, the wrong role and another community", async () => {
+	const { pages, browserOf, gate, resident, anyone, addCommunity, sql, community, ids } =
+		await openRouteTable();
+	const [nobody, asResident, asGate] = [
+		await browserOf(),
+		await browserOf(),
+		await browserOf(gate.email),
+	];
+	const outsider = await browserOf((await addCommunity()).officeEmail);
+	const { accessToken } = await anyone.post("/auth/login", {
+		email: resident.email,
+		password: PASSWORD,
+	});
+	asResident.useToken(accessToken);
+	const before = await snapshot(sql, community.id);
+
+	for (const { name, method, url, path, body, access } of pages.filter(
+		({ access }) => access !== "anyone",
+	)) {
+		for (const stranger of [nobody, asResident]) {
+			const { headers } = await stranger.send(method, path, body);
+			expect(headers.get("location"), name).toMatch(/^\/office\/sign-in/);
+		}
+		if (access === "office") expect((await asGate.send(method, path, body)).status, name).toBe(403);
+		const answer = await outsider.send(method, path, body);
+		if (url.includes(":")) expect(answer.status, name).toBe(404);
+		for (const secret of ["Harbor Roofing", "Dana Ruiz", resident.email, ids.codes]) {
+			expect(answer.body, name).not.toContain(secret);
+		}
+	}
+	expect(await snapshot(sql, community.id)).toEqual(before);
+});
+
+test("the only pages open to anyone are the app, a guest's pass, signing in and static files", async () => {
+	const { pages } = await openRouteTable();
+	const open = pages.filter(
+		({ access, url }) => access === "anyone" && !url.startsWith("/assets/"),
+	);
+	expect([...new Set(open.map(({ url }) => url))].sort()).toEqual([
+		"/",
+		"/app",
+		"/app/*",
+		"/office/forgot-password",
+		"/office/set-password",
+		"/office/sign-in",
+		"/office/sign-out",
+		"/openapi.json",
+		"/p/:token",
+	]);
 });
 
 test("a route that states no access cannot be added", async () => {

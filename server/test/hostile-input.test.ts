@@ -97,3 +97,56 @@ test("malformed and hostile values get no 500 from any JSON route", async () => 
 		);
 	}
 });
+
+test("malformed and hostile values get no 500 from any page", async () => {
+	const { pages, browserOf, community } = await openRouteTable();
+	const [nobody, office] = [await browserOf(), await browserOf(community.officeEmail)];
+	const queryFields = [
+		"q",
+		"code",
+		"after",
+		"limit",
+		"status",
+		"token",
+		"next",
+		"lang",
+		"done",
+		"decided",
+	];
+	const formFields = [
+		"email",
+		"password",
+		"token",
+		"reason",
+		"key",
+		"displayName",
+		"unit",
+		"label",
+		"timezone",
+		"maxPassDays",
+		"securityPhone",
+		"next",
+	];
+	const anyRequest = fc.record({
+		param: fc.option(hostileText, { freq: 2 }),
+		query: someOf(queryFields, hostileText),
+		fields: someOf(formFields, hostileText),
+	});
+
+	for (const { name, method, url, path, body, access } of pages) {
+		await fc.assert(
+			fc.asyncProperty(anyRequest, async ({ param, query, fields }) => {
+				const target =
+					param === null ? path : url.replace(/:\w+|\*/, () => encodeURIComponent(param));
+				const browser = access === "anyone" ? nobody : office;
+				const answer = await browser.send(
+					method,
+					`${target}?${new URLSearchParams(query)}`,
+					body && { ...body, ...fields },
+				);
+				expect(answer.status, name).toBeLessThan(500);
+			}),
+			{ seed: 17, numRuns: 30 },
+		);
+	}
+});

@@ -1,6 +1,7 @@
+import { PASSWORD } from "./stand-in";
 import { openWorld, TEXTED } from "./world";
 
-/** A world with one of each object, and a way to call any JSON route properly on those objects. */
+/** A world with one of each object, and a way to call any route properly on those objects. */
 export async function openRouteTable() {
 	const world = await openWorld();
 	const { community, resident, send, stay, job, types, dayPass, service } = world;
@@ -33,13 +34,20 @@ export async function openRouteTable() {
 		password: "a long enough phrase",
 		token: "none",
 		refreshToken: "none",
+		name: "Renamed",
 	};
 
-	const routes = service.routes
-		.filter(({ schema, method }) => schema?.summary && method !== "HEAD")
+	const params = {
+		...ids,
+		staff: ids.members,
+		deletions: ids["deletion-requests"],
+		p: ready.link.split("/").at(-1),
+	};
+	const all = service.routes
+		.filter(({ method }) => method !== "HEAD")
 		.map(({ method, url, config, schema }) => {
 			const idOf = (kind) =>
-				/approve|deny/.test(url) ? pending.id : (ids[kind] ?? expectKnown(url));
+				/approve|deny/.test(url) ? pending.id : (params[kind] ?? expectKnown(url));
 			return {
 				name: `${method} ${url}`,
 				method: method as string,
@@ -50,7 +58,25 @@ export async function openRouteTable() {
 				body: method === "GET" ? undefined : body,
 			};
 		});
-	return { ...world, gate, resident, routes, ids };
+	const routes = all.filter(({ schema }) => schema?.summary);
+	const pages = all.filter(({ schema }) => !schema?.summary);
+
+	/** Like a client, but with a staff page's cookie, and with bodies sent as forms. */
+	async function browserOf(email?: string) {
+		let cookie = "";
+		const send = (method, path, fields?) =>
+			world.anyone.send(method, path, fields && String(new URLSearchParams(fields)), {
+				cookie,
+				...(fields && { "content-type": "application/x-www-form-urlencoded" }),
+			});
+		if (email) {
+			const { headers } = await send("POST", "/office/sign-in", { email, password: PASSWORD });
+			[cookie] = headers.get("set-cookie").split(";");
+		}
+		return { send, useToken: (token) => (cookie = `shift=${token}`) };
+	}
+
+	return { ...world, gate, resident, routes, pages, ids, browserOf };
 }
 
 function expectKnown(url): never {
