@@ -1,4 +1,4 @@
-import { cpSync, existsSync, mkdirSync, readdirSync, rmSync } from "node:fs";
+import { cpSync, mkdirSync, readdirSync, rmSync } from "node:fs";
 import { join } from "node:path";
 import { build } from "esbuild";
 import { ROOT } from "./checkout.js";
@@ -30,6 +30,13 @@ export async function buildServer(folder) {
 		if (name.endsWith(".js") && !written.includes(path)) rmSync(path);
 	}
 	rmSync(join(folder, "assets"), { recursive: true, force: true });
-	const assets = join(ROOT, "server/pages/assets");
-	if (existsSync(assets)) cpSync(assets, join(folder, "assets"), { recursive: true });
+	cpSync(join(ROOT, "server/pages/assets"), join(folder, "assets"), { recursive: true });
+	await build({
+		entryPoints: [join(ROOT, "server/pages/browser/staff.ts")],
+		outfile: join(folder, "assets/dist/staff.js"),
+		bundle: true,
+		minify: true,
+		format: "esm",
+		target: "es2020",
+	});
 }

@@ -47,6 +47,18 @@ program
 	.description("expire overdue passes now; serve also does this every minute")
 	.action(async () => (await import("./expire")).expire());
 
+program
+	.command("backup")
+	.description("write a copy of the database; safe while serving")
+	.argument("<file>", "the file to write, or an earlier backup to replace")
+	.action(async (file) => (await import("./backup")).backup(file));
+
+program
+	.command("restore")
+	.description("load a backup into an empty database, of either engine")
+	.argument("<file>", "a file that backup wrote")
+	.action(async (file) => (await import("./restore")).restore(file));
+
 try {
 	await program.parseAsync();
 } catch (error) {
