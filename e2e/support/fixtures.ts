@@ -1,6 +1,7 @@
 import { test as base, type BrowserContext, expect } from "@playwright/test";
 import type { StandIn, TestCommunity, TestResident } from "../../server/test/stand-in";
 import { App } from "./app";
+import { createHousehold, type Household } from "./household";
 import { NOW, requireWebBuild, startServer } from "./server";
 
 export { expect };
@@ -27,6 +28,7 @@ interface Fixtures {
 	standIn: StandIn;
 	community: TestCommunity;
 	resident: TestResident;
+	household: Household;
 	/** The resident's app, not yet opened. */
 	app: App;
 	faults: string[];
@@ -43,6 +45,7 @@ export const test = base.extend<Fixtures>({
 	baseURL: ({ standIn }, use) => use(standIn.url),
 	community: async ({ standIn }, use) => use(await standIn.addCommunity()),
 	resident: async ({ community }, use) => use(await community.addResident()),
+	household: ({ community, resident }, use) => use(createHousehold(community, resident)),
 	async app({ page, resident }, use) {
 		requireWebBuild();
 		await use(new App(page, resident.email));
