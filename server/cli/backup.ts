@@ -16,7 +16,7 @@ export async function backup(file: string): Promise<void> {
 		onProgress,
 		signal: stopping.signal,
 	})
-		.catch((error) => explainFileError(error, `write ${file}`))
+		.catch((error) => Promise.reject(explainFileError(error, `write ${file}`)))
 		.finally(engine.close);
 	console.log(`Backed up ${rowsIn(count)} to ${file}.`);
 }

@@ -1,6 +1,7 @@
 #!/usr/bin/env node
 import { Command } from "commander";
 import { version } from "../../package.json";
+import { explainFileError } from "./file-errors";
 import { SETTINGS_HELP } from "./settings-help";
 
 const program = new Command("guest-pass")
@@ -61,8 +62,10 @@ program
 
 try {
 	await program.parseAsync();
-} catch (error) {
-	console.error(`error: ${(error as Error).message}`);
-	if (process.env.LOG_LEVEL === "debug") console.error((error as Error).stack);
+} catch (thrown) {
+	const error = thrown as NodeJS.ErrnoException;
+	const { message } = error.path ? explainFileError(error, `use ${error.path}`) : error;
+	console.error(`error: ${message}`);
+	if (process.env.LOG_LEVEL === "debug") console.error(error.stack);
 	process.exitCode = 1;
 }

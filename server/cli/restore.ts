@@ -7,7 +7,7 @@ import { rowsIn, showProgress } from "./progress";
 export async function restore(file: string): Promise<void> {
 	const { database } = readSettings(process.env);
 	const header = await checkBackup(file, showProgress("Checking")).catch((error) =>
-		explainFileError(error, `read ${file}`),
+		Promise.reject(explainFileError(error, `read ${file}`)),
 	);
 	const engine = await openEngine(database);
 	await loadBackup(engine, file, header, showProgress("Restoring")).finally(engine.close);
