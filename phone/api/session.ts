@@ -1,12 +1,15 @@
 import { type ProblemCode, type Tokens, tokensSchema } from "@guest-pass/rules";
+import { randomUUID } from "expo-crypto";
 import * as z from "zod";
 import { emptyVault, readVault, writeVault } from "@/device/vault";
 import { type Call, exchange, readBody, type Reply } from "./http";
 import { toProblem } from "./problem";
 
-const savedSchema = z.object({ version: z.literal(1), tokens: tokensSchema });
+const savedSchema = z.object({ version: z.literal(1), id: z.string(), tokens: tokensSchema });
 
 interface Session {
+	/** Stays the same through renewals, and tells this sign-in from another tab's later one. */
+	id: string;
 	tokens: Tokens;
 	renewal?: Promise<void>;
 }
@@ -14,30 +17,38 @@ interface Session {
 let current: Session | null = null;
 let reportRefusal: (reason: ProblemCode) => void = () => {};
 
-async function readTokens(): Promise<Tokens | null> {
+/** Null where the vault is empty or damaged. It throws where the vault cannot be opened. */
+async function readSession(): Promise<Session | null> {
+	const saved = await readVault();
 	try {
-		return savedSchema.parse(JSON.parse((await readVault()) ?? "")).tokens;
+		return savedSchema.parse(JSON.parse(saved ?? ""));
 	} catch {
 		return null;
 	}
 }
 
 /** Where the vault refuses, the sign-in still lasts until the app closes. */
-function saveTokens(tokens: Tokens): Promise<void> {
-	return writeVault(JSON.stringify({ version: 1, tokens })).catch(() => {});
+function saveSession({ id, tokens }: Session): Promise<void> {
+	return writeVault(JSON.stringify({ version: 1, id, tokens })).catch(() => {});
 }
 
 /** Takes up the saved sign-in, if any. `onRefused` hears when the server ends a sign-in. */
-export async function resumeSession(onRefused: typeof reportRefusal): Promise<boolean> {
+export async function resumeSession(
+	onRefused: typeof reportRefusal,
+): Promise<"resumed" | "none" | "locked"> {
 	reportRefusal = onRefused;
-	const tokens = await readTokens();
-	current = tokens && { tokens };
-	return current !== null;
+	current = null;
+	try {
+		current = await readSession();
+		return current ? "resumed" : "none";
+	} catch {
+		return "locked";
+	}
 }
 
 export async function beginSession(tokens: Tokens): Promise<void> {
-	current = { tokens };
-	await saveTokens(tokens);
+	current = { id: randomUUID(), tokens };
+	await saveSession(current);
 }
 
 /** Works offline too: the server is told if it can be, and the tokens are gone either way. */
@@ -56,11 +67,15 @@ function during<Result>(session: Session, work: Promise<Result>): Promise<Result
 
 async function renew(session: Session): Promise<void> {
 	// Another tab may have moved on a generation, and an overtaken token would end the sign-in.
-	const { refreshToken } = (await during(session, readTokens())) ?? session.tokens;
+	const saved = await during(
+		session,
+		readSession().catch(() => null),
+	);
+	const { refreshToken } = (saved?.id === session.id ? saved : session).tokens;
 	try {
 		const call: Call = { method: "POST", path: "/auth/refresh", body: { refreshToken } };
 		session.tokens = readBody(tokensSchema, await during(session, exchange(call)));
-		await saveTokens(session.tokens);
+		await saveSession(session);
 	} catch (error) {
 		const { code } = toProblem(error);
 		if (code === "unauthorized" || code === "account_inactive") reportRefusal(code);

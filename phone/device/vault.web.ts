@@ -5,6 +5,9 @@ window.addEventListener("storage", ({ key, oldValue, newValue }) => {
 	if (key === KEY && (oldValue === null || newValue === null)) window.location.reload();
 });
 
+// A page that comes back from the browser's history has missed those events.
+window.addEventListener("pageshow", ({ persisted }) => persisted && window.location.reload());
+
 export async function readVault(): Promise<string | null> {
 	return localStorage.getItem(KEY);
 }

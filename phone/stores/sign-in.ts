@@ -14,9 +14,10 @@ export const useSignIn = create<SignIn>(() => ({ phase: "loading", refusal: null
 
 /** Reads what the phone has saved. It makes no request. */
 export async function resume(): Promise<void> {
-	const [signedIn] = await Promise.all([resumeSession(signOut), loadSavedStores()]);
-	if (!signedIn) await erasePersonalStores();
-	useSignIn.setState({ phase: signedIn ? "in" : "out", refusal: null });
+	const [session] = await Promise.all([resumeSession(signOut), loadSavedStores()]);
+	// A keychain that is locked now may open at the next launch, so what is saved must stay.
+	if (session === "none") await erasePersonalStores();
+	useSignIn.setState({ phase: session === "resumed" ? "in" : "out", refusal: null });
 }
 
 export async function signOut(refusal: ProblemCode | null = null): Promise<void> {

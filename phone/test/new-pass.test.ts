@@ -6,6 +6,8 @@ import {
 	button,
 	buttonNames,
 	chooseType,
+	closeApp,
+	openApp,
 	field,
 	gone,
 	openForm,
@@ -314,6 +316,35 @@ describe("the draft", () => {
 		await see("You're offline. Your draft is saved.");
 		expect(button("Send")).toBeDisabled();
 		phone.setOnline(true);
+		await restartApp();
+		await openForm();
+		expect(field("Guest name")).toHaveDisplayValue("Dana Ruiz");
+	});
+
+	test("is not sent by the second tap of a double tap on New pass", async () => {
+		const touch = (timestamp: number) => ({ nativeEvent: { pageX: 195, pageY: 800, timestamp } });
+		await signIn();
+		await openForm("Dana Ruiz");
+		await tap("Back");
+		await seeScreen("Cypress Point");
+		fireEvent.press(button("New pass"), touch(1000));
+		await seeScreen("New pass");
+		fireEvent.press(button("Send"), touch(1150));
+		expect(button("Send")).not.toBeBusy();
+
+		fireEvent.press(button("Send"), touch(2000));
+		await see("Pass ready");
+	});
+
+	test("outlasts a launch at which the keychain is locked", async () => {
+		await signIn();
+		await openForm("Dana Ruiz");
+		await closeApp();
+		jest.spyOn(phone.keychain, "get").mockImplementationOnce(() => {
+			throw new Error("Locked");
+		});
+		await openApp();
+		await seeScreen("Guest Pass");
 		await restartApp();
 		await openForm();
 		expect(field("Guest name")).toHaveDisplayValue("Dana Ruiz");

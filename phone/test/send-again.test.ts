@@ -69,7 +69,7 @@ describe("Recent guests", () => {
 		await makePastGuest("Priya Nair");
 		await signIn();
 		await makePass("Priya Nair");
-		await see("Day visitor · has a pass today");
+		await see("Ready");
 		expect(offered()).toEqual(["Priya Nair", "Theo Okafor"]);
 		await tap("Settings");
 		await tap("Passes");

@@ -1,9 +1,9 @@
 import { memo, type ReactNode, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
 import { Button } from "@/components/ui/Button";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { Swipeable } from "@/device/Swipeable";
 import { useColors } from "@/hooks/useColors";
 import { inviteGuest } from "@/hooks/useSendAgain";
 import { dotted, useWording } from "@/hooks/useWording";
@@ -15,12 +15,17 @@ import { guestLabel, type GuestRowProps, SendAgainButton, useLastType } from "./
 const SWIPE_TO_DELETE = 96;
 
 interface Props extends GuestRowProps {
+	hasPassToday: boolean;
 	/** Delete takes the place of Send again, for those who do not swipe. */
 	editing: boolean;
 }
 
-export const PastGuestRow = memo(function PastGuestRow({ editing, ...row }: Props): ReactNode {
-	const { guest, mobile, hasPassToday, onSend } = row;
+export const PastGuestRow = memo(function PastGuestRow({
+	editing,
+	hasPassToday,
+	...row
+}: Props): ReactNode {
+	const { guest, mobile, onSend } = row;
 	const { t, dayOf } = useWording();
 	const colors = useColors();
 	const online = usePresence((presence) => presence.online);

@@ -12,7 +12,6 @@ export interface GuestRowProps {
 	guest: Guest;
 	/** The guest's mobile as the row shows it. */
 	mobile: string | null;
-	hasPassToday: boolean;
 	onSend(guest: Guest): void;
 }
 

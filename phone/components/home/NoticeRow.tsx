@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { endingOf } from "@/components/pass/PassFacts";
 import { IconButton } from "@/components/ui/Button";
-import { Entrance } from "@/components/ui/Motion";
+import { Entrance } from "@/components/ui/Entrance";
 import { Tap } from "@/components/ui/Tap";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";

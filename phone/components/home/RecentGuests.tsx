@@ -14,7 +14,7 @@ import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
 import { useTextScale } from "@/device/typeface";
 import { useColors } from "@/hooks/useColors";
-import { useGuestIdsWithPassToday, useGuests } from "@/hooks/useGuests";
+import { useGuests } from "@/hooks/useGuests";
 import { useRecentGuests } from "@/hooks/useRecentGuests";
 import { inviteGuest, useSendAgain } from "@/hooks/useSendAgain";
 import { dotted } from "@/hooks/useWording";
@@ -29,11 +29,11 @@ export function useRoomForGuests(): number {
 }
 
 function RecentGuest(row: GuestRowProps): ReactNode {
-	const { guest, mobile, hasPassToday } = row;
+	const { guest, mobile } = row;
 	const { t } = useTranslation();
 	const texting =
 		mobile && t(guest.lastTextRequested ? "guests.texts" : "guests.noTextTo", { number: mobile });
-	const plan = dotted(useLastType(guest), texting, hasPassToday && t("guests.hasPass"));
+	const plan = dotted(useLastType(guest), texting);
 
 	return (
 		<GuestLine guest={guest} details={[plan]} onPress={() => inviteGuest(guest)}>
@@ -47,7 +47,6 @@ export function RecentGuests({ most }: { most: number }): ReactNode {
 	const { headerTop } = useColors();
 	const guests = useGuests();
 	const recent = useRecentGuests().slice(0, most);
-	const withPass = useGuestIdsWithPassToday();
 	const send = useSendAgain();
 	if (guests.length === 0 && recent.length === 0) return null;
 
@@ -70,7 +69,7 @@ export function RecentGuests({ most }: { most: number }): ReactNode {
 						key={guest.id}
 						guest={guest}
 						mobile={shownMobile(guest, guests)}
-						hasPassToday={withPass.has(guest.id)}
+
 						onSend={send}
 					/>
 				))}

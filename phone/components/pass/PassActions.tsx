@@ -1,6 +1,6 @@
 import { isOpen, type Pass, type PassStatus } from "@guest-pass/rules";
 import { router } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Alert } from "@/components/ui/Alert";
@@ -11,8 +11,6 @@ import { useCallSecurity } from "@/hooks/useCallSecurity";
 import { useSharing } from "@/hooks/useSharing";
 import { startAlongside, startFromPass } from "@/stores/draft";
 import { usePresence } from "@/stores/presence";
-
-const DOUBLE_TAP_MS = 400;
 
 interface Props {
 	pass: Pass;
@@ -26,20 +24,13 @@ export function PassActions({ pass, status, outcome }: Props): ReactNode {
 	const sharing = useSharing(pass);
 	const security = useCallSecurity();
 
-	// These appear where Send just was, so the second tap of a double tap must not reach them.
-	const [shielded, setShielded] = useState(outcome !== undefined);
-	useEffect(() => {
-		const timer = setTimeout(() => setShielded(false), DOUBLE_TAP_MS);
-		return () => clearTimeout(timer);
-	}, []);
-
 	const invite = (prepare: (pass: Pass) => void) => (): void => {
 		prepare(pass);
 		openForm();
 	};
 
 	return (
-		<View style={{ pointerEvents: shielded ? "none" : "auto" }}>
+		<View>
 			<Alert tone="text" message={sharing.notice ?? security.notice} />
 			{outcome === "edited" && <Button label={t("pass.backToEdits")} onPress={openForm} />}
 			{status === "ready" && (

@@ -1,7 +1,7 @@
 import { type Pass, statusOn } from "@guest-pass/rules";
 import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { Entrance } from "@/components/ui/Motion";
+import { Entrance } from "@/components/ui/Entrance";
 import { Tap } from "@/components/ui/Tap";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/Icon";
-import { Entrance } from "@/components/ui/Motion";
+import { Entrance } from "@/components/ui/Entrance";
 import { Words } from "@/components/ui/Words";
 import { type Tone, useColors } from "@/hooks/useColors";
 

@@ -33,7 +33,6 @@ export function Confirmation(props: Props): ReactNode {
 			</View>
 			<ProblemAlert code={problem?.code} />
 			<Alert tone="dim" message={online ? null : props.offlineReason} />
-			{/* The safe choice is last, where the second tap of a double tap would land. */}
 			<View style={styles.choices}>
 				<Button
 					look="solid"

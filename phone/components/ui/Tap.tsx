@@ -1,4 +1,4 @@
-import type { KeyboardEvent, ReactNode } from "react";
+import { type KeyboardEvent, type ReactNode, useId } from "react";
 import {
 	Platform,
 	Pressable,
@@ -8,6 +8,7 @@ import {
 	type ViewStyle,
 } from "react-native";
 import { feelPress } from "@/device/haptics";
+import { isStrayTap } from "./double-tap";
 import { TOUCH } from "./theme";
 
 export interface TapProps extends Omit<PressableProps, "style" | "onPress" | "children"> {
@@ -18,6 +19,7 @@ export interface TapProps extends Omit<PressableProps, "style" | "onPress" | "ch
 
 /** Anything that can be pressed: large enough for a thumb, and it answers to the eye and hand. */
 export function Tap({ role = "button", onPress, style, ...rest }: TapProps): ReactNode {
+	const id = useId();
 	function press(): void {
 		feelPress();
 		onPress();
@@ -38,7 +40,7 @@ export function Tap({ role = "button", onPress, style, ...rest }: TapProps): Rea
 			{...rest}
 			{...(spaceBar as object)}
 			role={role}
-			onPress={press}
+			onPress={(event) => isStrayTap(id, event) || press()}
 			style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
 		/>
 	);

@@ -4,6 +4,7 @@ import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import type { Focusable } from "@/device/pickers/props";
 import { useColors } from "@/hooks/useColors";
 import { IconButton } from "./Button";
+import { forgetLastTap } from "./double-tap";
 import { Field, type FieldProps } from "./Field";
 import { sizes, TOUCH } from "./theme";
 
@@ -49,6 +50,7 @@ export function TextField(props: TextFieldProps): ReactNode {
 						cursorColor={text}
 						{...aria}
 						{...input}
+						onChange={forgetLastTap}
 						onFocus={() => setFocused(true)}
 						onBlur={() => setFocused(false)}
 						style={[sizes.action, styles.input, { color: text }]}

@@ -76,6 +76,5 @@ beforeEach(async () => {
 
 afterEach(async () => {
 	await closeApp();
-	// No test needs to wait while its server drains.
-	world.stop().catch(() => {});
+	await world.stop();
 });
