@@ -4,19 +4,23 @@
 	gap: 1rem;
 	padding: 0.25rem 0 0;
 }
-.desk > .search {
+.desk > form.search {
+	column-gap: 0.625rem;
 	padding-inline: var(--margin);
 }
 .desk > .notice {
 	margin-inline: var(--margin);
 }
 #code {
-	font-size: 1.75rem;
+	font-size: clamp(1.25rem, 5vw, 1.75rem);
 	letter-spacing: 0.08em;
 	text-transform: uppercase;
 }
 .desk .search .field {
-	flex-basis: 10rem;
+	flex-basis: 9rem;
+}
+.desk .search .button {
+	padding-inline: clamp(0.5rem, 2.5vw, 1.25rem);
 }
 #viewfinder {
 	width: 9rem;

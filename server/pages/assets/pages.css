@@ -120,6 +120,7 @@ nav {
 	width: 100%;
 }
 nav a {
+	text-align: center;
 	min-width: 44px;
 	padding: 0.8125rem 0;
 	color: var(--dim);
@@ -319,10 +320,31 @@ form.search {
 	display: flex;
 	flex-wrap: wrap;
 	align-items: flex-start;
-	gap: 0.5rem 1.5rem;
+	gap: 0.5rem 1rem;
 }
 .about {
 	flex: 1 1 18rem;
+}
+.about:has(+ .actions > :is(.chip, .lead):only-child) {
+	flex-basis: 11rem;
+}
+/* What a row's button reveals goes on a line below, so that no button moves. */
+@supports selector(::details-content) {
+	.rows .actions:has(details),
+	.rows details {
+		display: contents;
+	}
+	.rows details::details-content {
+		flex-basis: 100%;
+		min-width: 0;
+	}
+	.rows details:not([open])::details-content {
+		display: none;
+	}
+	.rows .disclosed {
+		width: 32rem;
+		padding-top: 0.25rem;
+	}
 }
 .name {
 	font-size: 1.5rem;

@@ -118,7 +118,7 @@ export function rosterPages(site: Site, context: Context): void {
 					{hasChanges ? "Nothing is saved yet. " : "This file changes nothing. "}
 					{wordInvitations(report, "will go out")}
 				</p>
-				<Facts of={["Columns read", ...report.headings]} />
+				<p class="dim">Read from the columns {report.headings.join(", ")}.</p>
 				<div class="actions">
 					{hasChanges && (
 						<Form

@@ -31,7 +31,7 @@ export function Chip({ tone, label }: { tone: Tone; label: string }): VNode {
 }
 
 export const PASS_LOOKS = {
-	pending: { tone: "pending", en: "Awaiting approval", es: "Esperando aprobación" },
+	pending: { tone: "pending", en: "Awaiting approval", es: "Por aprobar" },
 	ready: { tone: "ready", en: "Ready", es: "Listo" },
 	denied: { tone: "error", en: "Denied", es: "Rechazado" },
 	cancelled: { tone: "dim", en: "Cancelled", es: "Cancelado" },

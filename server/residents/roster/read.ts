@@ -57,14 +57,29 @@ async function findHeader(text: string): Promise<Header> {
 	);
 }
 
+function hasText(cell: string): boolean {
+	return cell !== "" && cleanName(cell) !== "";
+}
+
+// A stray quotation mark makes one cell of the lines that follow, and those lines hold an email.
+// So might a column of notes, so there the mark itself must show.
+function holdsLaterRows(cell: string, position: number, { columns }: Header): boolean {
+	const lineBreak = cell.trim().search(/[\r\n]/);
+	if (lineBreak < 0 || !cell.trim().includes("@", lineBreak)) return false;
+	return (
+		cell.startsWith('"') ||
+		[columns.fullName, columns.firstName, columns.lastName, columns.unit].includes(position)
+	);
+}
+
 function readPerson(cells: string[], header: Header): Person | string {
-	if (cells.slice(header.cells.length).some(cleanName)) {
+	if (cells.slice(header.cells.length).some(hasText)) {
 		return `It has more cells than the header. Put quotation marks around any text with “${header.delimiter}” in it.`;
 	}
 	const cell = (field: keyof Columns): string =>
-		// Exports write ="007" to stop a spreadsheet from dropping the zeros.
-		cleanName(cells[header.columns[field] ?? -1] ?? "").replace(/^="(.*)"$/, "$1");
-	if (cells.some((text) => /[\r\n]/.test(text) && text.includes("@") && text.includes('"'))) {
+		// Quotation marks outlast the parser when a space follows them, and in ="007", which keeps zeros.
+		cleanName(cells[header.columns[field] ?? -1] ?? "").replace(/^=?"([^"]*)"$/, "$1");
+	if (cells.some((text, position) => holdsLaterRows(text, position, header))) {
 		return "A quotation mark opens here and runs on into the rows below. Remove or close it.";
 	}
 
@@ -107,7 +122,7 @@ export async function readRoster(file: Uint8Array): Promise<Roster> {
 		if (row > MOST_ROWS_WITH_EMPTY) throw tooLarge();
 		// Reports repeat their header on each page.
 		const isHeader = used.every((position) => cells[position] === header.cells[position]);
-		if (row <= header.row || isHeader || !cells.some((cell) => cell && cleanName(cell))) continue;
+		if (row <= header.row || isHeader || !cells.some(hasText)) continue;
 		if (roster.rows.length + roster.errors.length === MOST_ROWS) throw tooLarge();
 
 		const person = readPerson(cells, header);

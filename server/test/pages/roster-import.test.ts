@@ -1,0 +1,114 @@
+import { expect, test } from "vitest";
+import { hiddenField, useSite } from "./visitor";
+
+const site = useSite();
+const ROSTER = "name,email,unit\nMei Chen,mei@example.com,007\nTheo Okafor,theo@example.com,12B\n";
+
+const send = (csv: string, query = "") =>
+	site.community.office.send("POST", `/staff/residents/import${query}`, csv, {
+		"content-type": "text/csv; charset=utf-8",
+	});
+const find = (q: string) => site.community.office.get(`/staff/residents?q=${q}`);
+
+function upload(file: string | Blob) {
+	const form = new FormData();
+	form.set("file", file);
+	return form;
+}
+
+async function invitedEmails() {
+	await expect.poll(() => site.server.sql.selectFrom("outbox").select("id").execute()).toEqual([]);
+	const emails = site.server.mail.map(({ to }) => to);
+	return emails.filter((email) => email !== site.resident.email).sort();
+}
+
+test("a dry run counts, and saves nothing", async () => {
+	const { body } = await send(ROSTER, "?dryRun=true");
+	expect(body).toEqual({ added: 2, updated: 0, unchanged: 0, errors: [] });
+	expect(await find("mei")).toEqual([]);
+});
+
+test("importing again changes only what differs, and invites no one twice", async () => {
+	await send(ROSTER);
+	const changed = `${ROSTER.replace("007", "9C")}Ana Ruiz,${site.resident.email},12B`;
+	expect((await send(changed)).body).toEqual({ added: 0, updated: 2, unchanged: 1, errors: [] });
+	expect(await find("9c")).toMatchObject([{ displayName: "Mei Chen", status: "invited" }]);
+	expect((await site.resident.get("/me")).resident).toMatchObject({ displayName: "Ana Ruiz" });
+	expect(await invitedEmails()).toEqual(["mei@example.com", "theo@example.com"]);
+});
+
+test("two imports at once add each resident once", async () => {
+	const [one, other] = await Promise.all([send(ROSTER), send(ROSTER)]);
+	expect(one.body.added + other.body.added).toBe(2);
+	expect(await invitedEmails()).toEqual(["mei@example.com", "theo@example.com"]);
+});
+
+test("deactivated and taken emails are row errors, and the good rows go in", async () => {
+	const { id } = await site.community.invite({ email: "mei@example.com" });
+	await site.community.office.post(`/staff/residents/${id}/deactivate`);
+	const elsewhere = await site.server.addCommunity();
+	await elsewhere.invite({ email: "theo@example.com" });
+
+	expect((await send(`${ROSTER}Lee Park,lee@example.com,3`)).body).toEqual({
+		added: 1,
+		updated: 0,
+		unchanged: 0,
+		errors: [
+			{ row: 2, message: expect.stringContaining("deactivated") },
+			{ row: 3, message: expect.stringContaining("taken") },
+		],
+	});
+	expect(await find("mei@")).toMatchObject([{ status: "deactivated" }]);
+	expect(await find(site.resident.email)).toMatchObject([{ status: "active" }]);
+	expect(await elsewhere.office.get("/staff/residents")).toMatchObject([
+		{ displayName: "Ana Peña" },
+	]);
+});
+
+test("a file that is refused late changes nothing", async () => {
+	const { status, body } = await send(`${ROSTER}"Lee`);
+	expect([status, body.code]).toEqual([422, "roster_unreadable"]);
+	expect(await find("mei")).toEqual([]);
+});
+
+test("the gate is answered part-way through 20,000 rows", async () => {
+	const { code } = await site.sendPass("Dana Ruiz", "dayVisitor");
+	const rows = Array.from({ length: 20_000 }, (_, n) => `Lee ${n},lee${n}@example.com,${n}`);
+	const importing = send(`name,email,unit\n${rows.join("\n")}`);
+	await expect.poll(() => find("lee0@")).toHaveLength(1);
+	expect(await site.community.office.get(`/staff/codes/${code}`)).toMatchObject({
+		verdict: "valid",
+	});
+	expect(await find("lee19999@")).toEqual([]);
+	expect((await importing).body).toMatchObject({ added: 20_000, errors: [] });
+});
+
+test("the page previews a file, and imports it only when asked", async () => {
+	const preview = await site.office.post(
+		"/office/roster",
+		upload(new Blob([`${ROSTER}Lee,lee,3`])),
+	);
+	expect(preview.text).toMatch(/New2Changed0Unchanged0Skipped1.*Row 4: The email “lee”/);
+	expect(await find("mei")).toEqual([]);
+
+	const done = await site.office.post(
+		"/office/roster/import",
+		upload(hiddenField(preview.html, "file")),
+	);
+	expect(done.text).toContain("Roster imported");
+	expect(await find("mei")).toMatchObject([{ unit: "007" }]);
+});
+
+test("the page takes a file of 5 MB through both steps, and refuses one byte more", async () => {
+	const full = ROSTER.padEnd(5 * 1024 * 1024, "\n");
+	const preview = await site.office.post("/office/roster", upload(new Blob([full])));
+	const done = await site.office.post(
+		"/office/roster/import",
+		upload(hiddenField(preview.html, "file")),
+	);
+	expect(done.text).toContain("New2");
+
+	const refused = await site.office.post("/office/roster", upload(new Blob([`${full}\n`])));
+	expect(refused.status).toBe(413);
+	expect(refused.text).toContain("at most 20,000 rows and 5 MB");
+});
