@@ -1,7 +1,16 @@
 import { type ChildProcess, execFileSync, spawn } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
-import { chownSync, existsSync, mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
+import {
+	chmodSync,
+	chownSync,
+	existsSync,
+	mkdtempSync,
+	readdirSync,
+	readFileSync,
+	rmSync,
+	writeFileSync,
+} from "node:fs";
 import { type AddressInfo, createServer } from "node:net";
 import { tmpdir } from "node:os";
 import { delimiter, join } from "node:path";
@@ -15,7 +24,7 @@ export interface ThrowawayPostgres {
 	crash(): Promise<void>;
 	/** Starts it again on the same port. */
 	resume(): Promise<void>;
-	/** Ends the server and deletes its data. */
+	/** Ends the server and deletes its data, unless that is kept. */
 	stop(): Promise<void>;
 }
 
@@ -57,22 +66,29 @@ function untilReady(server: ChildProcess): Promise<void> {
 	});
 }
 
-/** Starts an empty server on loopback. `settings` are those of postgresql.conf. */
+/**
+ * Starts a server on loopback. `settings` are those of postgresql.conf. It is empty, unless
+ * `keepIn` names a folder, whose data then outlives it.
+ */
 export async function startPostgres(
 	settings: Record<string, string | number> = {},
+	keepIn?: string,
 ): Promise<ThrowawayPostgres> {
 	const binaries = findBinaries();
 	const user = ordinaryUser();
-	const folder = mkdtempSync(join(tmpdir(), "guest-pass-postgres-"));
+	const folder = keepIn ?? mkdtempSync(join(tmpdir(), "guest-pass-postgres-"));
 	if (user) chownSync(folder, user.uid, user.gid);
 	const options = { ...user, cwd: folder, env: { ...process.env, LC_ALL: "C" } };
-	const password = randomUUID();
-	writeFileSync(join(folder, "password"), password);
-	execFileSync(
-		join(binaries, "initdb"),
-		["-D", "data", "-U", "postgres", "-E", "UTF8", "-A", "password", "--pwfile=password", "-N"],
-		options,
-	);
+	if (!existsSync(join(folder, "data"))) {
+		chmodSync(folder, 0o700);
+		writeFileSync(join(folder, "password"), randomUUID());
+		execFileSync(
+			join(binaries, "initdb"),
+			["-D", "data", "-U", "postgres", "-E", "UTF8", "-A", "password", "--pwfile=password", "-N"],
+			options,
+		);
+	}
+	const password = readFileSync(join(folder, "password"), "utf8");
 
 	const port = await freePort();
 	const flags = Object.entries({
@@ -104,7 +120,7 @@ export async function startPostgres(
 		async stop() {
 			process.off("exit", quit);
 			await crash();
-			rmSync(folder, { recursive: true });
+			if (!keepIn) rmSync(folder, { recursive: true });
 		},
 	};
 }
