@@ -22,6 +22,7 @@ import type { Tables } from "./tables";
 
 export const IN_MEMORY = ":memory:";
 const OTHER_WRITERS_CHECK_MS = 250;
+const WAL_SWITCH_WAIT_MS = 5000;
 
 type Row = Record<string, unknown>;
 
@@ -107,6 +108,18 @@ class Dialect extends SqliteDialect {
 	}
 }
 
+// SQLite does not wait for this lock, which processes that open a new file together all want.
+function switchToWal(file: BetterSqlite.Database): void {
+	const deadline = performance.now() + WAL_SWITCH_WAIT_MS;
+	for (;;) {
+		try {
+			return void file.pragma("journal_mode = WAL");
+		} catch (error) {
+			if (codeOf(error) !== "SQLITE_BUSY" || performance.now() > deadline) throw error;
+		}
+	}
+}
+
 function openFile(path: string): BetterSqlite.Database {
 	if (path !== IN_MEMORY) {
 		mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
@@ -114,7 +127,7 @@ function openFile(path: string): BetterSqlite.Database {
 		closeSync(openSync(path, "a", 0o600));
 	}
 	const file = new BetterSqlite(path);
-	file.pragma("journal_mode = WAL");
+	switchToWal(file);
 	// In WAL mode the default does not sync each commit, so a power cut could lose a pass.
 	file.pragma("synchronous = FULL");
 	file.pragma("secure_delete = ON");
