@@ -6,11 +6,8 @@ import { startFollowing, stopFollowing } from "./live";
 import { watchForNews } from "./news";
 import { currentLocale, usePreferences } from "./preferences";
 import { usePresence, watchPresence } from "./presence";
+import "./saved-stores";
 import { resume, useSignIn } from "./sign-in";
-
-// A saved store is loaded only if it exists by then, and a route's imports may not have run yet.
-import "./draft";
-import "./send-again";
 
 const CLOCK_TICK_MS = 1000;
 

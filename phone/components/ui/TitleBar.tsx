@@ -29,7 +29,7 @@ export function TitleBar({ title, leading, back, action }: TitleBarProps): React
 			icon="arrow-back-ios-new"
 			label={t("common.back")}
 			onPress={goBack}
-			style={styles.back}
+			style={[styles.back, cramped && styles.closeBack]}
 		/>
 	);
 	return (
@@ -65,8 +65,9 @@ const styles = StyleSheet.create({
 	wrapping: { flexWrap: "wrap", alignContent: "center" },
 	side: { flex: 1, minWidth: TOUCH + 8, alignItems: "flex-start" },
 	end: { alignItems: "flex-end" },
+	closeBack: { marginRight: -8 },
 	grows: { flexGrow: 1 },
-	besideBack: { flexGrow: 1, flexBasis: "70%", marginLeft: -8 },
+	besideBack: { flexGrow: 1, flexBasis: "70%" },
 	// The chevron's glyph has room at its left, which would push it off the margin.
 	back: { alignItems: "flex-start", marginLeft: -6 },
 });
