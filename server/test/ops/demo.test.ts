@@ -54,6 +54,14 @@ describe.skipIf(POSTGRES_URL)("the demo", () => {
 		expect(statSync(join(env.DATA_DIR, "demo/password.txt")).mode & 0o777).toBe(0o600);
 	});
 
+	test("under npm start, stops when npm's shell is ended", async () => {
+		const env = { ...(await newSite()), npm_lifecycle_event: "start" };
+		const demo = launch(["demo"], env, ["sh", "-c", '"$@"; exit', "sh"]);
+		const [, url] = await demo.printed(/App +(\S+)/);
+		await demo.stop("SIGTERM");
+		await expect(fetch(url)).rejects.toThrow("fetch failed");
+	});
+
 	test("keeps its data and password, and has passes again weeks later", async () => {
 		const env = await newSite();
 		const first = await openDemo(env);

@@ -8,7 +8,7 @@ import { holdList, MAKE_OVERDUE, PASSWORD, populate, query, textChannel } from "
 
 /** Two processes that start together on an empty database, and so race to migrate it. */
 async function twoInstances(settings: Env = {}) {
-	const env = { ...(await newSite()), ...settings };
+	const env = { ...(await newSite()), PUBLIC_URL: "http://localhost", ...settings };
 	const [one, two] = await Promise.all([serve(env), serve(env)]);
 	const either = (n: number) => (n % 2 ? one : two).url;
 	return { env, one, two, either, ...(await populate(env, one.url)) };
