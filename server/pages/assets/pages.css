@@ -308,6 +308,7 @@ form.search {
 /* Lists */
 .rows {
 	display: grid;
+	grid-template-columns: minmax(0, 1fr);
 	gap: 1.75rem;
 	padding-block: 0.5rem;
 }

@@ -47,7 +47,8 @@ export function residentListPages(site: Site, context: Context): void {
 							href={`/office/residents/${id}`}
 							aside={<AccountChip status={status} />}
 						>
-							<Facts of={[`Unit ${unit}`, email]} />
+							<Facts of={[`Unit ${unit}`]} />
+							<Facts of={[email]} />
 						</Row>
 					)}
 				</List>

@@ -7,7 +7,7 @@ import type { Sql } from "../../db/engine";
 import type { AccountRow } from "../../db/tables";
 import { readRoster, type RosterRow, type RowError } from "./read";
 
-const ROWS_AT_A_TIME = 100;
+const ROWS_AT_A_TIME = 50;
 
 interface Change {
 	person: Person;

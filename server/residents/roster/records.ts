@@ -5,7 +5,7 @@ import { Problem } from "../../core/problem";
 
 export const MOST_BYTES = 5 * 1024 * 1024;
 export const MOST_ROWS = 20_000;
-const PIECE_BYTES = 2048;
+const PIECE_BYTES = 1024;
 
 export interface CsvRecord {
 	/** As a spreadsheet counts: from 1, empty rows included. */
