@@ -9,11 +9,18 @@ export interface WordsProps extends TextProps {
 	centred?: boolean;
 }
 
+/** No line breaks inside a masked number, or begins with a separating dot. */
+function bindSpaces(text: ReactNode): ReactNode {
+	if (typeof text !== "string") return text;
+	return text.replaceAll("••• ", "•••\u00a0").replaceAll(" · ", "\u00a0· ");
+}
+
 export function Words({
 	size = "detail",
 	tone = "text",
 	centred,
 	style,
+	children,
 	...rest
 }: WordsProps): ReactNode {
 	const color = useColors()[tone];
@@ -21,7 +28,9 @@ export function Words({
 		<Text
 			{...rest}
 			style={[styles.wraps, sizes[size], { color }, centred && styles.centred, style]}
-		/>
+		>
+			{bindSpaces(children)}
+		</Text>
 	);
 }
 

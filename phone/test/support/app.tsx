@@ -1,7 +1,14 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { Picker } from "@react-native-picker/picker";
-import { act, cleanup, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import {
+	act,
+	cleanupAsync,
+	fireEvent,
+	render,
+	screen,
+	waitFor,
+} from "@testing-library/react-native";
 import { ExpoRoot } from "expo-router";
 import { getMockContext } from "expo-router/build/testing-library/mock-config";
 import path from "node:path";
@@ -30,7 +37,7 @@ export async function savedState() {
 
 /** As when the system ends the app: what was saved stays, and all else is forgotten. */
 export async function closeApp() {
-	cleanup();
+	await cleanupAsync();
 	const saved = await savedState();
 	const keychain = phone.keychain;
 	phone.keychain = new Map();
