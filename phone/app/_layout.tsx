@@ -1,6 +1,7 @@
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
+import { layer, PRESENTATION } from "@/device/layers";
 import { useColors, useTheme } from "@/hooks/useColors";
 import { launch } from "@/stores/launch";
 import { useSignIn } from "@/stores/sign-in";
@@ -25,9 +26,11 @@ export default function RootLayout(): ReactNode {
 		<>
 			<StatusBar style={theme === "dark" ? "light" : "dark"} />
 			<Stack
+				screenLayout={layer}
 				screenOptions={{
 					headerShown: false,
 					animation: "none",
+					presentation: PRESENTATION,
 					contentStyle: { backgroundColor: page },
 				}}
 			>

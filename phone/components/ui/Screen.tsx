@@ -1,6 +1,6 @@
-import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect } from "react";
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from "react-native";
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { nameWindow } from "@/device/surroundings";
 import { useColors } from "@/hooks/useColors";
@@ -21,13 +21,10 @@ interface Props extends TitleBarProps {
 export function Screen({ list, tab, footer, children, ...bar }: Props): ReactNode {
 	const { page } = useColors();
 	const { bottom, left, right } = useSafeAreaInsets();
-	const focused = useIsFocused();
 	// With very large text a title can fill the screen, so it scrolls away with the rest.
 	const titleScrolls = useCramped() && !list;
 
-	useEffect(() => {
-		if (focused) nameWindow(bar.title);
-	}, [focused, bar.title]);
+	useFocusEffect(useCallback(() => nameWindow(bar.title), [bar.title]));
 
 	return (
 		<View
@@ -40,8 +37,6 @@ export function Screen({ list, tab, footer, children, ...bar }: Props): ReactNod
 					paddingLeft: left,
 					paddingRight: right,
 				},
-				// A browser would let Tab reach the controls of a tab that is not showing.
-				Platform.OS === "web" && !focused && styles.hidden,
 			]}
 		>
 			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
@@ -63,7 +58,6 @@ export function Screen({ list, tab, footer, children, ...bar }: Props): ReactNod
 const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	grows: { flexGrow: 1 },
-	hidden: { display: "none" },
 	column: { alignSelf: "center", width: "100%", maxWidth: COLUMN_WIDTH },
 	content: { paddingHorizontal: MARGIN, paddingTop: 8, paddingBottom: 16, gap: 20 },
 	footer: { paddingHorizontal: MARGIN, paddingTop: 8, paddingBottom: 16, gap: 10 },
