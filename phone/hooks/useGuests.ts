@@ -12,6 +12,8 @@ export function useGuests(): readonly Guest[] {
 	const { undoable, goneIds } = useDeletions();
 	return useMemo(() => {
 		const hidden = new Set([...goneIds, ...undoable.map(({ id }) => id)]);
+		// The same array for every screen, so that they share what is worked out for it.
+		if (guests && hidden.size === 0) return guests;
 		return (guests ?? []).filter(({ id }) => !hidden.has(id));
 	}, [guests, undoable, goneIds]);
 }

@@ -29,13 +29,27 @@ export function searchGuests(guests: readonly Guest[], typed: string): readonly 
 	);
 }
 
+// Worked out once for each list, so that a row need not compare itself with every guest.
+const endingIndexes = new WeakMap<readonly Guest[], Map<string | undefined, Guest[]>>();
+
+function guestsEndingIn(ending: string, guests: readonly Guest[]): Guest[] {
+	let index = endingIndexes.get(guests);
+	if (!index) {
+		endingIndexes.set(guests, (index = new Map()));
+		for (const guest of guests) {
+			const key = guest.mobile?.slice(-4);
+			if (!index.has(key)) index.set(key, []);
+			index.get(key)?.push(guest);
+		}
+	}
+	return index.get(ending) ?? [];
+}
+
 /** Masked, unless that would make two guests look the same. */
 export function shownMobile({ id, name, mobile }: Guest, guests: readonly Guest[]): string | null {
 	if (!mobile) return null;
-	const ending = mobile.slice(-4);
-	const hasDouble = guests.some(
-		(other) =>
-			other.mobile?.endsWith(ending) && other.id !== id && nameKey(other.name) === nameKey(name),
+	const hasDouble = guestsEndingIn(mobile.slice(-4), guests).some(
+		(other) => other.id !== id && nameKey(other.name) === nameKey(name),
 	);
 	return hasDouble ? formatPhoneNumber(mobile) : maskPhoneNumber(mobile);
 }

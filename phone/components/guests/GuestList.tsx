@@ -46,10 +46,12 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 				</View>
 			)}
 			<FlatList
+				// A new search starts at the top, and draws one screenful before the rest.
+				key={query}
 				data={found}
 				keyExtractor={({ id }) => id}
 				initialNumToRender={8}
-				windowSize={5}
+				windowSize={3}
 				keyboardShouldPersistTaps="handled"
 				ListEmptyComponent={
 					<View style={styles.empty}>{loaded ? nothing : <WaitingForSync />}</View>

@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GuestLine } from "@/components/guests/GuestLine";
@@ -28,7 +28,7 @@ export function useRoomForGuests(): number {
 	return HEIGHTS_FOR_ROWS.filter((needed) => height >= needed).length;
 }
 
-function RecentGuest(row: GuestRowProps): ReactNode {
+const RecentGuest = memo(function RecentGuest(row: GuestRowProps): ReactNode {
 	const { guest, mobile } = row;
 	const { t } = useTranslation();
 	const texting =
@@ -40,7 +40,7 @@ function RecentGuest(row: GuestRowProps): ReactNode {
 			<SendAgainButton {...row} />
 		</GuestLine>
 	);
-}
+});
 
 export function RecentGuests({ most }: { most: number }): ReactNode {
 	const { t } = useTranslation();
