@@ -24,6 +24,9 @@ try {
 
 	const page = await browser.newPage({ ...PHONE, baseURL: server.url, deviceScaleFactor: 2 });
 	await setPhoneClock(page, NOW);
+	page.on("pageerror", (error) => {
+		throw error;
+	});
 	const app = new App(page, resident.email);
 
 	async function shoot(name: string, landmark: string) {

@@ -129,7 +129,7 @@ test("a text that fails leaves the message for the resident to send", async ({
 	});
 	await app.signIn();
 	await app.passRow("Dana Ruiz").click();
-	await expect(app.text(/^Couldn't text ••• 4567/)).toBeVisible();
+	await expect(app.text(/^Couldn't text •••\s4567/)).toBeVisible();
 	await page.evaluate(() => Object.defineProperty(navigator, "share", { value: undefined }));
 	await app.button("Share by text").click();
 
