@@ -16,7 +16,10 @@ export async function backup(file: string): Promise<void> {
 		onProgress,
 		signal: stopping.signal,
 	})
-		.catch((error) => Promise.reject(explainFileError(error, `write ${file}`)))
+		.catch((error) => {
+			if (stopping.signal.aborted) throw new Error("Stopped. No backup was written.");
+			throw explainFileError(error, `write ${file}`);
+		})
 		.finally(engine.close);
 	console.log(`Backed up ${rowsIn(count)} to ${file}.`);
 }
