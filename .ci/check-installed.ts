@@ -5,7 +5,7 @@ import { execFileSync, spawn } from "node:child_process";
 import { once } from "node:events";
 import { existsSync, mkdtempSync, readdirSync } from "node:fs";
 import { join, relative } from "node:path";
-import { ROOT } from "./checkout.js";
+import { ROOT } from "../scripts/checkout.js";
 
 const folder = process.argv[2]!;
 const command = join(folder, "node_modules/.bin/guest-pass");

@@ -5,7 +5,7 @@ import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } fr
 import { tmpdir } from "node:os";
 import { basename, join } from "node:path";
 import { packages } from "../package-lock.json";
-import { ROOT } from "./checkout.js";
+import { ROOT } from "../scripts/checkout.js";
 
 const APP_ID = "com.example.passes";
 const HOST = "passes.example.com";
