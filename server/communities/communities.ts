@@ -96,7 +96,7 @@ export function changeCommunity(
 	typed: z.infer<typeof communityChangesSchema>,
 ): Promise<Community> {
 	return db.transact(async (tx) => {
-		const changes = { ...typed, id: community.id };
+		const changes = { ...typed };
 		if (typed.securityPhone !== undefined) {
 			changes.securityPhone = readSecurityPhone(
 				typed.securityPhone,
@@ -105,7 +105,7 @@ export function changeCommunity(
 		}
 		const changed = await tx.sql
 			.updateTable("communities")
-			.set(changes)
+			.set(({ ref }) => ({ ...changes, name: changes.name ?? ref("name") }))
 			.where("id", "=", community.id)
 			.returningAll()
 			.executeTakeFirstOrThrow();

@@ -61,7 +61,7 @@ export function changePassType(
 		tx.signal(community.id);
 		return tx.sql
 			.updateTable("passTypes")
-			.set({ ...changes, id })
+			.set(({ ref }) => ({ ...changes, label: changes.label ?? ref("label") }))
 			.where("id", "=", id)
 			.where("communityId", "=", community.id)
 			.returningAll()
