@@ -37,15 +37,16 @@ function translate(error: unknown): unknown {
 }
 
 class Compiler extends PostgresQueryCompiler {
-	// With the list as one parameter, the statement is the same whatever the list's length.
+	// With a list of texts as one parameter, the statement is the same whatever the list's length.
+	// The subquery hides that length, or PostgreSQL would plan the statement again on every call.
 	protected override visitBinaryOperation(node: BinaryOperationNode): void {
 		const { leftOperand, operator, rightOperand } = node;
 		const isIn = OperatorNode.is(operator) && operator.operator === "in";
 		if (!isIn || !PrimitiveValueListNode.is(rightOperand)) return super.visitBinaryOperation(node);
 		this.visitNode(leftOperand);
-		this.append(" = any(");
+		this.append(" = any((select ");
 		this.appendValue(rightOperand.values);
-		this.append(")");
+		this.append("::text[])::text[])");
 	}
 }
 

@@ -22,6 +22,8 @@ import type { Tables } from "./tables";
 
 export const IN_MEMORY = ":memory:";
 const OTHER_WRITERS_CHECK_MS = 250;
+// Four times the default, so that a page which many commits change is copied back less often.
+const CHECKPOINT_PAGES = 4000;
 const WAL_SWITCH_WAIT_MS = 5000;
 
 type Row = Record<string, unknown>;
@@ -131,6 +133,9 @@ function openFile(path: string): BetterSqlite.Database {
 	// In WAL mode the default does not sync each commit, so a power cut could lose a pass.
 	file.pragma("synchronous = FULL");
 	file.pragma("secure_delete = ON");
+	// An insert of several rows keeps an undo journal, which would otherwise spill to a file.
+	file.pragma("temp_store = MEMORY");
+	file.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
 	return file;
 }
 

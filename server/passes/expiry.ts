@@ -1,17 +1,20 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { type CalendarDate, OPEN_STATUSES } from "@guest-pass/rules";
+import { sql } from "kysely";
 import { listCommunities } from "../communities/communities";
 import { type Context, todayIn } from "../core/context";
 import { selectPasses } from "./store";
 import { movePass } from "./transitions";
 
 const PASSES_AT_A_TIME = 50;
+// Written into the statement, so that the planner can tell how few passes are open.
+const OPEN_LITERALS = OPEN_STATUSES.map((status) => sql.lit(status));
 
 function expireSome(context: Context, communityId: string, today: CalendarDate): Promise<number> {
 	return context.db.transact(async (tx) => {
 		const overdue = await selectPasses(tx.sql)
 			.where("passes.communityId", "=", communityId)
-			.where("status", "in", OPEN_STATUSES)
+			.where("status", "in", OPEN_LITERALS)
 			.where("endDate", "<", today)
 			.limit(PASSES_AT_A_TIME)
 			.forNoKeyUpdate("passes")
