@@ -1,5 +1,6 @@
 import { type CalendarDate, type CommunityDay, DAY_MS } from "@guest-pass/rules";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
+import { format } from "date-fns/format";
+import { toZonedTime } from "date-fns-tz/toZonedTime";
 import type { Instant } from "../db/tables";
 
 /** Milliseconds since 1970. The server's only source of time. */
@@ -13,8 +14,13 @@ export function instant(ms: number): Instant {
 	return new Date(ms).toISOString();
 }
 
+// date-fns-tz's own formatInTimeZone imports all of date-fns, which slows every start.
+export function formatIn(timezone: string, time: number | Instant, pattern: string): string {
+	return format(toZonedTime(time, timezone), pattern);
+}
+
 function dateIn(timezone: string, ms: number): CalendarDate {
-	return formatInTimeZone(ms, timezone, "yyyy-MM-dd");
+	return formatIn(timezone, ms, "yyyy-MM-dd");
 }
 
 // Searched for, since a change of clocks can skip or repeat midnight itself.
