@@ -1,5 +1,7 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { DAY_MS } from "@guest-pass/rules";
 import ipaddr from "ipaddr.js";
+import pLimit from "p-limit";
 import { instant } from "../core/clock";
 import type { Context } from "../core/context";
 import { checkEach, countEach, type Tally, throwAnyRefusal, uncountEach } from "../core/limits";
@@ -13,6 +15,9 @@ import { inTurn, verifyPassword } from "./passwords";
 import type { Grant } from "./tokens";
 
 const ADDRESS_KNOWN_MS = 365 * DAY_MS;
+
+// Otherwise a burst of sign-ins would queue all of its queries ahead of the gate's.
+const fewAtATime = pLimit(2);
 
 export interface SignInAttempt {
 	realm: Realm;
@@ -75,9 +80,13 @@ export async function signIn<Granted>(
 	attempt: SignInAttempt,
 	grant: Grant<Granted>,
 ): Promise<Granted> {
-	const account = await findByEmail(db.sql, attempt.realm, attempt.email);
-	const tallies = await talliesFor(db.sql, attempt, account?.id);
-	throwAnyRefusal(await checkEach(db.sql, tallies, clock()));
+	const { account, tallies } = await fewAtATime(async () => {
+		await nextTurn();
+		const account = await findByEmail(db.sql, attempt.realm, attempt.email);
+		const tallies = await talliesFor(db.sql, attempt, account?.id);
+		throwAnyRefusal(await checkEach(db.sql, tallies, clock()));
+		return { account, tallies };
+	});
 
 	return inTurn(async () => {
 		// A try counts as failed until it proves otherwise, so that tries sent together gain nothing.
