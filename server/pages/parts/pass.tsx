@@ -1,6 +1,6 @@
 import { formatDateRange } from "@guest-pass/rules";
-import { formatInTimeZone } from "date-fns-tz/formatInTimeZone";
 import type { VNode } from "preact";
+import { formatIn } from "../../core/clock";
 import type { Caller } from "../../core/context";
 import type { StaffPass } from "../../passes/staff-view";
 import { Facts } from "./list";
@@ -17,7 +17,7 @@ export function hostFacts({ displayName, unit, status }: StaffPass["host"]): (st
 
 /** "Mar 10, 2027 at 9:41 AM", on the community's clocks. */
 export function formatMoment(moment: string | number, { community }: Caller): string {
-	return formatInTimeZone(moment, community.timezone, "MMM d, yyyy 'at' h:mm a");
+	return formatIn(community.timezone, moment, "MMM d, yyyy 'at' h:mm a");
 }
 
 export function PassFacts({ pass, today }: { pass: StaffPass; today: string }): VNode {
