@@ -1,5 +1,6 @@
 import {
 	type BinaryOperationNode,
+	InsertQueryNode,
 	Kysely,
 	OperatorNode,
 	PostgresDialect,
@@ -8,6 +9,7 @@ import {
 	PrimitiveValueListNode,
 	type QueryCompiler,
 	sql,
+	type ValuesNode,
 } from "kysely";
 import pg from "pg";
 import { DatabaseUnavailable, type Engine, StorageFull } from "./engine";
@@ -15,9 +17,8 @@ import { relaySignals } from "./postgres-signals";
 import type { Tables } from "./tables";
 
 const SCHEMA_LOCK = 0x6775657374;
-// A named statement stays on each connection for good, so rare and huge ones go unnamed.
+// A named statement stays on each connection for good, so only so many are named.
 const MOST_NAMED_STATEMENTS = 500;
-const MOST_NAMED_PARAMETERS = 1100;
 
 const UNIQUE_VIOLATION = "23505";
 const DEADLOCK = "40P01";
@@ -48,6 +49,25 @@ class Compiler extends PostgresQueryCompiler {
 		this.appendValue(rightOperand.values);
 		this.append("::text[])::text[])");
 	}
+
+	// Likewise with an insert's rows as one parameter, which is also far less to send and to bind.
+	protected override visitValues(node: ValuesNode): void {
+		const insert = this.parentNode;
+		if (!insert || !InsertQueryNode.is(insert) || !node.values.every(PrimitiveValueListNode.is)) {
+			return super.visitValues(node);
+		}
+		const columns = insert.columns!;
+		const rows = node.values.map(({ values }) =>
+			Object.fromEntries(columns.map(({ column }, index) => [column.name, values[index]])),
+		);
+		this.append("select ");
+		this.compileList(columns);
+		this.append(" from json_populate_recordset(null::");
+		this.visitNode(insert.into!);
+		this.append(", ");
+		this.appendValue(JSON.stringify(rows));
+		this.append(")");
+	}
 }
 
 class Dialect extends PostgresDialect {
@@ -75,8 +95,7 @@ export function openPostgres(url: string): Engine {
 
 	const names = new Map<string, string>();
 	function nameOf(text: string, values: readonly unknown[]): string | undefined {
-		const worthNaming = values.length > 0 && values.length <= MOST_NAMED_PARAMETERS;
-		if (worthNaming && !names.has(text) && names.size < MOST_NAMED_STATEMENTS) {
+		if (values.length > 0 && !names.has(text) && names.size < MOST_NAMED_STATEMENTS) {
 			names.set(text, `s${names.size}`);
 		}
 		return names.get(text);
