@@ -14,7 +14,6 @@ import { sendProblem } from "../http/errors";
 import { pages } from "../pages/pages";
 import { drainOnClose } from "./draining";
 import { jsonApi } from "./json-api";
-import { describeApi } from "./openapi";
 import type { Settings } from "./settings";
 
 const JSON_BODY_LIMIT = 16 * 1024;
@@ -73,7 +72,13 @@ export async function buildApp(
 	server.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
 	logRequests(server);
 
-	await describeApi(server, context);
+	// Made on first use, since its libraries are slow to load.
+	let description: Promise<object> | undefined;
+	server.get(
+		"/openapi.json",
+		{ config: { access: "anyone" } },
+		() => (description ??= import("./openapi").then(({ describeApi }) => describeApi(context))),
+	);
 	await server.register(async (api) => jsonApi(api, context));
 	await server.register((scope) => pages(scope, context, { webRoot, appIds: settings.appIds }));
 	return { server, routes };

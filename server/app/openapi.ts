@@ -1,10 +1,12 @@
 import swagger from "@fastify/swagger";
 import { problemSchema } from "@guest-pass/rules";
+import Fastify from "fastify";
 import { jsonSchemaTransform, jsonSchemaTransformObject } from "fastify-type-provider-zod";
 import * as z from "zod";
 import { version } from "../../package.json";
 import type { Context } from "../core/context";
-import type { Api } from "../http/api";
+import { compileSerializer, compileValidator } from "../http/compilers";
+import { jsonApi } from "./json-api";
 
 const PROBLEM = {
 	description: "An RFC 9457 problem",
@@ -12,12 +14,16 @@ const PROBLEM = {
 };
 z.globalRegistry.add(problemSchema, { id: "Problem" });
 
-/** Describes the routes that are added after it and have a summary, from their own schemas. */
-export async function describeApi(app: Api, context: Context): Promise<void> {
+/** Describes the JSON routes from their own schemas, by adding them to a server that never listens. */
+export async function describeApi(context: Context): Promise<object> {
+	const app = Fastify();
+	app.setValidatorCompiler(compileValidator);
+	app.setSerializerCompiler(compileSerializer);
 	await app.register(swagger, {
 		openapi: {
 			openapi: "3.1.0",
 			info: { title: "Guest Pass", version },
+			servers: [{ url: context.publicUrl }],
 			components: { securitySchemes: { bearer: { type: "http", scheme: "bearer" } } },
 		},
 		transform(document) {
@@ -25,7 +31,6 @@ export async function describeApi(app: Api, context: Context): Promise<void> {
 			const access = route.config?.access ?? "anyone";
 			const described = {
 				...schema,
-				hide: !schema.summary,
 				tags: [access],
 				security: access === "anyone" ? [] : [{ bearer: [] }],
 				response: { ...(schema.response as object), default: PROBLEM },
@@ -34,8 +39,7 @@ export async function describeApi(app: Api, context: Context): Promise<void> {
 		},
 		transformObject: jsonSchemaTransformObject,
 	});
-	app.get("/openapi.json", { config: { access: "anyone" } }, async () => ({
-		...app.swagger(),
-		servers: [{ url: context.publicUrl }],
-	}));
+	await app.register(async (api) => jsonApi(api, context));
+	await app.ready();
+	return app.swagger();
 }
