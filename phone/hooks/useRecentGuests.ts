@@ -30,5 +30,8 @@ export function useRecentGuests(): Guest[] {
 	const free = !held.inView || held.rows.length === 0 || held.today !== today;
 	if (held.inView !== inView || (free && held.rows !== best)) hold({ rows: best, today, inView });
 
-	return held.rows.map((row) => guests.find(({ id }) => id === row.id) ?? row);
+	return useMemo(
+		() => held.rows.map((row) => guests.find(({ id }) => id === row.id) ?? row),
+		[held.rows, guests],
+	);
 }

@@ -1,12 +1,12 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { FlatList, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Icon } from "@/components/ui/Icon";
 import { TextField } from "@/components/ui/TextField";
 import { MARGIN } from "@/components/ui/theme";
 import { WaitingForSync } from "@/components/ui/Waiting";
 import { Words } from "@/components/ui/Words";
+import { SwipeArea } from "@/device/Swipeable";
 import { useGuestIdsWithPassToday, useGuests } from "@/hooks/useGuests";
 import { useSendAgain } from "@/hooks/useSendAgain";
 import { searchGuests, shownMobile } from "@/stores/guest-lists";
@@ -30,7 +30,7 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 		</Words>
 	);
 	return (
-		<GestureHandlerRootView style={styles.fill}>
+		<SwipeArea style={styles.fill}>
 			{guests.length > 0 && (
 				<View style={styles.search}>
 					<TextField
@@ -70,7 +70,7 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 				<SendAgainStatus />
 			</View>
 			<DeletionStatus />
-		</GestureHandlerRootView>
+		</SwipeArea>
 	);
 }
 
