@@ -1,15 +1,20 @@
-import { verdictOn } from "@guest-pass/rules";
+import { type CalendarDate, verdictOn } from "@guest-pass/rules";
 import { instant } from "../core/clock";
 import { type Account, type Caller, type Context, todayIn } from "../core/context";
 import { newId } from "../core/ids";
 import { Problem } from "../core/problem";
 import type { Transaction } from "../db/database";
-import type { EntryRow } from "../db/tables";
+import type { EntryRow, PassRow } from "../db/tables";
 import { recordVisit } from "../guests/guests";
 import { answerRepeat, idempotencyColumns } from "../passes/idempotency";
 import { readStaffPass, type StaffPass } from "../passes/staff-view";
 import { lockPass, requireReach, savePass } from "../passes/store";
 import { movePass } from "../passes/transitions";
+
+function requireValid(pass: PassRow, today: CalendarDate): void {
+	const verdict = verdictOn(pass, today);
+	if (verdict !== "valid") throw new Problem(409, verdict);
+}
 
 async function findEntry(
 	tx: Transaction,
@@ -49,8 +54,7 @@ export function admit(
 		const nowMs = context.clock();
 		const now = instant(nowMs);
 		const today = todayIn(community, nowMs);
-		const verdict = verdictOn(pass, today);
-		if (verdict !== "valid") throw new Problem(409, verdict);
+		requireValid(pass, today);
 
 		await tx.sql
 			.insertInto("entries")
@@ -91,8 +95,7 @@ export function markUsed(
 		const pass = requireReach(account, await lockPass(tx, id));
 		const nowMs = context.clock();
 		const today = todayIn(community, nowMs);
-		const verdict = verdictOn(pass, today);
-		if (verdict !== "valid") throw new Problem(409, verdict);
+		requireValid(pass, today);
 		const changes = { usedAt: instant(nowMs), gateDate: today, dismissed: false };
 		await movePass(context, tx, pass, { action: "use", today, changes });
 		return readStaffPass(context, tx.sql, account, id);
