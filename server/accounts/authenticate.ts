@@ -4,10 +4,11 @@ import { instant } from "../core/clock";
 import type { Caller, Context } from "../core/context";
 import { Problem, unauthorized } from "../core/problem";
 import { digest } from "../core/secrets";
+import { prepared } from "../db/prepared";
 import type { Access } from "../http/api";
 
-const findCaller = batched<string, Caller | undefined>(async ({ db, clock }, hashes) => {
-	const rows = await db.sql
+const findTokens = prepared((sql, { hashes }: { hashes: string[] }) =>
+	sql
 		.selectFrom("tokens as t")
 		.innerJoin("accounts as a", "a.id", "t.accountId")
 		.innerJoin("communities as c", "c.id", "a.communityId")
@@ -23,8 +24,11 @@ const findCaller = batched<string, Caller | undefined>(async ({ db, clock }, has
 			"a.locale",
 		])
 		.select(["c.name", "c.securityPhone", "c.timezone", "c.country", "c.maxPassDays"])
-		.where("t.accessHash", "in", hashes)
-		.execute();
+		.where("t.accessHash", "in", hashes),
+);
+
+const findCaller = batched<string, Caller | undefined>(async ({ db, clock }, hashes) => {
+	const rows = await findTokens(db.sql, { hashes });
 	const now = instant(clock());
 	return hashes.map((hash) => {
 		const row = rows.find(({ accessHash }) => accessHash === hash);

@@ -5,6 +5,7 @@ import { newId } from "../core/ids";
 import { notFound } from "../core/problem";
 import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
+import { prepared } from "../db/prepared";
 
 const STARTER_TYPES = [
 	{ label: "Day visitor", multiDay: false, requiresApproval: false },
@@ -25,14 +26,13 @@ export const passTypeChangesSchema = z
 	.object({ label, multiDay: z.boolean(), requiresApproval: z.boolean(), active: z.boolean() })
 	.partial();
 
+const findTypes = prepared((sql, { communityIds }: { communityIds: string[] }) =>
+	sql.selectFrom("passTypes").selectAll().where("communityId", "in", communityIds).orderBy("id"),
+);
+
 /** Active and retired types alike, oldest first. */
 export function listPassTypes(sql: Sql, communityIds: string[]): Promise<PassType[]> {
-	return sql
-		.selectFrom("passTypes")
-		.selectAll()
-		.where("communityId", "in", communityIds)
-		.orderBy("id")
-		.execute();
+	return findTypes(sql, { communityIds });
 }
 
 export async function addStarterPassTypes(tx: Transaction, communityId: string): Promise<void> {

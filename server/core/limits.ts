@@ -1,6 +1,7 @@
 import { DAY_MS, type ProblemCode } from "@guest-pass/rules";
 import type { Sql } from "../db/engine";
-import type { CounterRow } from "../db/tables";
+import { prepared } from "../db/prepared";
+import type { CounterRow, Instant } from "../db/tables";
 import { HOUR_MS, instant, MINUTE_MS, SECOND_MS } from "./clock";
 import { Problem } from "./problem";
 
@@ -52,6 +53,39 @@ function refusals(
 	});
 }
 
+const addCounts = prepared(
+	(sql, { firstCounts, now }: { firstCounts: CounterRow[]; now: Instant }) =>
+		sql
+			.insertInto("counters")
+			.values(firstCounts)
+			.onConflict((conflict) =>
+				conflict.columns(["subject", "scope"]).doUpdateSet((eb) => {
+					const whenLive = eb.case().when("counters.expiresAt", ">", now);
+					return {
+						count: whenLive
+							.then(eb("counters.count", "+", 1))
+							.else(1)
+							.end(),
+						expiresAt: whenLive
+							.then(eb.ref("counters.expiresAt"))
+							.else(eb.ref("excluded.expiresAt"))
+							.end(),
+					};
+				}),
+			)
+			.returningAll(),
+);
+
+const readCounts = prepared(
+	(sql, { subjects, scopes, now }: { subjects: string[]; scopes: string[]; now: Instant }) =>
+		sql
+			.selectFrom("counters")
+			.selectAll()
+			.where("subject", "in", subjects)
+			.where("scope", "in", scopes)
+			.where("expiresAt", ">", now),
+);
+
 /** Adds one to each tally, and gives a refusal for each that is now past its limit. */
 export async function countEach(
 	sql: Sql,
@@ -59,33 +93,13 @@ export async function countEach(
 	nowMs: number,
 ): Promise<(Problem | null)[]> {
 	if (tallies.length === 0) return [];
-	const now = instant(nowMs);
 	const firstCounts = tallies.map((tally) => ({
 		subject: tally.subject,
 		scope: scopeOf(tally),
 		count: 1,
 		expiresAt: instant(nowMs + LIMITS[tally.limit].windowMs),
 	}));
-	const rows = await sql
-		.insertInto("counters")
-		.values(firstCounts)
-		.onConflict((conflict) =>
-			conflict.columns(["subject", "scope"]).doUpdateSet((eb) => {
-				const whenLive = eb.case().when("counters.expiresAt", ">", now);
-				return {
-					count: whenLive
-						.then(eb("counters.count", "+", 1))
-						.else(1)
-						.end(),
-					expiresAt: whenLive
-						.then(eb.ref("counters.expiresAt"))
-						.else(eb.ref("excluded.expiresAt"))
-						.end(),
-				};
-			}),
-		)
-		.returningAll()
-		.execute();
+	const rows = await addCounts(sql, { firstCounts, now: instant(nowMs) });
 	return refusals(tallies, rows, nowMs, 0);
 }
 
@@ -95,14 +109,11 @@ export async function checkEach(
 	tallies: Tally[],
 	nowMs: number,
 ): Promise<(Problem | null)[]> {
-	const subjects = tallies.map(({ subject }) => subject);
-	const rows = await sql
-		.selectFrom("counters")
-		.selectAll()
-		.where("subject", "in", subjects)
-		.where("scope", "in", tallies.map(scopeOf))
-		.where("expiresAt", ">", instant(nowMs))
-		.execute();
+	const rows = await readCounts(sql, {
+		subjects: tallies.map(({ subject }) => subject),
+		scopes: tallies.map(scopeOf),
+		now: instant(nowMs),
+	});
 	return refusals(tallies, rows, nowMs, 1);
 }
 

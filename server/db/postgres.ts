@@ -14,6 +14,7 @@ import {
 import pg from "pg";
 import { DatabaseUnavailable, type Engine, StorageFull } from "./engine";
 import { relaySignals } from "./postgres-signals";
+import { slotIn } from "./prepared";
 import type { Tables } from "./tables";
 
 const SCHEMA_LOCK = 0x6775657374;
@@ -46,7 +47,7 @@ class Compiler extends PostgresQueryCompiler {
 		if (!isIn || !PrimitiveValueListNode.is(rightOperand)) return super.visitBinaryOperation(node);
 		this.visitNode(leftOperand);
 		this.append(" = any((select ");
-		this.appendValue(rightOperand.values);
+		this.appendValue(slotIn(rightOperand) ?? rightOperand.values);
 		this.append("::text[])::text[])");
 	}
 
@@ -65,7 +66,7 @@ class Compiler extends PostgresQueryCompiler {
 		this.append(" from json_populate_recordset(null::");
 		this.visitNode(insert.into!);
 		this.append(", ");
-		this.appendValue(JSON.stringify(rows));
+		this.appendValue(slotIn(node.values[0])?.asJson() ?? JSON.stringify(rows));
 		this.append(")");
 	}
 }

@@ -4,7 +4,9 @@ import BetterSqlite from "better-sqlite3";
 import {
 	CompiledQuery,
 	type DatabaseConnection,
+	type InsertQueryNode,
 	Kysely,
+	type PrimitiveValueListNode,
 	type QueryCompiler,
 	type SelectModifierNode,
 	sql,
@@ -14,9 +16,11 @@ import {
 	SqliteQueryCompiler,
 	type SqliteStatement,
 	type TransactionSettings,
+	type ValuesNode,
 } from "kysely";
 import { LRUCache } from "lru-cache";
 import { DatabaseUnavailable, type Engine, StorageFull } from "./engine";
+import { slotIn } from "./prepared";
 import { Signals } from "./signals";
 import type { Tables } from "./tables";
 
@@ -67,6 +71,25 @@ class Compiler extends SqliteQueryCompiler {
 	// Row locks are dropped: a transaction here already holds the only write lock.
 	protected override visitSelectModifier(node: SelectModifierNode): void {
 		if (node.modifier === "Distinct") super.visitSelectModifier(node);
+	}
+
+	protected override visitPrimitiveValueList(node: PrimitiveValueListNode): void {
+		const slot = slotIn(node);
+		if (!slot) return super.visitPrimitiveValueList(node);
+		this.append("(select value from json_each(");
+		this.appendValue(slot.asJson());
+		this.append("))");
+	}
+
+	protected override visitValues(node: ValuesNode): void {
+		const slot = slotIn(node.values[0]);
+		if (!slot) return super.visitValues(node);
+		const { columns } = this.parentNode as InsertQueryNode;
+		this.append(`select ${columns!.map(({ column }) => `value ->> '$.${column.name}'`)}`);
+		this.append(" from jsonb_each(");
+		this.appendValue(slot.asJson());
+		// Without a WHERE, SQLite would read an ON CONFLICT that follows as the ON of a join.
+		this.append(") where true");
 	}
 }
 

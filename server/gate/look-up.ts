@@ -4,6 +4,7 @@ import { batched } from "../core/batching";
 import { type Caller, type Context, todayIn } from "../core/context";
 import { checkEach, countEach, type Tally, throwAnyRefusal } from "../core/limits";
 import { notFound, type Problem } from "../core/problem";
+import { prepared } from "../db/prepared";
 import {
 	type HostedPass,
 	hostSchema,
@@ -25,6 +26,10 @@ function missesOf({ account }: Caller): Tally {
 	return { limit: "missedCodes", subject: account.id };
 }
 
+const findByCodes = prepared((sql, { codes }: { codes: string[] }) =>
+	selectHostedPasses(sql).where("passes.code", "in", codes),
+);
+
 // Past the limit a right code is refused too, or guessing could simply go on.
 const findCode = batched<{ caller: Caller; code: string }, HostedPass | undefined>(
 	async ({ db, clock }, lookUps) => {
@@ -34,13 +39,7 @@ const findCode = batched<{ caller: Caller; code: string }, HostedPass | undefine
 				lookUps.map(({ caller }) => missesOf(caller)),
 				clock(),
 			),
-			selectHostedPasses(db.sql)
-				.where(
-					"passes.code",
-					"in",
-					lookUps.map(({ code }) => code),
-				)
-				.execute(),
+			findByCodes(db.sql, { codes: lookUps.map(({ code }) => code) }),
 		]);
 		return lookUps.map(
 			({ caller, code }, index): Problem | HostedPass | undefined =>

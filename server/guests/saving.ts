@@ -1,6 +1,7 @@
 import { matchGuest, nameKey, type PassDetails } from "@guest-pass/rules";
 import { newId } from "../core/ids";
 import type { Transaction } from "../db/database";
+import { prepared } from "../db/prepared";
 import type { GuestRow, Instant } from "../db/tables";
 
 export interface Invitation {
@@ -10,24 +11,48 @@ export interface Invitation {
 	guest?: GuestRow | undefined;
 }
 
+const findByIds = prepared((sql, { ids }: { ids: string[] }) =>
+	sql.selectFrom("guests").selectAll().where("id", "in", ids),
+);
+
+const findAlike = prepared(
+	(sql, { residentIds, keys, mobiles }: Record<"residentIds" | "keys" | "mobiles", string[]>) =>
+		sql
+			.selectFrom("guests")
+			.selectAll()
+			.where("residentId", "in", residentIds)
+			.where((eb) => eb("nameKey", "in", keys).or("mobile", "in", mobiles))
+			.orderBy("lastInvitedAt", "desc")
+			.orderBy("id", "desc"),
+);
+
+const saveRows = prepared((sql, { rows }: { rows: GuestRow[] }) =>
+	sql
+		.insertInto("guests")
+		.values(rows)
+		.onConflict((conflict) =>
+			conflict.column("id").doUpdateSet(({ ref }) => ({
+				name: ref("excluded.name"),
+				nameKey: ref("excluded.nameKey"),
+				mobile: ref("excluded.mobile"),
+				lastPassTypeId: ref("excluded.lastPassTypeId"),
+				lastTextRequested: ref("excluded.lastTextRequested"),
+				lastInvitedAt: ref("excluded.lastInvitedAt"),
+			})),
+		),
+);
+
 export async function findGuests(tx: Transaction, ids: string[]): Promise<GuestRow[]> {
-	if (ids.length === 0) return [];
-	return tx.sql.selectFrom("guests").selectAll().where("id", "in", ids).execute();
+	return ids.length === 0 ? [] : findByIds(tx.sql, { ids });
 }
 
 async function findCandidates(tx: Transaction, invitations: Invitation[]): Promise<GuestRow[]> {
 	if (invitations.length === 0) return [];
-	const residentIds = invitations.map(({ residentId }) => residentId);
-	const keys = invitations.map(({ details }) => nameKey(details.guestName));
-	const mobiles = invitations.flatMap(({ details }) => details.guestMobile ?? []);
-	return tx.sql
-		.selectFrom("guests")
-		.selectAll()
-		.where("residentId", "in", residentIds)
-		.where((eb) => eb("nameKey", "in", keys).or("mobile", "in", mobiles))
-		.orderBy("lastInvitedAt", "desc")
-		.orderBy("id", "desc")
-		.execute();
+	return findAlike(tx.sql, {
+		residentIds: invitations.map(({ residentId }) => residentId),
+		keys: invitations.map(({ details }) => nameKey(details.guestName)),
+		mobiles: invitations.flatMap(({ details }) => details.guestMobile ?? []),
+	});
 }
 
 function afterInvitation(
@@ -66,19 +91,6 @@ export async function saveGuests(
 		invitations.filter(({ guest }) => !guest),
 	);
 	const rows = invitations.map((invitation) => afterInvitation(invitation, candidates, now));
-	await tx.sql
-		.insertInto("guests")
-		.values(rows)
-		.onConflict((conflict) =>
-			conflict.column("id").doUpdateSet(({ ref }) => ({
-				name: ref("excluded.name"),
-				nameKey: ref("excluded.nameKey"),
-				mobile: ref("excluded.mobile"),
-				lastPassTypeId: ref("excluded.lastPassTypeId"),
-				lastTextRequested: ref("excluded.lastTextRequested"),
-				lastInvitedAt: ref("excluded.lastInvitedAt"),
-			})),
-		)
-		.execute();
+	await saveRows(tx.sql, { rows });
 	return rows.map(({ id }) => id);
 }

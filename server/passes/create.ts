@@ -13,6 +13,7 @@ import { newId } from "../core/ids";
 import { countEach } from "../core/limits";
 import { invalid, notFound, Problem, unauthorized } from "../core/problem";
 import type { Transaction } from "../db/database";
+import { prepared } from "../db/prepared";
 import type { GuestRow, IdempotencyColumns, Instant, PassRow } from "../db/tables";
 import { findGuests, type Invitation, saveGuests } from "../guests/saving";
 import { answerRepeat, idempotencyColumns } from "./idempotency";
@@ -43,20 +44,31 @@ interface Facts {
 	chosenGuests: GuestRow[];
 }
 
-async function lockAndRead(tx: Transaction, orders: Order[]): Promise<Facts> {
-	const residentIds = orders.map(({ caller }) => caller.account.id);
-	const keys = orders.flatMap(({ idempotency }) => idempotency.idempotencyKey ?? []);
-	// The lock makes one resident's passes queue up, so that a key or a new guest is saved once.
-	const residents = await tx.sql
+// The lock makes one resident's passes queue up, so that a key or a new guest is saved once.
+const lockResidents = prepared((sql, { ids }: { ids: string[] }) =>
+	sql
 		.selectFrom("accounts")
 		.select(["id", "status"])
-		.where("id", "in", residentIds)
+		.where("id", "in", ids)
 		.orderBy("id")
-		.forNoKeyUpdate()
-		.execute();
+		.forNoKeyUpdate(),
+);
+
+const findByKeys = prepared((sql, { keys }: { keys: string[] }) =>
+	selectPasses(sql).where("idempotencyKey", "in", keys),
+);
+
+const insertRows = prepared((sql, { rows }: { rows: PassRow[] }) =>
+	sql.insertInto("passes").values(rows),
+);
+
+async function lockAndRead(tx: Transaction, orders: Order[]): Promise<Facts> {
+	const ids = orders.map(({ caller }) => caller.account.id);
+	const keys = orders.flatMap(({ idempotency }) => idempotency.idempotencyKey ?? []);
+	const residents = await lockResidents(tx.sql, { ids });
 	return {
 		activeResidentIds: residents.filter(({ status }) => status === "active").map(({ id }) => id),
-		earlierPasses: await selectPasses(tx.sql).where("idempotencyKey", "in", keys).execute(),
+		earlierPasses: await findByKeys(tx.sql, { keys }),
 		passTypes: await listPassTypes(
 			tx.sql,
 			orders.map(({ caller }) => caller.community.id),
@@ -163,7 +175,7 @@ async function insertPasses(
 	const textStatuses = await queueTexts(context, tx, texted);
 	texted.forEach((row, index) => (row.textStatus = textStatuses[index]!));
 
-	await tx.sql.insertInto("passes").values(rows).execute();
+	await insertRows(tx.sql, { rows });
 	rows.forEach(({ residentId }) => tx.signal(residentId));
 	return rows.map((row, index) =>
 		passView(context, { ...row, passTypeLabel: accepted[index]!.details.passType.label }),

@@ -2,6 +2,7 @@ import { isUpcoming, type Pass } from "@guest-pass/rules";
 import { batched } from "../core/batching";
 import { type Caller, type Context, todayIn } from "../core/context";
 import { mapPage, newestFirst, type Page, type PageRequest, readPage } from "../db/paging";
+import { prepared } from "../db/prepared";
 import {
 	type LabelledPass,
 	lockPass,
@@ -17,17 +18,17 @@ export function bySoonestStart(one: LabelledPass, other: LabelledPass): number {
 	return one.id < other.id ? -1 : 1;
 }
 
+const findListed = prepared(
+	(sql, { residentIds, earliest }: { residentIds: string[]; earliest: string }) =>
+		selectPasses(sql).where("residentId", "in", residentIds).where("listedUntil", ">=", earliest),
+);
+
 const readListed = batched<{ residentId: string; today: string }, LabelledPass[]>(
 	async ({ db }, lists) => {
-		const earliest = lists.map(({ today }) => today).sort()[0]!;
-		const rows = await selectPasses(db.sql)
-			.where(
-				"residentId",
-				"in",
-				lists.map(({ residentId }) => residentId),
-			)
-			.where("listedUntil", ">=", earliest)
-			.execute();
+		const rows = await findListed(db.sql, {
+			residentIds: lists.map(({ residentId }) => residentId),
+			earliest: lists.map(({ today }) => today).sort()[0]!,
+		});
 		return lists.map(({ residentId, today }) =>
 			rows.filter((row) => row.residentId === residentId && row.listedUntil! >= today),
 		);
