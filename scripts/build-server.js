@@ -1,15 +1,33 @@
-import { cpSync, mkdirSync, readdirSync, rmSync } from "node:fs";
+import { cpSync, mkdirSync, readdirSync, readFileSync, rmSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
 import { build } from "esbuild";
 import { ROOT } from "./checkout.js";
 
 /**
+ * @param {string[]} inputs The files that went into a bundle.
+ * @returns {string}
+ */
+function licencesOf(inputs) {
+	const libraries = inputs.flatMap(
+		(path) => /.*node_modules\/(@[^/]+\/)?[^/]+/.exec(path)?.[0] ?? [],
+	);
+	const files = [...new Set(libraries)].flatMap((library) =>
+		readdirSync(join(ROOT, library))
+			.filter((name) => /^licen[cs]e/i.test(name))
+			.map((name) => join(library, name)),
+	);
+	return files.map((file) => `${file}\n\n${readFileSync(join(ROOT, file), "utf8")}`).join("\n\n");
+}
+
+/**
  * Bundles the command into `folder`. The chunks lie flat, since the code looks for web/ and assets/
- * beside itself.
+ * beside itself. Libraries of hundreds of small files are slow to load, so package.json lists those
+ * under devDependencies, and they are bundled too.
  * @param {string} folder
  * @returns {Promise<void>}
  */
 export async function buildServer(folder) {
+	const { dependencies } = JSON.parse(readFileSync(join(ROOT, "package.json"), "utf8"));
 	mkdirSync(folder, { recursive: true });
 	const { metafile } = await build({
 		absWorkingDir: ROOT,
@@ -20,10 +38,11 @@ export async function buildServer(folder) {
 		format: "esm",
 		platform: "node",
 		target: "node20",
-		packages: "external",
+		external: Object.keys(dependencies),
 		alias: { "@guest-pass/rules": "./rules/index.ts" },
 		metafile: true,
 	});
+	writeFileSync(join(folder, "licences.txt"), licencesOf(Object.keys(metafile.inputs)));
 	const written = Object.keys(metafile.outputs).map((path) => join(ROOT, path));
 	for (const name of readdirSync(folder)) {
 		const path = join(folder, name);
