@@ -1,33 +1,20 @@
 import { closeSync, mkdirSync, openSync } from "node:fs";
 import { dirname } from "node:path";
 import BetterSqlite from "better-sqlite3";
-import {
-	CompiledQuery,
-	type DatabaseConnection,
-	type InsertQueryNode,
-	Kysely,
-	type PrimitiveValueListNode,
-	type QueryCompiler,
-	type SelectModifierNode,
-	sql,
-	type SqliteDatabase,
-	SqliteDialect,
-	SqliteDriver,
-	SqliteQueryCompiler,
-	type SqliteStatement,
-	type TransactionSettings,
-	type ValuesNode,
-} from "kysely";
+import { Kysely, sql, type SqliteDatabase, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
 import { DatabaseUnavailable, type Engine, StorageFull } from "./engine";
-import { slotIn } from "./prepared";
 import { Signals } from "./signals";
+import { Checkpoints } from "./sqlite-checkpoints";
+import { Dialect } from "./sqlite-dialect";
 import type { Tables } from "./tables";
 
 export const IN_MEMORY = ":memory:";
-const OTHER_WRITERS_CHECK_MS = 250;
-// Four times the default, so that a page which many commits change is copied back less often.
-const CHECKPOINT_PAGES = 4000;
+const WATCH_MS = 250;
+// A pass changes a dozen scattered pages, each written whole, so these are half the usual size.
+const PAGE_BYTES = 2048;
+// Under steady writes the background never quite catches up, so at this size a commit finishes off.
+const MOST_LOG_BYTES = 128 * 2 ** 20;
 const WAL_SWITCH_WAIT_MS = 5000;
 
 type Row = Record<string, unknown>;
@@ -67,72 +54,6 @@ function prepare(file: BetterSqlite.Database, text: string): SqliteStatement {
 	};
 }
 
-class Compiler extends SqliteQueryCompiler {
-	// Row locks are dropped: a transaction here already holds the only write lock.
-	protected override visitSelectModifier(node: SelectModifierNode): void {
-		if (node.modifier === "Distinct") super.visitSelectModifier(node);
-	}
-
-	protected override visitPrimitiveValueList(node: PrimitiveValueListNode): void {
-		const slot = slotIn(node);
-		if (!slot) return super.visitPrimitiveValueList(node);
-		this.append("(select value from json_each(");
-		this.appendValue(slot.asJson());
-		this.append("))");
-	}
-
-	protected override visitValues(node: ValuesNode): void {
-		const slot = slotIn(node.values[0]);
-		if (!slot) return super.visitValues(node);
-		const { columns } = this.parentNode as InsertQueryNode;
-		this.append(`select ${columns!.map(({ column }) => `value ->> '$.${column.name}'`)}`);
-		this.append(" from jsonb_each(");
-		this.appendValue(slot.asJson());
-		// Without a WHERE, SQLite would read an ON CONFLICT that follows as the ON of a join.
-		this.append(") where true");
-	}
-}
-
-class Driver extends SqliteDriver {
-	constructor(
-		private readonly file: BetterSqlite.Database,
-		database: SqliteDatabase,
-	) {
-		super({ database });
-	}
-
-	// A plain BEGIN fails at its first write, without waiting, if another process has written.
-	override async beginTransaction(
-		connection: DatabaseConnection,
-		settings?: TransactionSettings,
-	): Promise<void> {
-		const begin = settings?.accessMode === "read only" ? "begin" : "begin immediate";
-		await connection.executeQuery(CompiledQuery.raw(begin));
-	}
-
-	// On a full disk SQLite has rolled back by itself, and a second try would hide the cause.
-	override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
-		if (this.file.inTransaction) await super.rollbackTransaction(connection);
-	}
-}
-
-class Dialect extends SqliteDialect {
-	constructor(
-		private readonly file: BetterSqlite.Database,
-		private readonly database: SqliteDatabase,
-	) {
-		super({ database });
-	}
-
-	override createDriver(): Driver {
-		return new Driver(this.file, this.database);
-	}
-
-	override createQueryCompiler(): QueryCompiler {
-		return new Compiler();
-	}
-}
-
 // SQLite does not wait for this lock, which processes that open a new file together all want.
 function switchToWal(file: BetterSqlite.Database): void {
 	const deadline = performance.now() + WAL_SWITCH_WAIT_MS;
@@ -152,14 +73,26 @@ function openFile(path: string): BetterSqlite.Database {
 		closeSync(openSync(path, "a", 0o600));
 	}
 	const file = new BetterSqlite(path);
+	file.pragma(`page_size = ${PAGE_BYTES}`);
 	switchToWal(file);
 	// In WAL mode the default does not sync each commit, so a power cut could lose a pass.
 	file.pragma("synchronous = FULL");
 	file.pragma("secure_delete = ON");
 	// An insert of several rows keeps an undo journal, which would otherwise spill to a file.
 	file.pragma("temp_store = MEMORY");
-	file.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+	file.pragma(`wal_autocheckpoint = ${MOST_LOG_BYTES / PAGE_BYTES}`);
 	return file;
+}
+
+/** Tells whether a query's answer differs from the last time. */
+function changeWatcher(file: BetterSqlite.Database, text: string): () => boolean {
+	const query = file.prepare(text).pluck();
+	let seen = query.get();
+	return () => {
+		const before = seen;
+		seen = query.get();
+		return seen !== before;
+	};
 }
 
 export function openSqlite(path: string): Engine {
@@ -174,15 +107,15 @@ export function openSqlite(path: string): Engine {
 	};
 	const kysely = new Kysely<Tables>({ dialect: new Dialect(file, database) });
 
-	// A command run beside the server cannot signal it, but its commits change this number.
 	const signals = new Signals();
-	const dataVersion = file.prepare("pragma data_version").pluck();
-	let seen = dataVersion.get();
+	const checkpoints = new Checkpoints(path);
+	// A command run beside the server cannot signal it, but its commits change the data version.
+	const othersWrote = changeWatcher(file, "pragma data_version");
+	const weWrote = changeWatcher(file, "select total_changes()");
 	const watch = setInterval(() => {
-		const current = dataVersion.get();
-		if (current !== seen) signals.wake();
-		seen = current;
-	}, OTHER_WRITERS_CHECK_MS).unref();
+		if (othersWrote()) signals.wake();
+		if (!file.memory && !file.inTransaction && weWrote()) checkpoints.start();
+	}, WATCH_MS).unref();
 
 	return {
 		sql: kysely,
@@ -192,6 +125,7 @@ export function openSqlite(path: string): Engine {
 		lostRace: (error) => /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)/.test(codeOf(error)),
 		async dropOldCopies() {
 			await kysely.connection().execute(async () => {
+				await checkpoints.finished();
 				// Waiting for a backup to finish reading would stall every request.
 				const timeout = file.pragma("busy_timeout", { simple: true });
 				file.pragma("busy_timeout = 0");
@@ -204,6 +138,7 @@ export function openSqlite(path: string): Engine {
 		},
 		async close() {
 			clearInterval(watch);
+			await checkpoints.close();
 			await kysely.destroy();
 			file.close();
 		},
