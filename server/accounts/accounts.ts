@@ -51,6 +51,7 @@ export function newAccount(
 		status: "invited",
 		locale: "en",
 		passwordHash: null,
+		signInEra: 0,
 		closedAt: null,
 		createdAt: instant(nowMs),
 	};

@@ -12,7 +12,7 @@ const findTokens = prepared((sql, { hashes }: { hashes: string[] }) =>
 		.selectFrom("tokens as t")
 		.innerJoin("accounts as a", "a.id", "t.accountId")
 		.innerJoin("communities as c", "c.id", "a.communityId")
-		.select(["t.accessHash", "t.accessExpiresAt", "t.voided"])
+		.select(["t.accessHash", "t.accessExpiresAt"])
 		.select([
 			"a.id",
 			"a.communityId",
@@ -24,7 +24,8 @@ const findTokens = prepared((sql, { hashes }: { hashes: string[] }) =>
 			"a.locale",
 		])
 		.select(["c.name", "c.securityPhone", "c.timezone", "c.country", "c.maxPassDays"])
-		.where("t.accessHash", "in", hashes),
+		.where("t.accessHash", "in", hashes)
+		.whereRef("t.signInEra", "=", "a.signInEra"),
 );
 
 const findCaller = batched<string, Caller | undefined>(async ({ db, clock }, hashes) => {
@@ -32,8 +33,7 @@ const findCaller = batched<string, Caller | undefined>(async ({ db, clock }, has
 	const now = instant(clock());
 	return hashes.map((hash) => {
 		const row = rows.find(({ accessHash }) => accessHash === hash);
-		if (!row || row.voided || row.accessExpiresAt <= now || row.status !== "active")
-			return undefined;
+		if (!row || row.accessExpiresAt <= now || row.status !== "active") return undefined;
 		const { id, communityId, role, displayName, email, unit, status, locale } = row;
 		const { name, securityPhone, timezone, country, maxPassDays } = row;
 		return {

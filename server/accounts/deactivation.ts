@@ -6,7 +6,6 @@ import { voidSignIns } from "./tokens";
 
 /** Shuts a locked account out at once. Its sign-ins and links stay void if it is reactivated. */
 export async function deactivate(tx: Transaction, account: AccountRow): Promise<AccountRow> {
-	await voidSignIns(tx, account.id);
 	await voidLinks(tx, account.id);
-	return updateAccount(tx, account, { status: "deactivated" });
+	return updateAccount(tx, await voidSignIns(tx, account), { status: "deactivated" });
 }

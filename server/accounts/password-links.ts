@@ -113,9 +113,11 @@ export async function setPassword<Granted>(
 		const before = await lockAccount(tx, id);
 		// The link may have been used or voided while the password was hashed.
 		await readLink(tx.sql, realm, token, clock());
-		const account = await updateAccount(tx, before, { passwordHash, status: "active" });
+		const account = await updateAccount(tx, await voidSignIns(tx, before), {
+			passwordHash,
+			status: "active",
+		});
 		await voidLinks(tx, id);
-		await voidSignIns(tx, id);
 		await forgetCounts(tx.sql, emailSubject(realm, account.email));
 		await rememberAddress(tx, id, address, clock());
 		return grant(tx, account, clock());

@@ -21,7 +21,6 @@ export const grantShift: Grant<{ token: string; account: Account }> = async (
 			...firstOfSignIn(account),
 			accessHash: digest(token),
 			refreshed: false,
-			voided: false,
 			accessExpiresAt: expiresAt,
 			expiresAt,
 		})

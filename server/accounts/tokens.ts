@@ -7,12 +7,12 @@ import { digest, drawToken } from "../core/secrets";
 import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
 import type { AccountRow, Realm, TokenRow } from "../db/tables";
-import { lockAccount } from "./accounts";
+import { lockAccount, updateAccount } from "./accounts";
 
 const ACCESS_MS = 15 * MINUTE_MS;
 const REFRESH_MS = 90 * DAY_MS;
 
-type Lineage = Pick<TokenRow, "accountId" | "signInId" | "generation">;
+type Lineage = Pick<TokenRow, "accountId" | "signInId" | "signInEra" | "generation">;
 
 /** Makes what a successful sign-in hands out: tokens for an app, or a cookie's value for a browser. */
 export type Grant<Granted> = (
@@ -21,8 +21,8 @@ export type Grant<Granted> = (
 	nowMs: number,
 ) => Promise<Granted>;
 
-export function firstOfSignIn(account: AccountRow): Lineage {
-	return { accountId: account.id, signInId: newId(), generation: 0 };
+export function firstOfSignIn({ id, signInEra }: AccountRow): Lineage {
+	return { accountId: id, signInId: newId(), signInEra, generation: 0 };
 }
 
 async function issue(tx: Transaction, lineage: Lineage, nowMs: number): Promise<Tokens> {
@@ -35,7 +35,6 @@ async function issue(tx: Transaction, lineage: Lineage, nowMs: number): Promise<
 			accessHash: digest(accessToken),
 			refreshHash: digest(refreshToken),
 			refreshed: false,
-			voided: false,
 			accessExpiresAt: instant(nowMs + ACCESS_MS),
 			expiresAt: instant(nowMs + REFRESH_MS),
 		})
@@ -106,7 +105,7 @@ export async function refresh(
 		if (!signIn) return null;
 		const { token, account } = signIn;
 		if (account.status === "deactivated") throw new Problem(403, "account_inactive");
-		if (token.voided || token.expiresAt <= instant(clock())) return null;
+		if (token.signInEra !== account.signInEra || token.expiresAt <= instant(clock())) return null;
 		if (await isSuperseded(tx.sql, token)) {
 			await endSignIn(tx, token);
 			return null;
@@ -116,8 +115,8 @@ export async function refresh(
 			.set({ refreshed: true })
 			.where("accessHash", "=", token.accessHash)
 			.execute();
-		const { accountId, signInId, generation } = token;
-		return issue(tx, { accountId, signInId, generation: generation + 1 }, clock());
+		const { accountId, signInId, signInEra, generation } = token;
+		return issue(tx, { accountId, signInId, signInEra, generation: generation + 1 }, clock());
 	});
 	if (!tokens) throw unauthorized();
 	return tokens;
@@ -130,11 +129,8 @@ export function signOut({ db }: Context, realm: Realm, refreshToken: string): Pr
 	});
 }
 
-export async function voidSignIns(tx: Transaction, accountId: string): Promise<void> {
-	await tx.sql
-		.updateTable("tokens")
-		.set({ voided: true })
-		.where("accountId", "=", accountId)
-		.execute();
-	tx.signal(accountId);
+/** Ends a locked account's sign-ins. Their rows stay, so that a refresh can be told why. */
+export function voidSignIns(tx: Transaction, account: AccountRow): Promise<AccountRow> {
+	tx.signal(account.id);
+	return updateAccount(tx, account, { signInEra: account.signInEra + 1 });
 }

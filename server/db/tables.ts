@@ -38,6 +38,8 @@ export interface AccountRow {
 	status: AccountStatus;
 	locale: Locale;
 	passwordHash: string | null;
+	/** Raising this voids every sign-in made so far. */
+	signInEra: number;
 	/** Set once a deletion request has been completed. */
 	closedAt: Instant | null;
 	createdAt: Instant;
@@ -51,8 +53,8 @@ export interface TokenRow {
 	accountId: string;
 	generation: number;
 	refreshed: boolean;
-	/** Kept after deactivation only so that a refresh can be told why it is refused. */
-	voided: boolean;
+	/** The account's, when this sign-in began. */
+	signInEra: number;
 	accessExpiresAt: Instant;
 	expiresAt: Instant;
 }

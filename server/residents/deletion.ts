@@ -68,6 +68,7 @@ async function erasePasses(
 ): Promise<void> {
 	const open = await selectPasses(tx.sql)
 		.where("residentId", "=", residentId)
+		.where("listedUntil", "is not", null)
 		.where("status", "in", OPEN_STATUSES)
 		.forNoKeyUpdate("passes")
 		.execute();

@@ -36,6 +36,7 @@ export async function createTables<Tables>(
 			status ${text} not null check (status in ('invited', 'active', 'deactivated')),
 			locale ${text} not null,
 			"passwordHash" ${text},
+			"signInEra" integer not null,
 			"closedAt" ${text},
 			"createdAt" ${text} not null
 		)`,
@@ -51,7 +52,7 @@ export async function createTables<Tables>(
 			"accountId" ${text} not null references accounts,
 			generation integer not null,
 			refreshed boolean not null,
-			voided boolean not null,
+			"signInEra" integer not null,
 			"accessExpiresAt" ${text} not null,
 			"expiresAt" ${text} not null
 		)`,
