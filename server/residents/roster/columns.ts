@@ -19,6 +19,7 @@ const HEADINGS = {
 		`(unit)?(lot|house|home|villa|lote|casa)(unit)?${NUMBER}`,
 		"(unit|property|street|home)?address(line)?1?|direccion",
 	],
+	building: [`(building|bldg|block|tower|edificio|torre|bloque)(name)?${NUMBER}`],
 };
 // "Owner" holds a name only where nothing surer does; beside one, it may hold yes or no.
 const PERSON = ["(resident|owner|homeowner|tenant|occupant|residente|propietario)s?"];
@@ -53,6 +54,7 @@ export function readHeader(cells: string[]): Columns | string[] {
 		lastName,
 		email: matching(keys, HEADINGS.email),
 		unit: matching(keys, HEADINGS.unit),
+		building: matching(keys, HEADINGS.building),
 	};
 	const needed = {
 		name: [...found.fullName, ...found.firstName],

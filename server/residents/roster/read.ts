@@ -68,8 +68,25 @@ function holdsLaterRows(cell: string, position: number, { columns }: Header): bo
 	if (lineBreak < 0 || !cell.trim().includes("@", lineBreak)) return false;
 	return (
 		cell.startsWith('"') ||
-		[columns.fullName, columns.firstName, columns.lastName, columns.unit].includes(position)
+		[
+			columns.fullName,
+			columns.firstName,
+			columns.lastName,
+			columns.unit,
+			columns.building,
+		].includes(position)
 	);
+}
+
+/** "B-204", since each building has its own 204. A unit that names its building already stays. */
+function wholeUnit(building: string, unit: string): string {
+	if (!building || !unit) return unit;
+	const parts = (text: string): string =>
+		` ${nameKey(text)
+			.match(/\d+|\p{L}+/gu)
+			?.join(" ")} `;
+	const isNamed = parts(unit) !== parts(building) && parts(unit).startsWith(parts(building));
+	return isNamed ? unit : `${building}-${unit}`;
 }
 
 function readPerson(cells: string[], header: Header): Person | string {
@@ -91,7 +108,7 @@ function readPerson(cells: string[], header: Header): Person | string {
 		displayName: [cell("fullName"), cell("firstName"), isWhole ? "" : cell("lastName")].join(" "),
 		// Addresses pasted from a mail program come as mailto: links or as Name <address>.
 		email: cell("email").replace(/^mailto:|^[^<@]*<([^<>]*)>$/i, "$1"),
-		unit: cell("unit"),
+		unit: wholeUnit(cell("building"), cell("unit")),
 	};
 	const checked = checkFields(personSchema, typed);
 	if (checked.ok) return checked.value;

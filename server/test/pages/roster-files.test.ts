@@ -33,6 +33,18 @@ test.each(Object.keys(FILES) as (keyof typeof FILES)[])("reads %s", async (kind)
 	expect(await read(FILES[kind])).toMatchObject({ rows: [{ person: ANA }], errors: [] });
 });
 
+test.each([
+	["B", "204", "B-204"],
+	["2", "204", "2-204"],
+	["2", "2", "2-2"],
+	["B", "b204", "b204"],
+	["2", "2-204", "2-204"],
+	["", "204", "204"],
+])("building %j and unit %j are kept as %j", async (building, unit, whole) => {
+	const { rows } = await read(`Name,Email,Bldg #,Apt\nAna,ana@example.com,${building},${unit}`);
+	expect(rows).toMatchObject([{ person: { unit: whole } }]);
+});
+
 test("names each bad row as a spreadsheet numbers it, with its cause", async () => {
 	const { rows, errors } = await read(
 		[
