@@ -34,6 +34,11 @@ export class Staff {
 
 	async signIn(email: string, path: string) {
 		await this.page.goto(path);
+		await this.answerSignIn(email, path);
+	}
+
+	async answerSignIn(email: string, path: string) {
+		await this.page.waitForURL(/sign-in/);
 		await this.field("Email").fill(email);
 		await this.field("Password").fill(PASSWORD);
 		await this.button("Sign in").click();

@@ -77,6 +77,33 @@ test("an invitation's link can be copied", async ({ staff, page, context, commun
 	);
 });
 
+test("a form sent after the shift has ended is filled in again", async ({
+	staff,
+	page,
+	context,
+	community,
+}) => {
+	await staff.signIn(community.officeEmail, "/office/staff");
+	await staff.field("Name").fill("Gus Ward");
+	await staff.field("Email").fill(`gus.${community.officeEmail}`);
+	await staff.field("Works at").selectOption("office");
+	await context.clearCookies();
+	await staff.button("Send invitation").click();
+	await staff.answerSignIn(community.officeEmail, "/office/staff");
+	await expect(page.getByRole("status")).toContainText("this wasn't saved");
+
+	await staff.button("Send invitation").click();
+	await expect(staff.row("Gus Ward")).toContainText("Office and gate");
+	await expect(staff.field("Name")).toBeEmpty();
+
+	// This page answered a form, so it has no address to come back to.
+	await staff.button("New link: Gus Ward").click();
+	await page.waitForURL(/invitation$/);
+	await context.clearCookies();
+	await staff.button("New link: Gus Ward").click();
+	await staff.answerSignIn(community.officeEmail, "/office");
+});
+
 test.describe("without scripts", () => {
 	test.use({ javaScriptEnabled: false });
 

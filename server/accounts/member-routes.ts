@@ -1,7 +1,15 @@
 import * as z from "zod";
 import type { Context } from "../core/context";
 import { type Api, idParams } from "../http/api";
-import { addMember, deactivateMember, listMembers, memberSchema, newMemberSchema } from "./members";
+import {
+	addMember,
+	deactivateMember,
+	invitedMemberSchema,
+	listMembers,
+	memberSchema,
+	newMemberSchema,
+	sendMemberLink,
+} from "./members";
 
 export function memberRoutes(api: Api, context: Context): void {
 	const config = { access: "office" } as const;
@@ -19,10 +27,23 @@ export function memberRoutes(api: Api, context: Context): void {
 			schema: {
 				summary: "Invite a member of staff",
 				body: newMemberSchema,
-				response: { 201: memberSchema.extend({ link: z.string() }) },
+				response: { 201: invitedMemberSchema },
 			},
 		},
 		async ({ caller, body }, reply) => reply.code(201).send(await addMember(context, caller, body)),
+	);
+
+	api.post(
+		"/staff/members/:id/invitation",
+		{
+			config,
+			schema: {
+				summary: "Send a member of staff a new invitation or reset link",
+				params: idParams,
+				response: { 200: invitedMemberSchema },
+			},
+		},
+		({ caller, params }) => sendMemberLink(context, caller, params.id),
 	);
 
 	api.post(

@@ -20,6 +20,9 @@ export const memberSchema = z.object({
 });
 export type Member = z.infer<typeof memberSchema>;
 
+export const invitedMemberSchema = memberSchema.extend({ link: z.string() });
+export type InvitedMember = z.infer<typeof invitedMemberSchema>;
+
 export function memberView({ id, communityId, displayName, email, role, status }: Account): Member {
 	return { id, communityId, displayName, email, role: role === "office" ? role : "gate", status };
 }
@@ -39,12 +42,24 @@ export function addMember(
 	context: Context,
 	{ community }: Caller,
 	{ role, ...person }: z.infer<typeof newMemberSchema>,
-): Promise<Member & { link: string }> {
+): Promise<InvitedMember> {
 	return context.db.transact(async (tx) => {
 		const account = await addAccount(
 			tx,
 			newAccount(community.id, role, { ...person, unit: "" }, context.clock()),
 		);
+		return { ...memberView(account), link: await sendLink(context, tx, account) };
+	});
+}
+
+/** A new invitation, or a reset link for someone who has a password. */
+export function sendMemberLink(
+	context: Context,
+	office: Caller,
+	id: string,
+): Promise<InvitedMember> {
+	return context.db.transact(async (tx) => {
+		const account = await lockOwnAccount(tx, office.account, "staff", id);
 		return { ...memberView(account), link: await sendLink(context, tx, account) };
 	});
 }

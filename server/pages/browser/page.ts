@@ -1,5 +1,6 @@
 const TIMEOUT_MS = 15_000;
 
+export const SIGN_IN = "/office/sign-in";
 export const UNREACHABLE = "Couldn't reach the server. Try again.";
 
 export function byId<Found extends HTMLElement>(id: string, within: Document = document): Found {
@@ -16,7 +17,7 @@ export function say(id: "notice" | "problem", words: string): void {
 /** Fetches a page without leaving this one, unless the shift has ended. */
 export async function fetchPage(url: string, init: RequestInit = {}): Promise<Document> {
 	const response = await fetch(url, { ...init, signal: AbortSignal.timeout(TIMEOUT_MS) });
-	if (new URL(response.url).pathname === "/office/sign-in") location.assign(response.url);
+	if (new URL(response.url).pathname === SIGN_IN) location.assign(response.url);
 	return new DOMParser().parseFromString(await response.text(), "text/html");
 }
 

@@ -1,4 +1,5 @@
 import { keepApprovalsCurrent } from "./approvals";
+import { keepDraftAcrossSignIn } from "./drafts";
 import { runGate } from "./gate";
 import { byId } from "./page";
 
@@ -33,6 +34,7 @@ document.addEventListener(
 	{ capture: true },
 );
 
+keepDraftAcrossSignIn();
 const approvals = document.getElementById("approvals");
 if (approvals) keepApprovalsCurrent(approvals);
 const code = document.querySelector<HTMLInputElement>("input#code");

@@ -2,9 +2,11 @@ import type { VNode } from "preact";
 import {
 	addMember,
 	deactivateMember,
+	type InvitedMember,
 	listMembers,
 	type Member,
 	newMemberSchema,
+	sendMemberLink,
 } from "../../accounts/members";
 import type { Context } from "../../core/context";
 import { parseFields } from "../../core/problem";
@@ -24,10 +26,18 @@ function MemberRow({ id, displayName, email, role, status }: Member): VNode {
 		<>
 			<AccountChip status={status} />
 			{status !== "deactivated" && (
-				<Disclosure summary="Deactivate" action={action}>
-					<p>They are signed out at once. To let them back in, invite them again.</p>
-					<Form action={action} submit="Yes, deactivate" about={displayName} />
-				</Disclosure>
+				<>
+					<Form
+						action={`${STAFF}/${id}/invitation`}
+						submit="New link"
+						about={displayName}
+						look="button"
+					/>
+					<Disclosure summary="Deactivate" action={action}>
+						<p>They are signed out at once. To let them back in, invite them again.</p>
+						<Form action={action} submit="Yes, deactivate" about={displayName} />
+					</Disclosure>
+				</>
 			)}
 		</>
 	);
@@ -39,7 +49,7 @@ function MemberRow({ id, displayName, email, role, status }: Member): VNode {
 }
 
 export function memberPages(site: Site, context: Context): void {
-	async function view({ caller }: Visit, invited?: Member & { link: string }): Promise<VNode> {
+	async function view({ caller }: Visit, invited?: InvitedMember): Promise<VNode> {
 		const members = await listMembers(context, caller);
 		return (
 			<Shell title="Staff" section="Staff">
@@ -62,6 +72,9 @@ export function memberPages(site: Site, context: Context): void {
 	site.page(STAFF, view);
 	site.form(STAFF, view, async (visit) =>
 		view(visit, await addMember(context, visit.caller, parseFields(newMemberSchema, visit.typed))),
+	);
+	site.form(`${STAFF}/:id/invitation`, view, async (visit) =>
+		view(visit, await sendMemberLink(context, visit.caller, visit.id)),
 	);
 	site.form(`${STAFF}/:id/deactivate`, view, async ({ caller, id }) => {
 		await deactivateMember(context, caller, id);

@@ -18,9 +18,10 @@ function isCrossSite({ headers, host }: FastifyRequest, publicUrl: string): bool
 	return origin !== undefined && origin !== publicUrl && URL.parse(origin)?.host !== host;
 }
 
-function signInPath({ method, url, headers }: FastifyRequest): string {
+function signInPath({ method, url, headers, server }: FastifyRequest): string {
 	const next = method === "GET" ? url : URL.parse(headers.referer ?? "")?.pathname;
-	return next && next !== "/office"
+	// The page that held the form may itself have been the answer to one, and then has no address.
+	return next && next !== "/office" && server.findRoute({ method: "GET", url: next })
 		? `/office/sign-in?${new URLSearchParams({ next })}`
 		: "/office/sign-in";
 }
