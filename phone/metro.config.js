@@ -14,6 +14,13 @@ const UNUSED = [
 	},
 	// A logo in the middle of a QR code, and the CSS parser that it needs.
 	{ name: /^\.\/LogoSVG$/, from: /react-native-qrcode-svg/ },
+	// Ready-made animations for views and screens that enter, leave or move.
+	{
+		name: /^\.\/(defaultAnimations|defaultTransitions|screenTransition)$/,
+		from: /react-native-reanimated/,
+	},
+	// The icons of Android's own tab bar.
+	{ name: /^expo-symbols$/, from: /expo-router/ },
 ];
 
 const config = getDefaultConfig(__dirname);
