@@ -1,9 +1,11 @@
+import { PALETTES } from "@guest-pass/rules";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
-import { layer, PRESENTATION } from "@/device/layers";
-import { useColors, useTheme } from "@/hooks/useColors";
+import { Reader } from "@/components/ui/Reader";
+import { Route, ScreenStack } from "@/device/navigators";
 import { launch } from "@/stores/launch";
+import { usePreferences } from "@/stores/preferences";
 import { useSignIn } from "@/stores/sign-in";
 
 /** Home lies under any screen that a link or a reload opens. */
@@ -13,8 +15,7 @@ void SplashScreen.preventAutoHideAsync();
 
 export default function RootLayout(): ReactNode {
 	const phase = useSignIn((signIn) => signIn.phase);
-	const theme = useTheme();
-	const { page } = useColors();
+	const theme = usePreferences((preferences) => preferences.theme);
 
 	useEffect(launch, []);
 	useEffect(() => {
@@ -23,32 +24,24 @@ export default function RootLayout(): ReactNode {
 
 	if (phase === "loading") return null;
 	return (
-		<>
+		<Reader>
 			<StatusBar style={theme === "dark" ? "light" : "dark"} />
-			<Stack
-				screenLayout={layer}
-				screenOptions={{
-					headerShown: false,
-					animation: "none",
-					presentation: PRESENTATION,
-					contentStyle: { backgroundColor: page },
-				}}
-			>
+			<ScreenStack background={PALETTES[theme].page}>
 				<Stack.Protected guard={phase === "in"}>
-					<Stack.Screen name="(tabs)" />
-					<Stack.Screen name="new-pass" />
-					<Stack.Screen name="past-guests" />
-					<Stack.Screen name="earlier" />
-					<Stack.Screen name="pass/[id]" />
-					<Stack.Screen name="cancel/[id]" />
-					<Stack.Screen name="request-deletion" />
+					<Route name="(tabs)" />
+					<Route name="new-pass" />
+					<Route name="past-guests" />
+					<Route name="earlier" />
+					<Route name="pass/[id]" />
+					<Route name="cancel/[id]" />
+					<Route name="request-deletion" />
 				</Stack.Protected>
 				<Stack.Protected guard={phase === "out"}>
-					<Stack.Screen name="sign-in" />
-					<Stack.Screen name="forgot-password" />
+					<Route name="sign-in" />
+					<Route name="forgot-password" />
 				</Stack.Protected>
-				<Stack.Screen name="set-password" />
-			</Stack>
-		</>
+				<Route name="set-password" />
+			</ScreenStack>
+		</Reader>
 	);
 }

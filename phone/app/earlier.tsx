@@ -1,16 +1,17 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { PassRow } from "@/components/pass/PassRow";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { MARGIN } from "@/components/ui/theme";
 import { Waiting } from "@/components/ui/Waiting";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { useEarlierPasses } from "@/hooks/useEarlierPasses";
+import { useWording } from "@/hooks/useWording";
 
 export default function EarlierPasses(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { passes, complete, busy, failure, loadMore } = useEarlierPasses();
 
 	function footer(): ReactNode {

@@ -1,7 +1,6 @@
 import { checkFields, forgotPasswordSchema } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { EmailField } from "@/components/account/fields";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
@@ -9,10 +8,11 @@ import { Screen } from "@/components/ui/Screen";
 import { Submit } from "@/components/ui/Submit";
 import { Words } from "@/components/ui/Words";
 import { useAccountForm } from "@/hooks/useAccountForm";
+import { useWording } from "@/hooks/useWording";
 import { askForPasswordLink } from "@/stores/sign-in";
 
 export default function ForgotPassword(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [sentTo, setSentTo] = useState<string | null>(null);
 	const form = useAccountForm(
 		{ email: "" },

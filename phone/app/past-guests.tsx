@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { GuestList } from "@/components/guests/GuestList";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { useGuests } from "@/hooks/useGuests";
+import { useWording } from "@/hooks/useWording";
 
 export default function PastGuests(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [editing, setEditing] = useState(false);
 	const action = useGuests().length > 0 && (
 		<Button

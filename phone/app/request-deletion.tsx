@@ -1,12 +1,12 @@
 import { useNavigation } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Confirmation } from "@/components/ui/Confirmation";
 import { goBack } from "@/hooks/navigation";
+import { useWording } from "@/hooks/useWording";
 import { requestDeletion } from "@/stores/account";
 
 export default function RequestDeletion(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const navigation = useNavigation();
 	return (
 		<Confirmation

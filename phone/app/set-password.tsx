@@ -1,13 +1,13 @@
 import { type Checked, checkFields, PASSWORD_LENGTH, setPasswordSchema } from "@guest-pass/rules";
 import { Link, Redirect, useLocalSearchParams } from "expo-router";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Platform, StyleSheet } from "react-native";
 import { PasswordField } from "@/components/account/fields";
 import { Screen } from "@/components/ui/Screen";
 import { Submit } from "@/components/ui/Submit";
 import { Words } from "@/components/ui/Words";
 import { useAccountForm } from "@/hooks/useAccountForm";
+import { useWording } from "@/hooks/useWording";
 import { setPassword } from "@/stores/sign-in";
 
 type Choice = Parameters<typeof setPassword>[0];
@@ -19,7 +19,7 @@ function check(choice: Choice, confirmation: string): Checked<Choice> {
 }
 
 export default function SetPassword(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const token = String(useLocalSearchParams().token ?? "");
 	const [saved, setSaved] = useState(false);
 	const form = useAccountForm(

@@ -1,17 +1,17 @@
 import { checkFields, signInSchema } from "@guest-pass/rules";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { EmailField, PasswordField } from "@/components/account/fields";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Submit } from "@/components/ui/Submit";
 import { Words } from "@/components/ui/Words";
 import { useAccountForm } from "@/hooks/useAccountForm";
+import { useWording } from "@/hooks/useWording";
 import { signIn, useSignIn } from "@/stores/sign-in";
 
 export default function SignIn(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { refusal } = useSignIn();
 	const form = useAccountForm(
 		{ email: "", password: "" },

@@ -1,6 +1,6 @@
 import { type CSSProperties, type PointerEvent, type ReactNode, useRef, useState } from "react";
 
-export { View as SwipeArea } from "react-native";
+export { View as SwipeArea } from "./elements";
 
 /** How far a press may wander and still be a tap. */
 const SLACK = 10;

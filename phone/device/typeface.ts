@@ -8,6 +8,6 @@ export function textUnits(points: number): number {
 	return points;
 }
 
-export function useTextScale(): number {
+export function useSystemTextScale(): number {
 	return useWindowDimensions().fontScale;
 }

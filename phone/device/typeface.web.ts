@@ -1,4 +1,3 @@
-import { FontDisplay, loadAsync } from "expo-font";
 import { create } from "zustand";
 
 const USUAL_ROOT_SIZE = 16;
@@ -6,10 +5,8 @@ const USUAL_ROOT_SIZE = 16;
 export const FONT_FAMILY: string = "PublicSans-Regular, system-ui, sans-serif";
 
 // Text shows in the system's face until this arrives, and stays so if it never does.
-loadAsync("PublicSans-Regular", {
-	uri: require("@expo-google-fonts/public-sans/400Regular/PublicSans_400Regular.ttf"),
-	display: FontDisplay.SWAP,
-}).catch(() => {});
+const FILE = require("@expo-google-fonts/public-sans/400Regular/PublicSans_400Regular.ttf");
+document.fonts.add(new FontFace("PublicSans-Regular", `url("${FILE}")`, { display: "swap" }));
 
 export function textUnits(points: number): number {
 	// react-native-web takes any CSS length, though React Native's types name only numbers.
@@ -28,6 +25,6 @@ ruler.style.cssText = "position:fixed;top:0;width:1rem;visibility:hidden";
 document.body.append(ruler);
 new ResizeObserver(() => useScale.setState(measureScale(), true)).observe(ruler);
 
-export function useTextScale(): number {
+export function useSystemTextScale(): number {
 	return useScale();
 }

@@ -1,5 +1,5 @@
 import { router, useNavigation } from "expo-router";
-import { useCallback } from "react";
+import { useCallback, useEffect } from "react";
 import { feelNews } from "@/device/haptics";
 import type { Sent } from "@/stores/sending";
 import { useSignIn } from "@/stores/sign-in";
@@ -39,4 +39,26 @@ export function useShowSent(): (sent: Sent, ifEarlier: Outcome) => void {
 		},
 		[navigation],
 	);
+}
+
+/**
+ * Runs `effect` while the screen is in front. Unlike expo-router's `useFocusEffect`, it does not
+ * draw the screen a second time as it opens.
+ */
+export function useWhileInFront(effect: () => void | (() => void)): void {
+	const navigation = useNavigation();
+	useEffect(() => {
+		let undo: ReturnType<typeof effect>;
+		function follow(inFront: boolean): void {
+			undo?.();
+			undo = inFront ? effect() : undefined;
+		}
+		follow(navigation.isFocused());
+		const stops = [
+			navigation.addListener("focus", () => follow(true)),
+			navigation.addListener("blur", () => follow(false)),
+			() => follow(false),
+		];
+		return () => stops.forEach((stop) => stop());
+	}, [navigation, effect]);
 }

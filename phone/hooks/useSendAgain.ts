@@ -1,9 +1,9 @@
 import type { Guest } from "@guest-pass/rules";
-import { useFocusEffect, useNavigation } from "expo-router";
+import { useNavigation } from "expo-router";
 import { useCallback } from "react";
 import { startFromGuest } from "@/stores/draft";
 import { sendAgain, useResending } from "@/stores/send-again";
-import { openForm, useShowSent } from "./navigation";
+import { openForm, useShowSent, useWhileInFront } from "./navigation";
 
 export function inviteGuest(guest: Guest): void {
 	startFromGuest(guest);
@@ -17,7 +17,7 @@ function forgetFailureOnLeaving(): () => void {
 export function useSendAgain(): (guest: Guest) => Promise<void> {
 	const navigation = useNavigation();
 	const showSent = useShowSent();
-	useFocusEffect(forgetFailureOnLeaving);
+	useWhileInFront(forgetFailureOnLeaving);
 
 	return useCallback(
 		async (guest) => {

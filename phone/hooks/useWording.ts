@@ -10,13 +10,15 @@ import {
 } from "@guest-pass/rules";
 import { format } from "date-fns/format";
 import type { TFunction } from "i18next";
-import { useTranslation } from "react-i18next";
+import { createContext, use } from "react";
+import { translator } from "@/locales";
 import { serverNow } from "@/stores/account";
-import { useToday } from "@/stores/day";
 
 export interface Wording {
 	t: TFunction;
 	locale: Locale;
+	/** The community's date. */
+	today: CalendarDate;
 	/** "Fri, Mar 12". */
 	weekday(date: CalendarDate): string;
 	/** "Today", "Tomorrow" or "Mar 12–19". */
@@ -41,10 +43,8 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 	return parts.filter(Boolean).join(" · ");
 }
 
-export function useWording(): Wording {
-	const { t, i18n } = useTranslation();
-	const locale = i18n.language as Locale;
-	const today = useToday();
+export function createWording(locale: Locale, today: CalendarDate): Wording {
+	const t = translator(locale);
 
 	function nameOfDay({ startDate, endDate }: DateRange): string | null {
 		if (startDate !== endDate) return null;
@@ -59,6 +59,7 @@ export function useWording(): Wording {
 	return {
 		t,
 		locale,
+		today,
 		dayOf,
 		time,
 		weekday: (date) => formatWeekday(date, locale, today),
@@ -70,4 +71,10 @@ export function useWording(): Wording {
 				? time(instant)
 				: t("common.onDateAtTime", { date: dayOf(instant), time: clock(instant) }),
 	};
+}
+
+export const WordingContext = createContext<Wording | null>(null);
+
+export function useWording(): Wording {
+	return use(WordingContext)!;
 }

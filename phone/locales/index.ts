@@ -1,5 +1,5 @@
-import { createInstance } from "i18next";
-import { initReactI18next } from "react-i18next";
+import type { Locale } from "@guest-pass/rules";
+import { createInstance, type TFunction } from "i18next";
 import { en } from "./en";
 import { es } from "./es";
 
@@ -9,9 +9,9 @@ declare module "i18next" {
 	}
 }
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
 	resources: { en: { translation: en }, es: { translation: es } },
 	lng: "en",
 	fallbackLng: "en",
@@ -19,3 +19,11 @@ void i18n.use(initReactI18next).init({
 	// React shows a guest's name as text, whatever is in it.
 	interpolation: { escapeValue: false },
 });
+
+/** Looks up each fixed phrase once, since every row of a list asks for the same few. */
+export function translator(locale: Locale): TFunction {
+	const translate = i18n.getFixedT(locale) as (key: string, values?: object) => string;
+	const phrases: Record<string, string> = {};
+	return ((key: string, values?: object) =>
+		values ? translate(key, values) : (phrases[key] ??= translate(key))) as TFunction;
+}

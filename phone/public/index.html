@@ -25,6 +25,63 @@
 			#root {
 				display: flex;
 			}
+			/* What React Native gives every view and text. A class of the app's own overrides it. */
+			:where(.view, .text) {
+				position: relative;
+				box-sizing: border-box;
+				margin: 0;
+				border: 0 solid;
+				padding: 0;
+				background: none;
+				font: inherit;
+			}
+			:where(.view) {
+				display: flex;
+				flex-direction: column;
+				flex-shrink: 0;
+				align-items: stretch;
+				align-content: flex-start;
+				min-width: 0;
+				min-height: 0;
+			}
+			.text {
+				white-space: pre-wrap;
+				overflow-wrap: break-word;
+			}
+			button:enabled {
+				cursor: pointer;
+				touch-action: manipulation;
+			}
+			button:enabled:active {
+				opacity: 0.55;
+			}
+			.icon {
+				position: relative;
+				flex: none;
+				width: 1em;
+				height: 1em;
+				font-family: icons;
+				line-height: 1;
+			}
+			.icon::before {
+				content: attr(data-glyph);
+			}
+			.layers {
+				position: relative;
+				flex: 1;
+			}
+			.layer {
+				position: absolute;
+				inset: 0;
+				z-index: 1;
+				display: flex;
+				flex-direction: column;
+				contain: strict;
+			}
+			.layer[aria-hidden="true"] {
+				z-index: 0;
+				content-visibility: hidden;
+			}
 			:focus-visible {
 				outline: 2px solid CanvasText;
 				outline-offset: 2px;

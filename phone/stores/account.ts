@@ -24,6 +24,11 @@ export function serverNow(): number {
 	return Date.now() + useAccount.getState().clockOffsetMs;
 }
 
+/** Keeps the known copy of what has not changed, so that no screen is drawn again for it. */
+function unlessSame<Value>(fresh: Value, known: Value | undefined): Value {
+	return known && JSON.stringify(fresh) === JSON.stringify(known) ? known : fresh;
+}
+
 export const refreshAccount = keepingLatest(
 	async () => {
 		const [clocked, passTypes] = await Promise.all([
@@ -32,7 +37,12 @@ export const refreshAccount = keepingLatest(
 		]);
 		return { ...clocked, passTypes };
 	},
-	(account) => useAccount.setState(account),
+	({ me, passTypes, clockOffsetMs }) =>
+		useAccount.setState((known) => ({
+			me: { ...me, community: unlessSame(me.community, known.me?.community) },
+			passTypes: unlessSame(passTypes, known.passTypes),
+			clockOffsetMs,
+		})),
 );
 
 /** Also tells the server the language in use, since texts and mail follow it. */

@@ -1,5 +1,4 @@
 import { matchSurroundings } from "@/device/surroundings";
-import { i18n } from "@/locales";
 import { syncAccount } from "./account";
 import { updateDay, useDay } from "./day";
 import { startFollowing, stopFollowing } from "./live";
@@ -12,9 +11,7 @@ import { resume, useSignIn } from "./sign-in";
 const CLOCK_TICK_MS = 1000;
 
 function applyPreferences(): void {
-	const locale = currentLocale();
-	if (i18n.language !== locale) void i18n.changeLanguage(locale);
-	matchSurroundings(usePreferences.getState().theme, locale);
+	matchSurroundings(usePreferences.getState().theme, currentLocale());
 }
 
 /** What runs while a resident has the app in front. Returns the way to stop it. */

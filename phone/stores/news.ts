@@ -1,10 +1,11 @@
 import { isUpcoming, type Pass } from "@guest-pass/rules";
 import { feelNews } from "@/device/haptics";
 import { announce } from "@/device/screen-reader";
-import { i18n } from "@/locales";
+import { translator } from "@/locales";
 import { currentDate } from "./day";
 import { refreshGuests } from "./guests";
 import { usePassBook } from "./passes";
+import { currentLocale } from "./preferences";
 
 type News = keyof typeof IS_GOOD;
 
@@ -40,7 +41,7 @@ export function watchForNews(): () => void {
 			const news = before && newsOf(before, pass);
 			if (!news) continue;
 			heard.push(news);
-			announce(i18n.t(`news.${news}`, { name: pass.guestName }));
+			announce(translator(currentLocale())(`news.${news}`, { name: pass.guestName }));
 		}
 		if (heard.length > 0) feelNews(heard.every((news) => IS_GOOD[news]));
 		if (invited || heard.includes("arrived")) refreshGuests().catch(() => {});

@@ -1,6 +1,6 @@
 import { type Locale, LOCALES } from "@guest-pass/rules";
-import { getLocales } from "expo-localization";
 import * as z from "zod";
+import { spokenLanguages } from "@/device/languages";
 import { savedStore } from "./kinds";
 
 const schema = z.object({
@@ -16,8 +16,8 @@ export const usePreferences = savedStore({
 });
 
 export function currentLocale(): Locale {
-	const spoken = getLocales().flatMap(({ languageCode }) =>
-		LOCALES.filter((locale) => locale === languageCode),
+	const spoken = spokenLanguages().flatMap((language) =>
+		LOCALES.filter((locale) => locale === language),
 	);
 	return usePreferences.getState().locale ?? spoken[0] ?? "en";
 }

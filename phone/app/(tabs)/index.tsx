@@ -1,5 +1,4 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { StyleSheet } from "react-native";
 import { HomeList } from "@/components/home/HomeList";
 import { RecentGuests, useRoomForGuests } from "@/components/home/RecentGuests";
@@ -11,10 +10,11 @@ import { Tap } from "@/components/ui/Tap";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
 import { useCallSecurity } from "@/hooks/useCallSecurity";
+import { useWording } from "@/hooks/useWording";
 import { useAccount } from "@/stores/account";
 
 export default function Home(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const communityName = useAccount(({ me }) => me?.community.name);
 	const security = useCallSecurity();
 	const room = useRoomForGuests();

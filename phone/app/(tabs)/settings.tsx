@@ -1,21 +1,21 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { LanguageChoice } from "@/components/account/LanguageChoice";
 import { Profile } from "@/components/account/Profile";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Toggle } from "@/components/ui/Toggle";
-import { useTheme } from "@/hooks/useColors";
+import { View } from "@/device/elements";
+import { useLook } from "@/hooks/look";
+import { useWording } from "@/hooks/useWording";
 import { useDeletionRequest } from "@/stores/account";
 import { usePreferences } from "@/stores/preferences";
 import { signOut } from "@/stores/sign-in";
 
 export default function Settings(): ReactNode {
-	const { t } = useTranslation();
-	const theme = useTheme();
+	const { t } = useWording();
+	const { theme } = useLook();
 	const { made } = useDeletionRequest();
 
 	return (

@@ -1,13 +1,13 @@
 import { useLocalSearchParams, useNavigation } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { MissingPass } from "@/components/pass/MissingPass";
 import { Confirmation } from "@/components/ui/Confirmation";
 import { goHome } from "@/hooks/navigation";
+import { useWording } from "@/hooks/useWording";
 import { cancelPass, usePass } from "@/stores/passes";
 
 export default function CancelPass(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const navigation = useNavigation();
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const pass = usePass(id);

@@ -1,9 +1,10 @@
 import { type Locale, LOCALES } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { Tap } from "@/components/ui/Tap";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { useWording } from "@/hooks/useWording";
 import { usePreferences } from "@/stores/preferences";
 

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { WaitingForSync } from "@/components/ui/Waiting";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
+import { useWording } from "@/hooks/useWording";
 import { useAccount } from "@/stores/account";
 
 /** What the office has on file. Only the office can change it. */
 export function Profile(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const me = useAccount((account) => account.me);
 	if (!me) return <WaitingForSync />;
 

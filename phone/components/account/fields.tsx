@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { IconButton } from "@/components/ui/Button";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
+import { useWording } from "@/hooks/useWording";
 
 export function EmailField(props: Omit<TextFieldProps, "label">): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	return (
 		<TextField
 			label={t("signIn.email")}
@@ -17,7 +17,7 @@ export function EmailField(props: Omit<TextFieldProps, "label">): ReactNode {
 }
 
 export function PasswordField(props: TextFieldProps): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const [shown, setShown] = useState(false);
 	const reveal = (
 		<IconButton

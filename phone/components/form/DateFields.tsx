@@ -1,12 +1,12 @@
 import { addCalendarDays, type CalendarDate, spanInDays } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { DatePicker } from "@/device/pickers/DatePicker";
-import { useTextScale } from "@/device/typeface";
-import { useTheme } from "@/hooks/useColors";
+import { useLook } from "@/hooks/look";
 import type { FieldBinding } from "@/hooks/useFieldErrors";
 import type { PassForm } from "@/hooks/usePassForm";
 import { localDate, useWording } from "@/hooks/useWording";
@@ -26,8 +26,8 @@ interface DateFieldProps extends FieldBinding {
 
 function DateField({ hint, error, ...picker }: DateFieldProps): ReactNode {
 	const { t, locale, weekday } = useWording();
-	const theme = useTheme();
-	const flexBasis = NARROWEST_DATE * useTextScale();
+	const { theme } = useLook();
+	const flexBasis = NARROWEST_DATE * useLook().textScale;
 	const valueText = weekday(picker.value);
 
 	return (

@@ -1,16 +1,17 @@
 import { formatPhoneNumber, nameKey, readPhoneNumber } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { TextField } from "@/components/ui/TextField";
 import { Toggle } from "@/components/ui/Toggle";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
+import { useWording } from "@/hooks/useWording";
 import { editDraft, editMobile } from "@/stores/draft";
 
 export function MobileField({ form: { draft, community, bind } }: { form: PassForm }): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const guests = useGuests();
 	const mobile = readPhoneNumber(draft.guestMobile, community.country);
 	const owner = mobile ? guests.find((guest) => guest.mobile === mobile) : undefined;

@@ -1,12 +1,13 @@
 import { type Guest, isOpen, matchGuest, overlaps, readPhoneNumber } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { guestLabel } from "@/components/guests/SendAgain";
 import { Button } from "@/components/ui/Button";
 import { Tap } from "@/components/ui/Tap";
 import { TextField } from "@/components/ui/TextField";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
 import { useWording } from "@/hooks/useWording";

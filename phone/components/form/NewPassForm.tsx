@@ -1,12 +1,12 @@
 import type { Community } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Submit } from "@/components/ui/Submit";
 import { TextField } from "@/components/ui/TextField";
 import { usePassForm } from "@/hooks/usePassForm";
+import { useWording } from "@/hooks/useWording";
 import { editDraft } from "@/stores/draft";
 import { usePresence } from "@/stores/presence";
 import { DateFields } from "./DateFields";
@@ -15,7 +15,7 @@ import { NameField } from "./NameField";
 import { TypeField } from "./TypeField";
 
 export function NewPassForm({ community }: { community: Community }): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const form = usePassForm(community);
 	const online = usePresence((presence) => presence.online);
 

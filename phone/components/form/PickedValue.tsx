@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { TOUCH } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 
 /** A picker's value, drawn like the text of an input. */
 export function PickedValue({ text, children }: { text: string; children?: ReactNode }): ReactNode {

@@ -1,17 +1,17 @@
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Field } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
 import { ChoicePicker } from "@/device/pickers/ChoicePicker";
-import { useTheme } from "@/hooks/useColors";
+import { useLook } from "@/hooks/look";
 import type { PassForm } from "@/hooks/usePassForm";
+import { useWording } from "@/hooks/useWording";
 import { useAccount } from "@/stores/account";
 import { editDraft } from "@/stores/draft";
 import { PickedValue } from "./PickedValue";
 
 export function TypeField({ form: { passType, bind } }: { form: PassForm }): ReactNode {
-	const { t } = useTranslation();
-	const theme = useTheme();
+	const { t } = useWording();
+	const { theme } = useLook();
 	const passTypes = useAccount((account) => account.passTypes);
 	const { ref, error } = bind("passTypeId");
 	const label = t("form.type");

@@ -1,10 +1,11 @@
 import { problemMessage } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { MARGIN } from "@/components/ui/theme";
-import { useColors } from "@/hooks/useColors";
+import { View } from "@/device/elements";
+import { useColors } from "@/hooks/look";
 import { useWording } from "@/hooks/useWording";
 import { undoDeletion, useDeletions } from "@/stores/guest-deletion";
 

@@ -1,9 +1,10 @@
 import type { Guest } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Tap } from "@/components/ui/Tap";
-import { useCramped } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
+import { useLook } from "@/hooks/look";
 
 interface Props {
 	guest: Guest;
@@ -15,7 +16,7 @@ interface Props {
 
 /** A guest's name and details, with one button beside them. */
 export function GuestLine({ guest, details, onPress, children }: Props): ReactNode {
-	const cramped = useCramped();
+	const { cramped } = useLook();
 	return (
 		<View style={cramped ? styles.stacked : styles.row}>
 			<Tap

@@ -1,14 +1,15 @@
 import { type ReactNode, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { TextField } from "@/components/ui/TextField";
 import { MARGIN } from "@/components/ui/theme";
 import { WaitingForSync } from "@/components/ui/Waiting";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { SwipeArea } from "@/device/Swipeable";
 import { useGuestIdsWithPassToday, useGuests } from "@/hooks/useGuests";
 import { useSendAgain } from "@/hooks/useSendAgain";
+import { useWording } from "@/hooks/useWording";
 import { searchGuests, shownMobile } from "@/stores/guest-lists";
 import { useGuestBook } from "@/stores/guests";
 import { DeletionStatus } from "./DeletionStatus";
@@ -16,7 +17,7 @@ import { PastGuestRow } from "./PastGuestRow";
 import { SendAgainStatus } from "./SendAgain";
 
 export function GuestList({ editing }: { editing: boolean }): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const guests = useGuests();
 	const loaded = useGuestBook((book) => book.guests !== null);
 	const withPass = useGuestIdsWithPassToday();

@@ -1,10 +1,11 @@
 import { memo, type ReactNode, useRef, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { Swipeable } from "@/device/Swipeable";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/look";
 import { inviteGuest } from "@/hooks/useSendAgain";
 import { dotted, useWording } from "@/hooks/useWording";
 import { deleteGuestSoon } from "@/stores/guest-deletion";

@@ -1,6 +1,5 @@
 import { type Guest, problemMessage } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { dotted, useWording } from "@/hooks/useWording";
@@ -22,7 +21,7 @@ export function guestLabel({ guest, mobile }: Pick<GuestRowProps, "guest" | "mob
 
 /** What Send again would make: "Contractor · needs approval". */
 export function useLastType(guest: Guest): string {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const type = useAccount(({ passTypes }) =>
 		passTypes.find(({ id }) => id === guest.lastPassTypeId),
 	);
@@ -31,7 +30,7 @@ export function useLastType(guest: Guest): string {
 }
 
 export function SendAgainButton(row: GuestRowProps): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const online = usePresence((presence) => presence.online);
 	const busy = useResending(({ guestIds }) => guestIds.includes(row.guest.id));
 	return (

@@ -1,14 +1,15 @@
 import type { Pass } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { FlatList, StyleSheet, View } from "react-native";
+import { FlatList, StyleSheet } from "react-native";
 import { PassRow } from "@/components/pass/PassRow";
 import { Button } from "@/components/ui/Button";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { PullToRefresh } from "@/device/PullToRefresh";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/look";
+import { useWording } from "@/hooks/useWording";
 import { useToday } from "@/stores/day";
 import { refreshNow, useLastUpdate, useLive } from "@/stores/live";
 import { type PassNotice, standingNotices, useDismissals } from "@/stores/notices";
@@ -24,7 +25,7 @@ function keyOf({ pass, notice }: Row): string {
 
 /** Notices, then the upcoming passes. What is `above` and `below` scrolls along with them. */
 export function HomeList({ above, below }: { above?: ReactNode; below?: ReactNode }): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { dim } = useColors();
 	const { passes } = usePassBook();
 	const { marks } = useDismissals();

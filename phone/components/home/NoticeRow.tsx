@@ -1,16 +1,16 @@
 import { statusOn } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { endingOf } from "@/components/pass/PassFacts";
 import { IconButton } from "@/components/ui/Button";
 import { Entrance } from "@/components/ui/Entrance";
 import { Tap } from "@/components/ui/Tap";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { openPass } from "@/hooks/navigation";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/look";
 import { useWording } from "@/hooks/useWording";
-import { useToday } from "@/stores/day";
 import { dismissNotice, type PassNotice } from "@/stores/notices";
 
 const TONES = {
@@ -22,9 +22,9 @@ const TONES = {
 } as const;
 
 export function NoticeRow({ pass, notice, fresh }: PassNotice & { fresh: boolean }): ReactNode {
-	const { t, moment } = useWording();
+	const { t, today, moment } = useWording();
 	const borderColor = useColors()[TONES[notice]];
-	const status = statusOn(pass, useToday());
+	const status = statusOn(pass, today);
 	const headline = t(`notice.${notice}`, { name: pass.guestName });
 	const reason =
 		notice === "arrived" && pass.lastEntryAt

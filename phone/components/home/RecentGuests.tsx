@@ -1,7 +1,6 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import { GuestLine } from "@/components/guests/GuestLine";
 import {
 	type GuestRowProps,
@@ -12,25 +11,25 @@ import {
 import { Button } from "@/components/ui/Button";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
-import { useTextScale } from "@/device/typeface";
-import { useColors } from "@/hooks/useColors";
+import { View } from "@/device/elements";
+import { useColors, useLook } from "@/hooks/look";
 import { useGuests } from "@/hooks/useGuests";
 import { useRecentGuests } from "@/hooks/useRecentGuests";
 import { inviteGuest, useSendAgain } from "@/hooks/useSendAgain";
-import { dotted } from "@/hooks/useWording";
+import { dotted, useWording } from "@/hooks/useWording";
 import { shownMobile } from "@/stores/guest-lists";
 
 /** The height, at the usual text size, that leaves the passes room beside one, two or three rows. */
 const HEIGHTS_FOR_ROWS = [520, 640, 780];
 
 export function useRoomForGuests(): number {
-	const height = useWindowDimensions().height / useTextScale();
+	const height = useWindowDimensions().height / useLook().textScale;
 	return HEIGHTS_FOR_ROWS.filter((needed) => height >= needed).length;
 }
 
 const RecentGuest = memo(function RecentGuest(row: GuestRowProps): ReactNode {
 	const { guest, mobile } = row;
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const texting =
 		mobile && t(guest.lastTextRequested ? "guests.texts" : "guests.noTextTo", { number: mobile });
 	const plan = dotted(useLastType(guest), texting);
@@ -43,7 +42,7 @@ const RecentGuest = memo(function RecentGuest(row: GuestRowProps): ReactNode {
 });
 
 export function RecentGuests({ most }: { most: number }): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { headerTop } = useColors();
 	const guests = useGuests();
 	const recent = useRecentGuests().slice(0, most);

@@ -1,30 +1,29 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Tap, type TapProps } from "@/components/ui/Tap";
-import { COLUMN_WIDTH, MARGIN, useCramped } from "@/components/ui/theme";
+import { COLUMN_WIDTH, MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
-import { useColors } from "@/hooks/useColors";
+import { View } from "@/device/elements";
+import type { TabControls } from "@/device/navigators";
+import { useColors, useLook } from "@/hooks/look";
+import { useWording } from "@/hooks/useWording";
 import { dropCarriedOver } from "@/stores/draft";
 import { usePresence } from "@/stores/presence";
 
 interface ItemProps extends TapProps {
 	icon: IconName;
 	label: string;
-	/** Left out for the item that is an action and not a place. */
-	current?: boolean;
 }
 
-function Item({ icon, label, current, ...rest }: ItemProps): ReactNode {
-	const tone = current === false ? "dim" : "text";
+function Item({ icon, label, ...rest }: ItemProps): ReactNode {
+	// The item that is an action, and not a place, is never dim.
+	const tone = rest.current === false ? "dim" : "text";
 	return (
 		<Tap
 			aria-label={label}
-			aria-current={current ? "page" : undefined}
-			accessibilityState={{ selected: current }}
 			{...rest}
 			style={[styles.item, rest.style, rest.disabled && styles.disabled]}
 		>
@@ -41,12 +40,12 @@ function startPass(): void {
 	router.navigate("/new-pass");
 }
 
-export function TabBar({ onHome }: { onHome: boolean }): ReactNode {
-	const { t } = useTranslation();
+export function TabBar({ current, show }: TabControls): ReactNode {
+	const { t } = useWording();
 	const { page } = useColors();
 	const { bottom } = useSafeAreaInsets();
 	const online = usePresence((presence) => presence.online);
-	const cramped = useCramped();
+	const { cramped } = useLook();
 
 	return (
 		<View role="navigation" style={{ backgroundColor: page, paddingBottom: Math.max(bottom, 10) }}>
@@ -54,8 +53,8 @@ export function TabBar({ onHome }: { onHome: boolean }): ReactNode {
 				<Item
 					icon="qr-code"
 					label={t("tabs.passes")}
-					current={onHome}
-					onPress={() => router.navigate("/")}
+					current={current === "index"}
+					onPress={() => show("index")}
 				/>
 				<Item
 					icon="add-circle-outline"
@@ -67,8 +66,8 @@ export function TabBar({ onHome }: { onHome: boolean }): ReactNode {
 				<Item
 					icon="settings"
 					label={t("tabs.settings")}
-					current={!onHome}
-					onPress={() => router.navigate("/settings")}
+					current={current === "settings"}
+					onPress={() => show("settings")}
 				/>
 			</View>
 		</View>

@@ -1,14 +1,14 @@
 import { formatCode, PALETTES } from "@guest-pass/rules";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { StyleSheet, useWindowDimensions } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { CODE_POINTS, lettering, useContentWidth } from "@/components/ui/theme";
+import { CODE_POINTS, lettering } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { spotlight } from "@/device/spotlight";
-import { useTextScale } from "@/device/typeface";
-import { useColors } from "@/hooks/useColors";
+import { useColors, useLook } from "@/hooks/look";
+import { useWording } from "@/hooks/useWording";
 import { usePresence } from "@/stores/presence";
 
 // Eight characters always fit the smallest QR code, which is 21 modules wide.
@@ -20,15 +20,22 @@ const HALF_CODE_EMS = 4.3;
 /** The panel's side: a whole number of points for each module, so that their edges are sharp. */
 function usePanelSide(): number {
 	const modules = MODULES + 2 * QUIET_MODULES;
-	const room = Math.min(useContentWidth(), Math.max(useWindowDimensions().height * 0.4, 200), 290);
+	const room = Math.min(
+		useLook().contentWidth,
+		Math.max(useWindowDimensions().height * 0.4, 200),
+		290,
+	);
 	return Math.floor(room / modules) * modules;
 }
 
 export function CodePanel({ code }: { code: string }): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const side = usePanelSide();
 	// However large the text, the code breaks only at its space.
-	const points = Math.min(CODE_POINTS, useContentWidth() / HALF_CODE_EMS / useTextScale());
+	const points = Math.min(
+		CODE_POINTS,
+		useLook().contentWidth / HALF_CODE_EMS / useLook().textScale,
+	);
 	const inFront = usePresence((presence) => presence.inFront);
 	const showing = useIsFocused() && inFront;
 	useEffect(() => (showing ? spotlight() : undefined), [showing]);
@@ -55,7 +62,7 @@ export function CodePanel({ code }: { code: string }): ReactNode {
 
 /** Holds the code's place, so that approval fills it in. */
 export function AwaitedCodePanel(): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const side = usePanelSide();
 	const { dim } = useColors();
 	return (

@@ -1,14 +1,14 @@
 import { type ReactNode, useCallback, useEffect, useState } from "react";
-import { useTranslation } from "react-i18next";
 import { Screen } from "@/components/ui/Screen";
 import { Waiting } from "@/components/ui/Waiting";
 import { Words } from "@/components/ui/Words";
 import { useAction } from "@/hooks/useAction";
+import { useWording } from "@/hooks/useWording";
 import { refreshPass } from "@/stores/passes";
 
 /** Asks the server for a pass that the phone does not have, as after a reload in a browser. */
 export function MissingPass({ id }: { id: string }): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { problem, run } = useAction();
 	const [answered, setAnswered] = useState(false);
 	const load = useCallback(

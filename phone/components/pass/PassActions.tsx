@@ -1,14 +1,14 @@
 import { isOpen, type Pass, type PassStatus } from "@guest-pass/rules";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { openForm, type Outcome } from "@/hooks/navigation";
 import { useCallSecurity } from "@/hooks/useCallSecurity";
 import { useSharing } from "@/hooks/useSharing";
+import { useWording } from "@/hooks/useWording";
 import { startAlongside, startFromPass } from "@/stores/draft";
 import { usePresence } from "@/stores/presence";
 
@@ -19,7 +19,7 @@ interface Props {
 }
 
 export function PassActions({ pass, status, outcome }: Props): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const online = usePresence((presence) => presence.online);
 	const sharing = useSharing(pass);
 	const security = useCallSecurity();

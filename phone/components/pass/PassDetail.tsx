@@ -1,22 +1,22 @@
 import { type Pass, statusOn } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { Alert } from "@/components/ui/Alert";
 import { Screen } from "@/components/ui/Screen";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import type { Outcome } from "@/hooks/navigation";
-import { useToday } from "@/stores/day";
+import { useWording } from "@/hooks/useWording";
 import { AwaitedCodePanel, CodePanel } from "./CodePanel";
 import { PassActions } from "./PassActions";
 import { endingOf, PassFacts } from "./PassFacts";
 import { StatusChip } from "./StatusChip";
 
 export function PassDetail({ pass, outcome }: { pass: Pass; outcome?: Outcome }): ReactNode {
-	const { t } = useTranslation();
-	const status = statusOn(pass, useToday());
+	const { t, today } = useWording();
+	const status = statusOn(pass, today);
 	const ending = endingOf({ pass, status }, t);
 
 	function resultOfSending(): string | null {

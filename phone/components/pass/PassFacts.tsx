@@ -1,10 +1,10 @@
 import { maskPhoneNumber, type Pass, type PassStatus } from "@guest-pass/rules";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { dotted, useWording } from "@/hooks/useWording";
-import { useToday } from "@/stores/day";
 
 interface Props {
 	pass: Pass;
@@ -37,8 +37,8 @@ function textingOf({ pass, status }: Props, t: TFunction): string | null {
 
 /** What the pass is for, and what its status means right now. */
 export function PassFacts({ pass, status }: Props): ReactNode {
-	const { t, datesInFull, moment, weekday } = useWording();
-	const startsLater = pass.startDate > useToday();
+	const { t, today, datesInFull, moment, weekday } = useWording();
+	const startsLater = pass.startDate > today;
 	const texting = textingOf({ pass, status }, t);
 	const lines = [
 		status === "pending" && t("pass.askedAt", { when: moment(pass.createdAt) }),

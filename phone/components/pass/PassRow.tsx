@@ -1,13 +1,13 @@
 import { type Pass, statusOn } from "@guest-pass/rules";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Entrance } from "@/components/ui/Entrance";
 import { Tap } from "@/components/ui/Tap";
 import { MARGIN } from "@/components/ui/theme";
 import { Words } from "@/components/ui/Words";
+import { View } from "@/device/elements";
 import { openPass } from "@/hooks/navigation";
 import { dotted, useWording } from "@/hooks/useWording";
-import { useToday } from "@/stores/day";
 import { StatusChip } from "./StatusChip";
 
 interface Props {
@@ -17,8 +17,8 @@ interface Props {
 }
 
 export const PassRow = memo(function PassRow({ pass, fresh = false }: Props): ReactNode {
-	const { t, dates } = useWording();
-	const status = statusOn(pass, useToday());
+	const { t, dates, today } = useWording();
+	const status = statusOn(pass, today);
 	const detail = dotted(pass.passTypeLabel, dates(pass));
 
 	return (

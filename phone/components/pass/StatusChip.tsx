@@ -1,11 +1,12 @@
 import type { PassStatus } from "@guest-pass/rules";
 import { type ReactNode, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Entrance } from "@/components/ui/Entrance";
 import { Words } from "@/components/ui/Words";
-import { type Tone, useColors } from "@/hooks/useColors";
+import { View } from "@/device/elements";
+import { type Tone, useColors } from "@/hooks/look";
+import { useWording } from "@/hooks/useWording";
 
 const LOOKS: Record<PassStatus, { icon: IconName; tone: Tone }> = {
 	ready: { icon: "check", tone: "ready" },
@@ -17,7 +18,7 @@ const LOOKS: Record<PassStatus, { icon: IconName; tone: Tone }> = {
 };
 
 export function StatusChip({ status }: { status: PassStatus }): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { icon, tone } = LOOKS[status];
 	const borderColor = useColors()[tone];
 	const [firstStatus] = useState(status);

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { type Tone, useColors } from "@/hooks/useColors";
+import { type Tone, useColors, useLook } from "@/hooks/look";
 import { Icon, type IconName } from "./Icon";
 import { Tap, type TapProps } from "./Tap";
-import { useCramped } from "./theme";
 import { Words } from "./Words";
 
 const TEXT_SIZES = {
@@ -30,7 +29,7 @@ export function Button({
 	...rest
 }: Props): ReactNode {
 	const colors = useColors();
-	const cramped = useCramped();
+	const { cramped } = useLook();
 	const ink = look === "solid" ? "page" : tone;
 	const boxed = look === "solid" || look === "outline";
 

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+import { View } from "@/device/elements";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { usePresence } from "@/stores/presence";

@@ -1,7 +1,8 @@
 import { problemMessage } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { useColors } from "@/hooks/useColors";
+import { StyleSheet } from "react-native";
+import { View } from "@/device/elements";
+import { useColors } from "@/hooks/look";
 import { useWording } from "@/hooks/useWording";
 import { useLastUpdate, useLive } from "@/stores/live";
 import { usePresence } from "@/stores/presence";

@@ -1,6 +1,7 @@
 import { type ReactNode, useId } from "react";
-import { StyleSheet, View } from "react-native";
-import { type Tone, useColors } from "@/hooks/useColors";
+import { StyleSheet } from "react-native";
+import { View } from "@/device/elements";
+import { type Tone, useColors } from "@/hooks/look";
 import { Alert } from "./Alert";
 import { Words } from "./Words";
 

@@ -1,8 +1,6 @@
-import createIconSet from "@expo/vector-icons/createIconSet";
 import type { ReactNode } from "react";
-import { View } from "react-native";
-import { useTextScale } from "@/device/typeface";
-import { type Tone, useColors } from "@/hooks/useColors";
+import { iconFont } from "@/device/icon-font";
+import { type Tone, useColors, useLook } from "@/hooks/look";
 
 // Only the Material icons in use: the whole table would be 55 KB of script.
 const GLYPHS = {
@@ -26,10 +24,9 @@ const GLYPHS = {
 };
 const LARGEST_SCALE = 1.5;
 
-const Glyph = createIconSet(
-	GLYPHS,
-	"material",
+const Glyph = iconFont(
 	require("@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/MaterialIcons.ttf"),
+	GLYPHS,
 );
 
 export type IconName = keyof typeof GLYPHS;
@@ -40,13 +37,8 @@ interface Props {
 	tone?: Tone;
 }
 
-/** Decoration beside words or inside a labelled control. It keeps its room while its font loads. */
+/** Decoration beside words or inside a labelled control. */
 export function Icon({ name, size = 24, tone = "text" }: Props): ReactNode {
-	const side = Math.round(size * Math.min(useTextScale(), LARGEST_SCALE));
-	const color = useColors()[tone];
-	return (
-		<View aria-hidden style={{ width: side, height: side }}>
-			<Glyph name={name} size={side} color={color} />
-		</View>
-	);
+	const side = Math.round(size * Math.min(useLook().textScale, LARGEST_SCALE));
+	return <Glyph name={name} size={side} color={useColors()[tone]} />;
 }

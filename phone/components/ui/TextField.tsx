@@ -1,8 +1,9 @@
 import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
+import { StyleSheet, TextInput, type TextInputProps } from "react-native";
+import { View } from "@/device/elements";
 import type { Focusable } from "@/device/pickers/props";
-import { useColors } from "@/hooks/useColors";
+import { useColors } from "@/hooks/look";
+import { useWording } from "@/hooks/useWording";
 import { IconButton } from "./Button";
 import { forgetLastTap } from "./double-tap";
 import { Field, type FieldProps } from "./Field";
@@ -18,7 +19,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "ref"> 
 
 export function TextField(props: TextFieldProps): ReactNode {
 	const { ref, label, labelUnseen, aside, hint, hintTone, error, accessory, ...input } = props;
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { text, dim } = useColors();
 	const [focused, setFocused] = useState(false);
 	const control = useRef<TextInput>(null);

@@ -1,12 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { View } from "@/device/elements";
 import { goBack } from "@/hooks/navigation";
-import { useColors } from "@/hooks/useColors";
+import { useColors, useLook } from "@/hooks/look";
+import { useWording } from "@/hooks/useWording";
 import { IconButton } from "./Button";
-import { COLUMN_WIDTH, MARGIN, TOUCH, useCramped } from "./theme";
+import { COLUMN_WIDTH, MARGIN, TOUCH } from "./theme";
 import { Words } from "./Words";
 
 export interface TitleBarProps {
@@ -18,10 +19,10 @@ export interface TitleBarProps {
 }
 
 export function TitleBar({ title, leading, back, action }: TitleBarProps): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	const { headerTop, page } = useColors();
 	const { top } = useSafeAreaInsets();
-	const cramped = useCramped();
+	const { cramped } = useLook();
 	const centred = !leading && !cramped;
 
 	const backButton = back && (

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { useColors } from "@/hooks/useColors";
+import { StyleSheet } from "react-native";
+import { View } from "@/device/elements";
+import { useColors } from "@/hooks/look";
 import { Tap } from "./Tap";
 import { Words } from "./Words";
 

@@ -1,7 +1,7 @@
 import type { ProblemCode } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { View } from "@/device/elements";
+import { useWording } from "@/hooks/useWording";
 import { refreshNow, useLive } from "@/stores/live";
 import { usePresence } from "@/stores/presence";
 import { ProblemAlert } from "./Alert";
@@ -15,7 +15,7 @@ interface Props {
 
 /** Stands in for something that has not arrived: still loading, or failed with a way to retry. */
 export function Waiting({ failure, onRetry }: Props): ReactNode {
-	const { t } = useTranslation();
+	const { t } = useWording();
 	if (!failure) {
 		return (
 			<Words size="title" tone="dim">

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
-import { type Tone, useColors } from "@/hooks/useColors";
+import { StyleSheet } from "react-native";
+import { Text, type TextProps } from "@/device/elements";
+import { type Tone, useColors } from "@/hooks/look";
 import { sizes } from "./theme";
 
 export interface WordsProps extends TextProps {

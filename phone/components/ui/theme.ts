@@ -1,5 +1,5 @@
-import { StyleSheet, type TextStyle, useWindowDimensions } from "react-native";
-import { FONT_FAMILY, textUnits, useTextScale } from "@/device/typeface";
+import { StyleSheet, type TextStyle } from "react-native";
+import { FONT_FAMILY, textUnits } from "@/device/typeface";
 
 export const MARGIN = 28;
 export const TOUCH = 48;
@@ -22,13 +22,3 @@ export const sizes = StyleSheet.create({
 	detail: lettering(15),
 	small: lettering(14),
 });
-
-/** The width between the side margins. */
-export function useContentWidth(): number {
-	return Math.min(useWindowDimensions().width, COLUMN_WIDTH) - 2 * MARGIN;
-}
-
-/** True where the text is so large for the screen that things must stack, not stand side by side. */
-export function useCramped(): boolean {
-	return useContentWidth() / useTextScale() < 250;
-}

@@ -1,6 +1,6 @@
 import { Picker } from "@react-native-picker/picker";
 import type { ReactNode, Ref } from "react";
-import { View } from "react-native";
+import { View } from "../elements";
 import type { ChoicePickerProps } from "./props";
 
 export function ChoicePicker(props: ChoicePickerProps): ReactNode {

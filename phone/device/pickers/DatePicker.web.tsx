@@ -1,6 +1,6 @@
 import { isCalendarDate, PALETTES } from "@guest-pass/rules";
 import { type ReactNode, type Ref, useState } from "react";
-import { View } from "react-native";
+import { View } from "../elements";
 import { FONT_FAMILY } from "../typeface";
 import type { DatePickerProps } from "./props";
 

@@ -1,0 +1,26 @@
+// Nearly every element reads these, and a context costs it far less than a subscription to a store.
+import { PALETTES } from "@guest-pass/rules";
+import { createContext, use } from "react";
+
+export type Theme = keyof typeof PALETTES;
+export type Tone = keyof typeof PALETTES.dark;
+
+export interface Look {
+	theme: Theme;
+	/** The reader's text size, as a multiple of the usual. */
+	textScale: number;
+	/** The width between the side margins. */
+	contentWidth: number;
+	/** The text is so large for the screen that things must stack, not stand side by side. */
+	cramped: boolean;
+}
+
+export const LookContext = createContext<Look | null>(null);
+
+export function useLook(): Look {
+	return use(LookContext)!;
+}
+
+export function useColors(): Record<Tone, string> {
+	return PALETTES[useLook().theme];
+}
