@@ -57,7 +57,7 @@ export function Swipeable({ testID, enabled, children, ...row }: Props): ReactNo
 	return (
 		<div
 			data-testid={testID}
-			style={FRAME}
+			style={slide ? SLIDING : AT_REST}
 			onPointerDown={press}
 			onPointerMove={drag}
 			onPointerUp={release}
@@ -70,10 +70,6 @@ export function Swipeable({ testID, enabled, children, ...row }: Props): ReactNo
 	);
 }
 
-const FRAME: CSSProperties = {
-	position: "relative",
-	overflow: "hidden",
-	touchAction: "pan-y pinch-zoom",
-	userSelect: "none",
-};
+const AT_REST: CSSProperties = { touchAction: "pan-y pinch-zoom", userSelect: "none" };
+const SLIDING: CSSProperties = { ...AT_REST, position: "relative", overflow: "hidden" };
 const BEHIND: CSSProperties = { position: "absolute", inset: 0, display: "flex" };

@@ -48,16 +48,19 @@ export function useShowSent(): (sent: Sent, ifEarlier: Outcome) => void {
 export function useWhileInFront(effect: () => void | (() => void)): void {
 	const navigation = useNavigation();
 	useEffect(() => {
-		let undo: ReturnType<typeof effect>;
-		function follow(inFront: boolean): void {
-			undo?.();
-			undo = inFront ? effect() : undefined;
+		let running: { undo: ReturnType<typeof effect> } | null = null;
+		function begin(): void {
+			running ??= { undo: effect() };
 		}
-		follow(navigation.isFocused());
+		function end(): void {
+			running?.undo?.();
+			running = null;
+		}
+		if (navigation.isFocused()) begin();
 		const stops = [
-			navigation.addListener("focus", () => follow(true)),
-			navigation.addListener("blur", () => follow(false)),
-			() => follow(false),
+			navigation.addListener("focus", begin),
+			navigation.addListener("blur", end),
+			end,
 		];
 		return () => stops.forEach((stop) => stop());
 	}, [navigation, effect]);

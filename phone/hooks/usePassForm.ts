@@ -1,4 +1,11 @@
-import type { Community, DateRange, FieldError, PassType, ProblemCode } from "@guest-pass/rules";
+import {
+	type Community,
+	type DateRange,
+	type FieldError,
+	type PassType,
+	type ProblemCode,
+	readPhoneNumber,
+} from "@guest-pass/rules";
 import { useNavigation } from "expo-router";
 import { useState } from "react";
 import { feelNews } from "@/device/haptics";
@@ -19,6 +26,8 @@ export interface PassForm {
 	passType: PassType | undefined;
 	/** The days that the pass would cover. */
 	dates: DateRange;
+	/** The typed mobile, if it is a whole number. */
+	mobile: string | null;
 	sending: boolean;
 	/** A failure that belongs to no one field. */
 	refusal: ProblemCode | null;
@@ -73,6 +82,7 @@ export function usePassForm(community: Community): PassForm {
 		community,
 		passType,
 		dates: { ...dates, endDate: request.endDate ?? dates.startDate },
+		mobile: draft.guestMobile ? readPhoneNumber(draft.guestMobile, community.country) : null,
 		sending,
 		refusal: problem?.fieldErrors.length === 0 ? problem.code : null,
 		bind: fields.bind,

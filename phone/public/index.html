@@ -27,7 +27,6 @@
 			}
 			/* What React Native gives every view and text. A class of the app's own overrides it. */
 			:where(.view, .text) {
-				position: relative;
 				box-sizing: border-box;
 				margin: 0;
 				border: 0 solid;
@@ -55,8 +54,12 @@
 			button:enabled:active {
 				opacity: 0.55;
 			}
-			.icon {
+			/* Unlike React Native's, a view is positioned only where it must be, which paints faster. */
+			[aria-busy="true"],
+			.picked {
 				position: relative;
+			}
+			.icon {
 				flex: none;
 				width: 1em;
 				height: 1em;

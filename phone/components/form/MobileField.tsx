@@ -1,4 +1,4 @@
-import { formatPhoneNumber, nameKey, readPhoneNumber } from "@guest-pass/rules";
+import { formatPhoneNumber, nameKey } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { TextField } from "@/components/ui/TextField";
@@ -10,10 +10,9 @@ import type { PassForm } from "@/hooks/usePassForm";
 import { useWording } from "@/hooks/useWording";
 import { editDraft, editMobile } from "@/stores/draft";
 
-export function MobileField({ form: { draft, community, bind } }: { form: PassForm }): ReactNode {
+export function MobileField({ form: { draft, mobile, bind } }: { form: PassForm }): ReactNode {
 	const { t } = useWording();
 	const guests = useGuests();
-	const mobile = readPhoneNumber(draft.guestMobile, community.country);
 	const owner = mobile ? guests.find((guest) => guest.mobile === mobile) : undefined;
 
 	return (

@@ -1,4 +1,4 @@
-import { type Guest, isOpen, matchGuest, overlaps, readPhoneNumber } from "@guest-pass/rules";
+import { type Guest, isOpen, matchGuest, overlaps } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { StyleSheet } from "react-native";
@@ -18,13 +18,12 @@ import { usePassBook } from "@/stores/passes";
 const MOST_SUGGESTIONS = 3;
 
 /** Says so if the guest in the form already has a pass on its dates. */
-function useOverlapHint({ draft, community, dates }: PassForm): string | undefined {
+function useOverlapHint({ draft, mobile, dates }: PassForm): string | undefined {
 	const wording = useWording();
 	const { passes } = usePassBook();
 	const holders = passes
 		.filter((pass) => isOpen(pass.status) && overlaps(pass, dates))
 		.map((pass) => ({ name: pass.guestName, mobile: pass.guestMobile, pass }));
-	const mobile = readPhoneNumber(draft.guestMobile, community.country);
 	const holder = matchGuest(holders, { name: draft.guestName, mobile });
 	return (
 		holder &&

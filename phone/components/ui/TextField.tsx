@@ -21,7 +21,7 @@ export function TextField(props: TextFieldProps): ReactNode {
 	const { ref, label, labelUnseen, aside, hint, hintTone, error, accessory, ...input } = props;
 	const { t } = useWording();
 	const { text, dim } = useColors();
-	const [focused, setFocused] = useState(false);
+	const [focused, setFocused] = useState(input.autoFocus ?? false);
 	const control = useRef<TextInput>(null);
 	useImperativeHandle(ref, () => ({ focus: () => control.current?.focus() }));
 

@@ -1,7 +1,8 @@
+import { PALETTES } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, type TextStyle } from "react-native";
 import { Text, type TextProps } from "@/device/elements";
-import { type Tone, useColors } from "@/hooks/look";
+import { type Tone, useLook } from "@/hooks/look";
 import { sizes } from "./theme";
 
 export interface WordsProps extends TextProps {
@@ -9,6 +10,14 @@ export interface WordsProps extends TextProps {
 	tone?: Tone;
 	centred?: boolean;
 }
+
+function inksOf(palette: Record<Tone, string>): Record<string, TextStyle> {
+	const inks = Object.entries(palette).map(([tone, color]) => [tone, { color }]);
+	return StyleSheet.create(Object.fromEntries(inks));
+}
+
+// Made once, since a browser would otherwise work out a style for each piece of text.
+const INKS = { dark: inksOf(PALETTES.dark), light: inksOf(PALETTES.light) };
 
 /** No line breaks inside a masked number, or begins with a separating dot. */
 function bindSpaces(text: ReactNode): ReactNode {
@@ -24,12 +33,9 @@ export function Words({
 	children,
 	...rest
 }: WordsProps): ReactNode {
-	const color = useColors()[tone];
+	const ink = INKS[useLook().theme][tone];
 	return (
-		<Text
-			{...rest}
-			style={[styles.wraps, sizes[size], { color }, centred && styles.centred, style]}
-		>
+		<Text {...rest} style={[styles.wraps, sizes[size], ink, centred && styles.centred, style]}>
 			{bindSpaces(children)}
 		</Text>
 	);

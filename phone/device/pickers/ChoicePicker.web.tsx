@@ -1,13 +1,12 @@
 import { Picker } from "@react-native-picker/picker";
 import type { ReactNode, Ref } from "react";
-import { View } from "../elements";
 import type { ChoicePickerProps } from "./props";
 
 export function ChoicePicker(props: ChoicePickerProps): ReactNode {
 	const { ref, label, value, valueText, choices, onChange, children } = props;
 	return (
-		<View>
-			<View aria-hidden>{children}</View>
+		<div className="picked">
+			<div aria-hidden>{children}</div>
 			<div className="picker" style={{ fontSize: "1.25rem" }}>
 				<Picker
 					ref={ref as Ref<Picker<string>>}
@@ -23,6 +22,6 @@ export function ChoicePicker(props: ChoicePickerProps): ReactNode {
 					))}
 				</Picker>
 			</div>
-		</View>
+		</div>
 	);
 }

@@ -1,6 +1,5 @@
 import { isCalendarDate, PALETTES } from "@guest-pass/rules";
 import { type ReactNode, type Ref, useState } from "react";
-import { View } from "../elements";
 import { FONT_FAMILY } from "../typeface";
 import type { DatePickerProps } from "./props";
 
@@ -11,8 +10,8 @@ export function DatePicker(props: DatePickerProps): ReactNode {
 	const [unfinished, setUnfinished] = useState<string | null>(null);
 
 	return (
-		<View>
-			<View aria-hidden>{children}</View>
+		<div className="picked">
+			<div aria-hidden>{children}</div>
 			<div className="picker" style={{ fontFamily: FONT_FAMILY, fontSize: "1.125rem" }}>
 				<input
 					ref={ref as Ref<HTMLInputElement>}
@@ -33,6 +32,6 @@ export function DatePicker(props: DatePickerProps): ReactNode {
 					}}
 				/>
 			</div>
-		</View>
+		</div>
 	);
 }
