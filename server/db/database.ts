@@ -1,4 +1,4 @@
-import type { Engine, Sql } from "./engine";
+import type { Engine, Sql, Together } from "./engine";
 import { migrate } from "./migrate";
 import type { Signals } from "./signals";
 
@@ -6,6 +6,7 @@ const MOST_ATTEMPTS = 10;
 
 export interface Transaction {
 	sql: Sql;
+	together: Together;
 	/** Wakes whoever waits on this topic, once the transaction has committed. */
 	signal(topic: string): void;
 }
@@ -34,7 +35,7 @@ export async function openEngine(location: string): Promise<Engine> {
 export async function openDatabase(location: string): Promise<Database> {
 	const engine = await openEngine(location);
 	try {
-		await engine.sql.transaction().execute((transaction) => migrate(engine, transaction));
+		await engine.transaction((transaction) => migrate(engine, transaction));
 	} catch (error) {
 		await engine.close();
 		throw error;
@@ -44,9 +45,9 @@ export async function openDatabase(location: string): Promise<Database> {
 		for (let attempt = 1; ; attempt++) {
 			const topics = new Set<string>();
 			try {
-				const result = await engine.sql
-					.transaction()
-					.execute((sql) => work({ sql, signal: (topic) => topics.add(topic) }));
+				const result = await engine.transaction((sql) =>
+					work({ sql, together: engine.together, signal: (topic) => topics.add(topic) }),
+				);
 				if (topics.size > 0) engine.signals.publish([...topics]);
 				return result;
 			} catch (error) {

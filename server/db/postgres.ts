@@ -1,20 +1,15 @@
-import {
-	type BinaryOperationNode,
-	InsertQueryNode,
-	Kysely,
-	OperatorNode,
-	PostgresDialect,
-	type PostgresPoolClient,
-	PostgresQueryCompiler,
-	PrimitiveValueListNode,
-	type QueryCompiler,
-	sql,
-	type ValuesNode,
-} from "kysely";
+import { Kysely, type PostgresPool, sql } from "kysely";
 import pg from "pg";
-import { DatabaseUnavailable, type Engine, StorageFull } from "./engine";
+import {
+	DatabaseUnavailable,
+	type Engine,
+	type Sql,
+	type Step,
+	StorageFull,
+	type Together,
+} from "./engine";
+import { Dialect } from "./postgres-dialect";
 import { relaySignals } from "./postgres-signals";
-import { slotIn } from "./prepared";
 import type { Tables } from "./tables";
 
 const SCHEMA_LOCK = 0x6775657374;
@@ -38,44 +33,27 @@ function translate(error: unknown): unknown {
 	return OUTAGES.test(error.code ?? "") ? outage(error) : error;
 }
 
-class Compiler extends PostgresQueryCompiler {
-	// With a list of texts as one parameter, the statement is the same whatever the list's length.
-	// The subquery hides that length, or PostgreSQL would plan the statement again on every call.
-	protected override visitBinaryOperation(node: BinaryOperationNode): void {
-		const { leftOperand, operator, rightOperand } = node;
-		const isIn = OperatorNode.is(operator) && operator.operator === "in";
-		if (!isIn || !PrimitiveValueListNode.is(rightOperand)) return super.visitBinaryOperation(node);
-		this.visitNode(leftOperand);
-		this.append(" = any((select ");
-		this.appendValue(slotIn(rightOperand) ?? rightOperand.values);
-		this.append("::text[])::text[])");
-	}
-
-	// Likewise with an insert's rows as one parameter, which is also far less to send and to bind.
-	protected override visitValues(node: ValuesNode): void {
-		const insert = this.parentNode;
-		if (!insert || !InsertQueryNode.is(insert) || !node.values.every(PrimitiveValueListNode.is)) {
-			return super.visitValues(node);
-		}
-		const columns = insert.columns!;
-		const rows = node.values.map(({ values }) =>
-			Object.fromEntries(columns.map(({ column }, index) => [column.name, values[index]])),
-		);
-		this.append("select ");
-		this.compileList(columns);
-		this.append(" from json_populate_recordset(null::");
-		this.visitNode(insert.into!);
-		this.append(", ");
-		this.appendValue(slotIn(node.values[0])?.asJson() ?? JSON.stringify(rows));
-		this.append(")");
-	}
+/** As much of a client as Kysely uses here. Its own type also asks for cursors. */
+interface Connection {
+	query(text: string, values: unknown[]): Promise<pg.QueryResult>;
+	release(discard?: boolean): void;
 }
 
-class Dialect extends PostgresDialect {
-	override createQueryCompiler(): QueryCompiler {
-		return new Compiler();
-	}
+function kyselyOn(connect: () => Promise<Connection>): Sql {
+	const pool = { connect, end: async () => {} } as unknown as PostgresPool;
+	return new Kysely<Tables>({ dialect: new Dialect({ pool }) });
 }
+
+// The steps' queries leave in one write, and PostgreSQL runs them in that order.
+const together = (async (...steps: Step[]) => {
+	const results = steps.map((step) => step());
+	// After one fails, the rest only report that the transaction is aborted.
+	const failure = (await Promise.allSettled(results)).find(
+		(result) => result.status === "rejected",
+	);
+	if (failure) throw failure.reason;
+	return Promise.all(results);
+}) as Together;
 
 export function openPostgres(url: string): Engine {
 	const config: pg.PoolConfig = {
@@ -89,7 +67,7 @@ export function openPostgres(url: string): Engine {
 				oid === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(oid, format),
 		},
 	};
-	const pool = new pg.Pool(config);
+	const pool = new pg.Pool({ ...config, pipeline: true });
 	// The query that meets a broken connection reports it; unheard, these would end the process.
 	pool.on("error", () => {});
 	pool.on("connect", (client) => client.on("error", () => {}));
@@ -102,23 +80,44 @@ export function openPostgres(url: string): Engine {
 		return names.get(text);
 	}
 
-	async function connect(): Promise<PostgresPoolClient> {
+	async function connect(): Promise<Connection> {
 		const client = await pool.connect().catch((error) => Promise.reject(outage(error)));
-		const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-			client
-				.query({ name: nameOf(text, values), text, values })
-				.catch((error) => Promise.reject(translate(error)));
-		// Kysely's type also asks for cursors, which nothing here uses.
-		return { query, release: () => client.release() } as unknown as PostgresPoolClient;
+		const { stream } = client.connection;
+		return {
+			query(text, values) {
+				stream.cork();
+				process.nextTick(() => stream.uncork());
+				return client
+					.query({ name: nameOf(text, values), text, values })
+					.catch((error) => Promise.reject(translate(error)));
+			},
+			release: (discard) => client.release(discard),
+		};
 	}
 
-	const kysely = new Kysely<Tables>({
-		dialect: new Dialect({ pool: { connect, end: () => pool.end() } }),
-	});
+	// Kysely's own transactions send a query only once the one before it is answered.
+	async function transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+		const { query, release } = await connect();
+		let unfinished = false;
+		try {
+			await query("begin", []);
+			const result = await work(kyselyOn(async () => ({ query, release() {} })));
+			await query("commit", []);
+			return result;
+		} catch (error) {
+			await query("rollback", []).catch(() => (unfinished = true));
+			throw error;
+		} finally {
+			release(unfinished);
+		}
+	}
+
 	const relay = relaySignals(config);
 
 	return {
-		sql: kysely,
+		sql: kyselyOn(connect),
+		transaction,
+		together,
 		signals: relay.signals,
 		textType: sql`text collate "C"`,
 		async lockSchema(transaction) {
@@ -130,7 +129,7 @@ export function openPostgres(url: string): Engine {
 		dropOldCopies: async () => {},
 		async close() {
 			await relay.close();
-			await kysely.destroy();
+			await pool.end();
 		},
 	};
 }

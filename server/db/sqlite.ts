@@ -3,7 +3,7 @@ import { dirname } from "node:path";
 import BetterSqlite from "better-sqlite3";
 import { Kysely, sql, type SqliteDatabase, type SqliteStatement } from "kysely";
 import { LRUCache } from "lru-cache";
-import { DatabaseUnavailable, type Engine, StorageFull } from "./engine";
+import { DatabaseUnavailable, type Engine, type Step, StorageFull, type Together } from "./engine";
 import { Signals } from "./signals";
 import { Checkpoints } from "./sqlite-checkpoints";
 import { Dialect } from "./sqlite-dialect";
@@ -84,6 +84,13 @@ function openFile(path: string): BetterSqlite.Database {
 	return file;
 }
 
+// Strictly in turn: after some failures SQLite has rolled back, and a later step would commit alone.
+const together = (async (...steps: Step[]) => {
+	const results: unknown[] = [];
+	for (const step of steps) results.push(await step());
+	return results;
+}) as Together;
+
 /** Tells whether a query's answer differs from the last time. */
 function changeWatcher(file: BetterSqlite.Database, text: string): () => boolean {
 	const query = file.prepare(text).pluck();
@@ -119,6 +126,8 @@ export function openSqlite(path: string): Engine {
 
 	return {
 		sql: kysely,
+		transaction: (work) => kysely.transaction().execute(work),
+		together,
 		signals,
 		textType: sql`text`,
 		lockSchema: async () => {},

@@ -26,7 +26,7 @@ const findAlike = prepared(
 			.orderBy("id", "desc"),
 );
 
-const saveRows = prepared((sql, { rows }: { rows: GuestRow[] }) =>
+export const saveGuests = prepared((sql, { rows }: { rows: GuestRow[] }) =>
 	sql
 		.insertInto("guests")
 		.values(rows)
@@ -78,19 +78,17 @@ function afterInvitation(
 }
 
 /**
- * Saves or updates the guest of each invitation, and gives their ids in order.
+ * The guest of each invitation, matched or new, as it will be once saved.
  * Each invitation must be another resident's, and those residents must be locked.
  */
-export async function saveGuests(
+export async function matchGuests(
 	tx: Transaction,
 	invitations: Invitation[],
 	now: Instant,
-): Promise<string[]> {
+): Promise<GuestRow[]> {
 	const candidates = await findCandidates(
 		tx,
 		invitations.filter(({ guest }) => !guest),
 	);
-	const rows = invitations.map((invitation) => afterInvitation(invitation, candidates, now));
-	await saveRows(tx.sql, { rows });
-	return rows.map(({ id }) => id);
+	return invitations.map((invitation) => afterInvitation(invitation, candidates, now));
 }
