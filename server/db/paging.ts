@@ -21,6 +21,42 @@ export function newestFirst(table: string): Order<"createdAt"> {
 	return { table, by: "createdAt", direction: "desc" };
 }
 
+/** A position's id, and then its key, which may itself hold dots. */
+export function readCursor(after: string): { id: string; key: string } {
+	const [id = "", ...key] = after.split(".");
+	return { id, key: key.join(".") };
+}
+
+/** Reads up to `limit` rows in order, from beyond a position. */
+export async function readRows<DB, Table extends keyof DB, Row>(
+	query: SelectQueryBuilder<DB, Table, Row>,
+	{ table, by, direction }: Order<string>,
+	{ after, limit }: PageRequest,
+): Promise<Row[]> {
+	const key = sql.ref(`${table}.${by}`);
+	const id = sql.ref(`${table}.id`);
+	if (after) {
+		const last = readCursor(after);
+		const beyond = sql.raw(direction === "asc" ? ">" : "<");
+		query = query.where(sql<SqlBool>`(${key}, ${id}) ${beyond} (${last.key}, ${last.id})`);
+	}
+	return (await query
+		.orderBy(key, direction)
+		.orderBy(id, direction)
+		.limit(limit)
+		.execute()) as Row[];
+}
+
+/** `rows` holds one more than the limit if there is a next page. */
+export function toPage<Key extends string, Row extends Record<Key | "id", string>>(
+	rows: Row[],
+	by: Key,
+	limit: number,
+): Page<Row> {
+	const last = rows.length > limit ? rows[limit - 1] : undefined;
+	return { items: rows.slice(0, limit), next: last ? `${last.id}.${last[by]}` : null };
+}
+
 /** Pages by position and not by offset, so that a late page costs what the first does. */
 export async function readPage<
 	DB,
@@ -29,25 +65,10 @@ export async function readPage<
 	Row extends Record<Key | "id", string>,
 >(
 	query: SelectQueryBuilder<DB, Table, Row>,
-	{ table, by, direction }: Order<Key>,
+	order: Order<Key>,
 	{ after, limit }: PageRequest,
 ): Promise<Page<Row>> {
-	const key = sql.ref(`${table}.${by}`);
-	const id = sql.ref(`${table}.id`);
-	if (after) {
-		const [afterId, ...afterKey] = after.split(".");
-		const beyond = sql.raw(direction === "asc" ? ">" : "<");
-		query = query.where(
-			sql<SqlBool>`(${key}, ${id}) ${beyond} (${afterKey.join(".")}, ${afterId})`,
-		);
-	}
-	const rows = (await query
-		.orderBy(key, direction)
-		.orderBy(id, direction)
-		.limit(limit + 1)
-		.execute()) as Row[];
-	const last = rows.length > limit ? rows[limit - 1] : undefined;
-	return { items: rows.slice(0, limit), next: last ? `${last.id}.${last[by]}` : null };
+	return toPage(await readRows(query, order, { after, limit: limit + 1 }), order.by, limit);
 }
 
 export function mapPage<From, To>(page: Page<From>, map: (item: From) => To): Page<To> {

@@ -1,6 +1,7 @@
 import * as z from "zod";
 import type { Caller, Context } from "../core/context";
-import { mapPage, newestFirst, type Page, type PageRequest, readPage } from "../db/paging";
+import { readHistory } from "../db/history";
+import { mapPage, type Page, type PageRequest } from "../db/paging";
 import { hostSchema, matchesSearch } from "../passes/staff-view";
 
 export const entrySchema = z.object({
@@ -19,7 +20,7 @@ export async function listEntries(
 	{ community }: Caller,
 	{ q, ...page }: PageRequest & { q?: string | undefined },
 ): Promise<Page<Entry>> {
-	let query = db.sql
+	const query = db.sql
 		.selectFrom("entries")
 		.innerJoin("passes", "passes.id", "entries.passId")
 		.innerJoin("accounts", "accounts.id", "passes.residentId")
@@ -30,11 +31,10 @@ export async function listEntries(
 			"accounts.unit",
 			"accounts.status",
 			"staff.displayName as admittedBy",
-		])
-		.where("entries.communityId", "=", community.id);
-	if (q) query = query.where(matchesSearch(q));
+		]);
+	const search = q ? matchesSearch(q) : null;
 	return mapPage(
-		await readPage(query, newestFirst("entries"), page),
+		await readHistory(db.sql, query, { table: "entries", communityId: community.id, search }, page),
 		({ displayName, unit, status, ...entry }) => ({
 			...entry,
 			host: { displayName, unit, status },

@@ -1,7 +1,8 @@
 import { lineOfText, OPEN_STATUSES, type PassStatus } from "@guest-pass/rules";
 import * as z from "zod";
 import { type Caller, type Context, todayIn } from "../core/context";
-import { mapPage, newestFirst, type Page, type PageRequest, readPage } from "../db/paging";
+import { readHistory } from "../db/history";
+import { mapPage, type Page, type PageRequest } from "../db/paging";
 import type { PassRow } from "../db/tables";
 import { bySoonestStart } from "./resident";
 import {
@@ -50,11 +51,13 @@ export async function searchPasses(
 	{ community }: Caller,
 	{ status, q, ...page }: PassSearch,
 ): Promise<Page<StaffPass>> {
-	let query = selectHostedPasses(context.db.sql).where("passes.communityId", "=", community.id);
+	const { sql } = context.db;
+	let query = selectHostedPasses(sql);
 	if (status) query = query.where("passes.status", "=", status);
-	if (q) query = query.where(matchesSearch(q));
-	return mapPage(await readPage(query, newestFirst("passes"), page), (pass) =>
-		staffPassView(context, pass),
+	const search = q ? matchesSearch(q) : null;
+	return mapPage(
+		await readHistory(sql, query, { table: "passes", communityId: community.id, search }, page),
+		(pass) => staffPassView(context, pass),
 	);
 }
 

@@ -1,0 +1,46 @@
+import { expect, test } from "vitest";
+import { ROWS_IN_A_STRETCH } from "../db/history";
+import { openWorld } from "./world";
+
+test("a search of a long history finds each match once and in order, whatever the page size", async () => {
+	const { office, sql, send } = await openWorld();
+	await send();
+	const model = await sql.selectFrom("passes").selectAll().executeTakeFirstOrThrow();
+	// Seven share each instant, so that ties straddle the ends of pages and of stretches.
+	const history = Array.from({ length: ROWS_IN_A_STRETCH * 3.2 }, (_, number) => ({
+		...model,
+		id: String(number).padStart(5, "0"),
+		searchKey: number === 0 ? "oldest" : number % 4 === 0 ? "common" : "other",
+		status: "expired" as const,
+		code: null,
+		linkToken: null,
+		createdAt: new Date(Math.floor(number / 7) * 1000).toISOString(),
+	}));
+	for (let first = 0; first < history.length; first += 400)
+		await sql
+			.insertInto("passes")
+			.values(history.slice(first, first + 400))
+			.execute();
+
+	async function idsFound(query: string) {
+		const ids = [];
+		for (let next = `/staff/passes?${query}`; next;) {
+			const { body, headers } = await office.send("GET", next);
+			ids.push(...body.map(({ id }) => id));
+			next = /<(.+)>/.exec(headers.get("link") ?? "")?.[1];
+		}
+		return ids;
+	}
+	const idsOf = (key: string) =>
+		history
+			.filter(({ searchKey }) => searchKey.includes(key))
+			.map(({ id }) => id)
+			.reverse();
+
+	for (const limit of [13, 125, 200])
+		expect(await idsFound(`q=common&limit=${limit}`)).toEqual(idsOf("common"));
+	expect(await idsFound("q=o&status=expired&limit=200")).toEqual(idsOf(""));
+	expect(await idsFound("status=expired&limit=200")).toEqual(idsOf(""));
+	expect(await idsFound("q=oldest")).toEqual(["00000"]);
+	expect(await idsFound("q=nobody")).toEqual([]);
+});
