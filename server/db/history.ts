@@ -27,7 +27,10 @@ async function stretchStart(
 ): Promise<Instant | undefined> {
 	let times = db.selectFrom(table).select("createdAt").where("communityId", "=", communityId);
 	if (before) times = times.where("createdAt", "<", before);
-	const first = times.orderBy("createdAt", "desc").limit(1).offset(ROWS_IN_A_STRETCH);
+	const first = times
+		.orderBy("createdAt", "desc")
+		.limit(sql.lit(1))
+		.offset(sql.lit(ROWS_IN_A_STRETCH));
 	return (await first.executeTakeFirst())?.createdAt;
 }
 
@@ -56,7 +59,7 @@ export async function readHistory<
 	let start = await stretchStart(db, history, after && readCursor(after).key);
 	for (;;) {
 		const stretch = start ? rest.where(createdAt, ">=", start) : rest;
-		found.push(...(await readRows(stretch, order, { after, limit: limit + 1 - found.length })));
+		found.push(...(await readRows(stretch, order, { after, limit })));
 		if (!start || found.length > limit) return toPage(found, order.by, limit);
 
 		await nextTurn();

@@ -1,5 +1,8 @@
 import { type SelectQueryBuilder, sql, type SqlBool } from "kysely";
 
+// Limits are rounded up to this, so that a few statements serve every page size.
+const LIMIT_STEP = 50;
+
 export interface PageRequest {
 	/** The `next` of the page before. */
 	after?: string | undefined;
@@ -27,7 +30,7 @@ export function readCursor(after: string): { id: string; key: string } {
 	return { id, key: key.join(".") };
 }
 
-/** Reads up to `limit` rows in order, from beyond a position. */
+/** Reads rows in order from beyond a position: more than `limit`, if there are that many. */
 export async function readRows<DB, Table extends keyof DB, Row>(
 	query: SelectQueryBuilder<DB, Table, Row>,
 	{ table, by, direction }: Order<string>,
@@ -40,14 +43,16 @@ export async function readRows<DB, Table extends keyof DB, Row>(
 		const beyond = sql.raw(direction === "asc" ? ">" : "<");
 		query = query.where(sql<SqlBool>`(${key}, ${id}) ${beyond} (${last.key}, ${last.id})`);
 	}
+	// PostgreSQL plans a statement afresh on every call if its limit is a parameter.
+	const most = sql.lit(Math.ceil(limit / LIMIT_STEP) * LIMIT_STEP + 1);
 	return (await query
 		.orderBy(key, direction)
 		.orderBy(id, direction)
-		.limit(limit)
+		.limit(most)
 		.execute()) as Row[];
 }
 
-/** `rows` holds one more than the limit if there is a next page. */
+/** `rows` runs past the limit if there is a next page. */
 export function toPage<Key extends string, Row extends Record<Key | "id", string>>(
 	rows: Row[],
 	by: Key,
@@ -66,9 +71,9 @@ export async function readPage<
 >(
 	query: SelectQueryBuilder<DB, Table, Row>,
 	order: Order<Key>,
-	{ after, limit }: PageRequest,
+	page: PageRequest,
 ): Promise<Page<Row>> {
-	return toPage(await readRows(query, order, { after, limit: limit + 1 }), order.by, limit);
+	return toPage(await readRows(query, order, page), order.by, page.limit);
 }
 
 export function mapPage<From, To>(page: Page<From>, map: (item: From) => To): Page<To> {
