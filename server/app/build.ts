@@ -7,7 +7,6 @@ import Fastify, {
 import type { ZodTypeProvider } from "fastify-type-provider-zod";
 import { MINUTE_MS } from "../core/clock";
 import type { Context } from "../core/context";
-import { notFound } from "../core/problem";
 import type { Api } from "../http/api";
 import { compileSerializer, compileValidator } from "../http/compilers";
 import { sendProblem } from "../http/errors";
@@ -69,7 +68,6 @@ export async function buildApp(
 	server.setValidatorCompiler(compileValidator);
 	server.setSerializerCompiler(compileSerializer);
 	server.setErrorHandler(sendProblem);
-	server.setNotFoundHandler((request, reply) => sendProblem(notFound(), request, reply));
 	logRequests(server);
 
 	// Made on first use, since its libraries are slow to load.

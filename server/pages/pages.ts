@@ -5,6 +5,7 @@ import { assets } from "./assets";
 import { gatePages } from "./gate/check";
 import { todayPage } from "./gate/today";
 import { guestPage } from "./guest";
+import { notFoundPage } from "./not-found";
 import { approvalPages } from "./office/approvals";
 import { deletionPages } from "./office/deletions";
 import { memberPages } from "./office/members";
@@ -57,6 +58,7 @@ async function renderedPages(scope: Api, context: Context): Promise<void> {
 	});
 	await assets(scope);
 	guestPage(scope, context);
+	notFoundPage(scope);
 	await scope.register((staff) => staffPages(staff, context));
 }
 

@@ -31,7 +31,7 @@ function MemberRow({ id, displayName, email, role, status }: Member): VNode {
 						action={`${STAFF}/${id}/invitation`}
 						submit="New link"
 						about={displayName}
-						look="button"
+						look="link"
 					/>
 					<Disclosure summary="Deactivate" action={action}>
 						<p>They are signed out at once. To let them back in, invite them again.</p>
