@@ -18,10 +18,30 @@ function community(id: string, name = "Cypress Point", securityPhone = null) {
 	return { id, name, securityPhone, timezone: "UTC", country: "US", maxPassDays: 30 };
 }
 
-test("a prepared query carries any number of rows, and their text, unchanged", async () => {
+async function openEmpty() {
 	const { location, drop } = await createTestDatabase();
 	const db = await openDatabase(location);
 	onTestFinished(() => db.close().then(drop));
+	return db;
+}
+
+test("steps that run together keep their order, and fail as one with the first cause", async () => {
+	const db = await openEmpty();
+	const addAndFind = (row) =>
+		db.transact(({ sql, together }) =>
+			together(
+				() => addRows(sql, { rows: [community("before")] }),
+				() => addRows(sql, { rows: [row] }),
+				() => findRows(sql, { ids: ["before", row.id], country: "US" }),
+			),
+		);
+	await expect(addAndFind(community("nameless", null))).rejects.toThrow(/not.null/i);
+	expect(await db.sql.selectFrom("communities").select("id").execute()).toEqual([]);
+	expect((await addAndFind(community("named")))[2]).toHaveLength(2);
+});
+
+test("a prepared query carries any number of rows, and their text, unchanged", async () => {
+	const db = await openEmpty();
 	const text = fc.oneof(
 		fc.constantFrom("", "null", "NULL", "007", "1e3", "true", '{"a":[1]}', "\\u0041", "'\"\\,{}"),
 		fc.string({ unit: "grapheme" }),
