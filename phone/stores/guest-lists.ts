@@ -29,6 +29,14 @@ export function searchGuests(guests: readonly Guest[], typed: string): readonly 
 	);
 }
 
+/** Like a search, but a name that begins with what is typed comes before one that only holds it. */
+export function suggestGuests(guests: readonly Guest[], typed: string): Guest[] {
+	const wanted = searchKey(typed);
+	const begins = (guest: Guest): boolean => searchKeyOf(guest).startsWith(wanted);
+	const found = searchGuests(guests, typed);
+	return [...found.filter(begins), ...found.filter((guest) => !begins(guest))];
+}
+
 // Worked out once for each list, so that a row need not compare itself with every guest.
 const endingIndexes = new WeakMap<readonly Guest[], Map<string | undefined, Guest[]>>();
 

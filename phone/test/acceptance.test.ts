@@ -7,6 +7,7 @@ import {
 	buttonNames,
 	chooseType,
 	closeApp,
+	NO_PASSES,
 	openApp,
 	openForm,
 	pickDate,
@@ -14,6 +15,7 @@ import {
 	see,
 	seeScreen,
 	signIn,
+	signInToForm,
 	submitSignIn,
 	synced,
 	tap,
@@ -32,8 +34,6 @@ import {
 	world,
 } from "./support/world";
 
-const EMPTY = "No upcoming guests. Tap New pass to invite someone.";
-
 test("1. Rejected sign-in", async () => {
 	await openApp();
 	await submitSignIn(world.email, "not the password");
@@ -51,7 +51,7 @@ test("2. No self sign-up", async () => {
 
 test("3. Pass that needs no approval", async () => {
 	await signIn();
-	await see(EMPTY);
+	await see(NO_PASSES);
 	await openForm("Dana Ruiz");
 	await tap("Send");
 	await see("Pass ready");
@@ -66,8 +66,7 @@ test("3. Pass that needs no approval", async () => {
 });
 
 test("4. Pass that needs approval", async () => {
-	await signIn();
-	await openForm("Harbor Roofing");
+	await signInToForm("Harbor Roofing");
 	await chooseType("contractor");
 	await tap("Send");
 	await see("Sent for approval");
@@ -88,12 +87,11 @@ test("5. Denied pass", async () => {
 	await see("Denied");
 	await see("No work permits on Sunday");
 	await tap("Back");
-	await see(EMPTY);
+	await see(NO_PASSES);
 });
 
 test("6. Text to guest", async () => {
-	await signIn();
-	await openForm("Dana Ruiz");
+	await signInToForm("Dana Ruiz");
 	type("Guest mobile (optional)", "+15551234567");
 	expect(screen.getByRole("switch", { name: "Text pass to guest" })).toBeChecked();
 	await tap("Send");
@@ -129,8 +127,7 @@ test("7. Send again", async () => {
 });
 
 test("8. Date validation", async () => {
-	await signIn();
-	await openForm("Priya Nair");
+	await signInToForm("Priya Nair");
 	await chooseType("houseGuest");
 	const calendar = await pickDate("End date", "2027-04-19");
 	expect(calendar.maximumDate).toBeUndefined();
@@ -147,7 +144,7 @@ test("9. Cancel a pass", async () => {
 	await see("Cancel the pass for Dana Ruiz?");
 	expect(await world.storedStatus(pass.id)).toBe("ready");
 	await tap("Yes, cancel pass");
-	await see(EMPTY);
+	await see(NO_PASSES);
 	expect(await world.storedStatus(pass.id)).toBe("cancelled");
 });
 
@@ -188,5 +185,5 @@ test("12. Nightly expiry", async () => {
 	await world.setClock("2027-03-11T08:01:00Z");
 	await world.expire();
 	expect(await world.storedStatus(pass.id)).toBe("expired");
-	await see(EMPTY);
+	await see(NO_PASSES);
 });

@@ -7,9 +7,9 @@ import {
 	buttonNames,
 	chooseType,
 	closeApp,
-	openApp,
 	field,
 	gone,
+	openApp,
 	openForm,
 	pickDate,
 	picked,
@@ -17,11 +17,13 @@ import {
 	see,
 	seeScreen,
 	signIn,
+	signInToForm,
 	submitSignIn,
 	synced,
 	tap,
 	travelTo,
 	type,
+	UNREACHABLE,
 } from "./support/app";
 import { network } from "./support/network";
 import { phone } from "./support/phone";
@@ -37,13 +39,11 @@ import {
 
 const CREATE = /^POST \/passes$/;
 const MOBILE = "Guest mobile (optional)";
-const UNREACHABLE = "Couldn't reach the server. Try again.";
 const texted = { guestMobile: "+14155550132", textRequested: true };
 
 describe("is fast", () => {
 	test("opens on the name, the community's today and the first type that needs no approval", async () => {
-		await signIn();
-		await openForm();
+		await signInToForm();
 		expect(field("Guest name").props.autoFocus).toBe(true);
 		expect(picked("Pass type")).toBe("Day visitor");
 		expect(picked("Start date")).toBe("Wed, Mar 10");
@@ -54,8 +54,7 @@ describe("is fast", () => {
 	test("offers the last type used that needs no approval, else the first type", async () => {
 		await makePass("Priya Nair", "houseGuest");
 		await makePass("Bay Pools", "contractor");
-		await signIn();
-		await openForm();
+		await signInToForm();
 		expect(picked("Pass type")).toBe("House guest");
 
 		await changeType("dayVisitor", { requiresApproval: true });
@@ -68,8 +67,7 @@ describe("is fast", () => {
 
 	test("one tap on a suggestion fills in the guest", async () => {
 		await makePastGuest("José Peña", "contractor", texted);
-		await signIn();
-		await openForm("pena");
+		await signInToForm("pena");
 		await tap("Fill in José Peña, ••• 0132");
 		expect(field("Guest name")).toHaveDisplayValue("José Peña");
 		expect(picked("Pass type")).toBe("Contractor");
@@ -79,8 +77,7 @@ describe("is fast", () => {
 	});
 
 	test("keeps Send outside the scrolling fields and above the keyboard", async () => {
-		await signIn();
-		await openForm();
+		await signInToForm();
 		const ancestors = [];
 		for (let node = button("Send").parent; node; node = node.parent) ancestors.push(node.type);
 		expect(ancestors).toContain(KeyboardAvoidingView);
@@ -103,8 +100,7 @@ describe("is fast", () => {
 	});
 
 	test("Invite another keeps the type and dates, but not for a later New pass", async () => {
-		await signIn();
-		await openForm("Priya Nair");
+		await signInToForm("Priya Nair");
 		await chooseType("houseGuest");
 		await pickDate("Start date", "2027-03-20");
 		await pickDate("End date", "2027-03-23");
@@ -127,9 +123,16 @@ describe("is fast", () => {
 });
 
 describe("is clear before sending", () => {
+	test("suggests names that begin with what is typed before later guests who only hold it", async () => {
+		for (const name of ["Rosa Lindqvist", "Dana Ruiz", "Harbor Roofing", "Priya Nair"])
+			await makePastGuest(name);
+		await signInToForm("r");
+		await waitFor(() => expect(buttonNames(/^Fill in/)).toHaveLength(3));
+		expect(buttonNames(/^Fill in/)[0]).toContain("Rosa Lindqvist");
+	});
+
 	test("counts the days, carries the end date along, and names the number to be texted", async () => {
-		await signIn();
-		await openForm("Harbor Roofing");
+		await signInToForm("Harbor Roofing");
 		await chooseType("contractor");
 		await pickDate("End date", "2027-03-17");
 		await see("8 days");
@@ -148,8 +151,7 @@ describe("is clear before sending", () => {
 
 	test("warns of a mobile saved under another name and of a pass on those dates, and still sends", async () => {
 		await makePass("Dana Ruiz", "dayVisitor", texted);
-		await signIn();
-		await openForm("dana ruiz");
+		await signInToForm("dana ruiz");
 		await see("Dana Ruiz already has a pass: Today.");
 		type("Guest name", "Danielle");
 		type(MOBILE, "415-555-0132");
@@ -160,8 +162,7 @@ describe("is clear before sending", () => {
 
 	test("in the day's last hour, says when today's pass ends and offers tomorrow", async () => {
 		await travelTo("2027-03-11T07:20:00Z");
-		await signIn();
-		await openForm();
+		await signInToForm();
 		await see("A pass for today ends at 5:00 PM.");
 		await tap("Make it tomorrow");
 		expect(picked("Start date")).toBe("Thu, Mar 11");
@@ -169,8 +170,7 @@ describe("is clear before sending", () => {
 	});
 
 	test("announces each error, and puts the focus on the first", async () => {
-		await signIn();
-		await openForm(" A ");
+		await signInToForm(" A ");
 		type(MOBILE, "555-01");
 		type("Note (optional)", "x".repeat(201));
 		const focus = jest.mocked(TextInput.prototype.focus);
@@ -194,16 +194,14 @@ describe("is clear before sending", () => {
 describe("is right", () => {
 	test("whatever the phone's clock says", async () => {
 		phone.setClock("2031-07-04T12:00:00Z");
-		await signIn();
-		await openForm("  Jose\u0301   Pen\u0303a ");
+		await signInToForm("  Jose\u0301   Pen\u0303a ");
 		await tap("Send");
 		await seeScreen("José Peña");
 		expect(await upcoming()).toMatchObject([{ startDate: TODAY }]);
 	});
 
 	test("when left open over midnight", async () => {
-		await signIn();
-		await openForm("Dana Ruiz");
+		await signInToForm("Dana Ruiz");
 		await waitFor(() => expect(network.named(/\/me|types/).filter(({ open }) => open)).toEqual([]));
 		await travelTo("2027-03-11T08:00:30Z");
 		await waitFor(() => expect(picked("Start date")).toBe("Thu, Mar 11"));
@@ -212,8 +210,7 @@ describe("is right", () => {
 	});
 
 	test("when the office retires the type or shortens passes meanwhile", async () => {
-		await signIn();
-		await openForm("Priya Nair");
+		await signInToForm("Priya Nair");
 		await waitFor(() => expect(network.named(/\/me|types/).filter(({ open }) => open)).toEqual([]));
 		await changeType("dayVisitor", { active: false });
 		await tap("Send");
@@ -230,8 +227,7 @@ describe("is right", () => {
 	});
 
 	test("when the office makes the type last one day meanwhile", async () => {
-		await signIn();
-		await openForm("Priya Nair");
+		await signInToForm("Priya Nair");
 		await chooseType("houseGuest");
 		await pickDate("End date", "2027-03-19");
 		await waitFor(() => expect(network.named(/\/me|types/).filter(({ open }) => open)).toEqual([]));
@@ -244,8 +240,7 @@ describe("is right", () => {
 	test("in a community with no active type", async () => {
 		for (const name of ["dayVisitor", "houseGuest", "contractor"] as const)
 			await changeType(name, { active: false });
-		await signIn();
-		await openForm();
+		await signInToForm();
 		await see(/isn't offering any pass types/);
 		expect(buttonNames(/^Send$/)).toEqual([]);
 	});
@@ -253,8 +248,7 @@ describe("is right", () => {
 
 describe("makes one pass and one text", () => {
 	beforeEach(async () => {
-		await signIn();
-		await openForm("Dana Ruiz");
+		await signInToForm("Dana Ruiz");
 		type(MOBILE, "4155550132");
 	});
 
@@ -307,8 +301,7 @@ describe("makes one pass and one text", () => {
 
 describe("the draft", () => {
 	test("survives Past guests, going offline and a restart", async () => {
-		await signIn();
-		await openForm("Dana Ruiz");
+		await signInToForm("Dana Ruiz");
 		await tap("Past guests");
 		await seeScreen("Past guests");
 		await tap("Back");
@@ -323,8 +316,7 @@ describe("the draft", () => {
 
 	test("is not sent by the second tap of a double tap on New pass", async () => {
 		const touch = (timestamp: number) => ({ nativeEvent: { pageX: 195, pageY: 800, timestamp } });
-		await signIn();
-		await openForm("Dana Ruiz");
+		await signInToForm("Dana Ruiz");
 		await tap("Back");
 		await seeScreen("Cypress Point");
 		fireEvent.press(button("New pass"), touch(1000));
@@ -337,8 +329,7 @@ describe("the draft", () => {
 	});
 
 	test("outlasts a launch at which the keychain is locked", async () => {
-		await signIn();
-		await openForm("Dana Ruiz");
+		await signInToForm("Dana Ruiz");
 		await closeApp();
 		jest.spyOn(phone.keychain, "get").mockImplementationOnce(() => {
 			throw new Error("Locked");
@@ -351,8 +342,7 @@ describe("the draft", () => {
 	});
 
 	test("is cleared by Clear, by success and by signing out", async () => {
-		await signIn();
-		await openForm("Dana Ruiz");
+		await signInToForm("Dana Ruiz");
 		await tap("Clear");
 		expect(field("Guest name")).toHaveDisplayValue("");
 

@@ -14,6 +14,7 @@ import {
 	see,
 	seeScreen,
 	signIn,
+	signInToForm,
 	tap,
 	travelTo,
 	type,
@@ -165,8 +166,7 @@ describe("Send again", () => {
 
 describe("Past guests", () => {
 	test("starts empty", async () => {
-		await signIn();
-		await openForm();
+		await signInToForm();
 		await openPastGuests();
 		await see("Guests you invite will appear here.");
 	});
@@ -272,8 +272,7 @@ test("no order of creating, deleting and sending again texts a number other than
 	const outcomes = { texted: 0, refused: 0 };
 	const idle = () =>
 		waitFor(() => expect(network.named(/guests/).filter(({ open }) => open)).toEqual([]));
-	await signIn();
-	await openForm();
+	await signInToForm();
 	await openPastGuests();
 
 	async function create({ name, mobile, unheard }: any) {

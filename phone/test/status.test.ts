@@ -9,6 +9,7 @@ import {
 	closeApp,
 	gone,
 	heldRequests,
+	NO_PASSES,
 	openApp,
 	openForm,
 	restartApp,
@@ -20,6 +21,7 @@ import {
 	synced,
 	tap,
 	travelTo,
+	UNREACHABLE,
 } from "./support/app";
 import { network } from "./support/network";
 import { phone } from "./support/phone";
@@ -35,8 +37,6 @@ import {
 } from "./support/world";
 
 const LIST = /upcoming=true/;
-const EMPTY = /^No upcoming guests/;
-const UNREACHABLE = "Couldn't reach the server. Try again.";
 
 describe("Pass Detail says what the status means", () => {
 	test("while pending, with no code anywhere", async () => {
@@ -106,7 +106,7 @@ describe("live", () => {
 		await waitFor(() => expect(heldRequests()).toEqual([]));
 		await resident.post(`/passes/${pass.id}/cancel`);
 		phone.setOnline(true);
-		await see(EMPTY);
+		await see(NO_PASSES);
 		await synced();
 	});
 
@@ -141,7 +141,7 @@ describe("live", () => {
 		await tap(/^Dana Ruiz, .*Ready/);
 		await tap("Cancel pass");
 		await tap("Yes, cancel pass");
-		await see(EMPTY);
+		await see(NO_PASSES);
 
 		// No newer list may come to put things right.
 		const newer = network.holdReply(LIST);
@@ -261,7 +261,7 @@ describe("without the server", () => {
 		await restartApp();
 		await see("Ready");
 		phone.setClock("2027-03-11T08:01:00Z");
-		await see(EMPTY);
+		await see(NO_PASSES);
 		await see("Bay Pools wasn't approved in time");
 		await tap("Call security");
 		expect(Linking.openURL).toHaveBeenCalledWith("tel:+14155550100");
@@ -299,7 +299,7 @@ test("the next account sees nothing of the last, not even from a late reply", as
 	await waitFor(() => expect(network.named(/send-again/)).toMatchObject([{ open: false }]));
 	await tap("Refresh");
 	await synced();
-	await see(EMPTY);
+	await see(NO_PASSES);
 	expect(screen.queryByText(/Rosa|Dana/, { includeHiddenElements: true })).toBeNull();
 	expect(JSON.stringify(await savedState())).not.toMatch(/Rosa|Dana|Ana Peña/);
 });

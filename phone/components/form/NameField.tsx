@@ -12,7 +12,7 @@ import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
 import { useWording } from "@/hooks/useWording";
 import { editDraft, fillFromGuest } from "@/stores/draft";
-import { searchGuests, shownMobile } from "@/stores/guest-lists";
+import { shownMobile, suggestGuests } from "@/stores/guest-lists";
 import { usePassBook } from "@/stores/passes";
 
 const MOST_SUGGESTIONS = 3;
@@ -62,7 +62,7 @@ export function NameField({ form }: { form: PassForm }): ReactNode {
 	const suggestions = useMemo(
 		() =>
 			typed === guestName && typed.trim()
-				? searchGuests(guests, typed).slice(0, MOST_SUGGESTIONS)
+				? suggestGuests(guests, typed).slice(0, MOST_SUGGESTIONS)
 				: [],
 		[guests, typed, guestName],
 	);
@@ -119,5 +119,6 @@ const styles = StyleSheet.create({
 		alignItems: "center",
 		justifyContent: "space-between",
 		columnGap: 12,
+		paddingVertical: 8,
 	},
 });

@@ -23,6 +23,9 @@ import { world } from "./world";
 
 type Name = string | RegExp;
 
+export const NO_PASSES = "No upcoming guests. Tap New pass to invite someone.";
+export const UNREACHABLE = "Couldn't reach the server. Try again.";
+
 export async function openApp(location = "/") {
 	process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
 	render(
@@ -108,6 +111,11 @@ export async function openForm(guestName?: string) {
 	await tap("New pass");
 	await seeScreen("New pass");
 	if (guestName) type("Guest name", guestName);
+}
+
+export async function signInToForm(guestName?: string) {
+	await signIn();
+	await openForm(guestName);
 }
 
 export async function chooseType(name: keyof typeof world.types) {
