@@ -139,3 +139,24 @@ test("the language and theme chosen outlast a reload", async ({ app, page, resid
 	await expect(app.title).toHaveText("Ajustes");
 	await expect(page.getByRole("main")).toHaveCSS("background-color", "rgb(255, 255, 255)");
 });
+
+test("the browser's address, reload and Back follow the tabs and the screens above them", async ({
+	app,
+	page,
+}) => {
+	await app.signIn();
+	await app.button("Settings").click();
+	await expect(page).toHaveURL(/\/app\/settings$/);
+	await expect(app.button("Settings")).toHaveAttribute("aria-current", "page");
+	await app.button("Request data deletion").click();
+	await page.goBack();
+	await expect(app.title).toHaveText("Settings");
+	await page.goBack();
+	await expect(app.button("Call security")).toBeVisible();
+	await page.goForward();
+	await expect(app.title).toHaveText("Settings");
+	await page.reload();
+	await expect(app.title).toHaveText("Settings");
+	await app.button("Passes").click();
+	await expect(app.button("Call security")).toBeVisible();
+});
