@@ -2,6 +2,7 @@ import { createRequire } from "node:module";
 import type { Page } from "@playwright/test";
 import type { TestCommunity } from "../../server/test/stand-in";
 import type { App } from "../support/app";
+import { brokenWords } from "../support/checks";
 import {
 	expect,
 	expectAccessible,
@@ -124,7 +125,7 @@ function textSizes(page: Page) {
 }
 
 for (const theme of ["dark", "light"]) {
-	test(`no screen has an axe violation in the ${theme} theme`, async ({
+	test(`no screen has an axe violation or cut-off text in the ${theme} theme`, async ({
 		app,
 		page,
 		community,
@@ -141,6 +142,7 @@ for (const theme of ["dark", "light"]) {
 		async function inspect(screen: string) {
 			await expect(page.getByRole("main")).toHaveCSS("background-color", colour);
 			await expectAccessible(page, screen);
+			await expectNothingCutOff(page, screen);
 		}
 		await tour({ app, community, household, inspect });
 	});
@@ -167,6 +169,9 @@ for (const [locale, words] of [
 				expect(sizes.length).toBeGreaterThan(2);
 				expect.soft(Math.min(...sizes), `smallest text on ${screen}`).toBeGreaterThanOrEqual(28);
 				await expectNothingCutOff(page, screen);
+				const breakable = /^Wolfeschlegel|@/;
+				const broken = (await brokenWords(page)).filter((word) => !breakable.test(word));
+				expect.soft(broken, `words broken on ${screen}`).toEqual([]);
 				if (screen === "New Pass") await expectAccessible(page, screen);
 			}
 			await tour({ app, community, household, words, inspect });

@@ -62,3 +62,23 @@ export async function expectNothingCutOff(page: Page, label = page.url()) {
 	await page.evaluate(() => document.fonts.ready);
 	await expect.poll(() => page.evaluate(findCutOffText), `text cut off on ${label}`).toEqual([]);
 }
+
+/** The visible words that break across lines. */
+export function brokenWords(page: Page) {
+	return page.evaluate(() => {
+		const broken: string[] = [];
+		const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+		const range = document.createRange();
+		while (texts.nextNode()) {
+			const text = texts.currentNode;
+			if (!text.parentElement!.checkVisibility() || text.parentElement!.closest("[aria-live]"))
+				continue;
+			for (const { 0: word, index } of text.textContent!.matchAll(/[\p{L}\d@]+/gu)) {
+				range.setStart(text, index);
+				range.setEnd(text, index + word.length);
+				if (range.getClientRects().length > 1) broken.push(word);
+			}
+		}
+		return broken;
+	});
+}

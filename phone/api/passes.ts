@@ -1,6 +1,5 @@
 import { type Guest, type Pass, type PassRequest, passSchema } from "@guest-pass/rules";
 import { type Call, readBody } from "./http";
-
 import { request } from "./session";
 
 const passesSchema = passSchema.array();

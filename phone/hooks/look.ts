@@ -2,11 +2,10 @@
 import { PALETTES } from "@guest-pass/rules";
 import { createContext, use } from "react";
 
-export type Theme = keyof typeof PALETTES;
 export type Tone = keyof typeof PALETTES.dark;
 
 export interface Look {
-	theme: Theme;
+	theme: keyof typeof PALETTES;
 	/** The reader's text size, as a multiple of the usual. */
 	textScale: number;
 	/** The width between the side margins. */

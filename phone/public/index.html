@@ -28,6 +28,7 @@
 			/* What React Native gives every view and text. A class of the app's own overrides it. */
 			:where(.view, .text) {
 				box-sizing: border-box;
+				min-width: 0;
 				margin: 0;
 				border: 0 solid;
 				padding: 0;
@@ -40,7 +41,6 @@
 				flex-shrink: 0;
 				align-items: stretch;
 				align-content: flex-start;
-				min-width: 0;
 				min-height: 0;
 			}
 			.text {

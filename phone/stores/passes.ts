@@ -6,7 +6,7 @@ import { toProblem } from "@/api/problem";
 import { useDay } from "./day";
 import { personal, savedStore } from "./kinds";
 
-export function belongsOnHome(pass: Pass, today: CalendarDate): boolean {
+function belongsOnHome(pass: Pass, today: CalendarDate): boolean {
 	return isUpcoming(pass, today) || noticeOn(pass, today) !== null;
 }
 

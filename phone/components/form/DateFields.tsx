@@ -26,8 +26,8 @@ interface DateFieldProps extends FieldBinding {
 
 function DateField({ hint, error, ...picker }: DateFieldProps): ReactNode {
 	const { t, locale, weekday } = useWording();
-	const { theme } = useLook();
-	const flexBasis = NARROWEST_DATE * useLook().textScale;
+	const { theme, textScale } = useLook();
+	const flexBasis = NARROWEST_DATE * textScale;
 	const valueText = weekday(picker.value);
 
 	return (

@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Tap } from "@/components/ui/Tap";
 import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { View, type ViewProps } from "@/device/elements";
 import { useLook } from "@/hooks/look";
 
-interface Props {
+interface Props extends Pick<ViewProps, "style"> {
 	guest: Guest;
 	details: string[];
 	onPress(): void;
@@ -15,10 +15,10 @@ interface Props {
 }
 
 /** A guest's name and details, with one button beside them. */
-export function GuestLine({ guest, details, onPress, children }: Props): ReactNode {
+export function GuestLine({ guest, details, onPress, style, children }: Props): ReactNode {
 	const { cramped } = useLook();
 	return (
-		<View style={cramped ? styles.stacked : styles.row}>
+		<View style={[cramped ? styles.stacked : styles.row, style]}>
 			<Tap
 				aria-label={[guest.name, ...details].join(", ")}
 				onPress={onPress}

@@ -67,9 +67,7 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 					/>
 				)}
 			/>
-			<View style={styles.status}>
-				<SendAgainStatus />
-			</View>
+			<SendAgainStatus style={styles.status} />
 			<DeletionStatus />
 		</SwipeArea>
 	);
@@ -79,5 +77,5 @@ const styles = StyleSheet.create({
 	fill: { flex: 1 },
 	search: { paddingHorizontal: MARGIN, paddingBottom: 10 },
 	empty: { paddingHorizontal: MARGIN, paddingTop: 16 },
-	status: { paddingHorizontal: MARGIN, paddingVertical: 8 },
+	status: { flexShrink: 0, paddingHorizontal: MARGIN, paddingVertical: 8 },
 });

@@ -62,26 +62,25 @@ export const PastGuestRow = memo(function PastGuestRow({
 				</View>
 			)}
 		>
-			<View style={[styles.row, { backgroundColor: colors.page }]}>
-				<GuestLine
-					guest={guest}
-					details={[dotted(mobile, visit), plan]}
-					onPress={() => swiped.current || inviteGuest(guest)}
-				>
-					{editing ? (
-						<Button
-							look="outline"
-							tone="error"
-							label={t("guests.delete")}
-							aria-label={t("guests.deleteGuest", { guest: guestLabel(row) })}
-							disabled={!online}
-							onPress={() => swiped.current || deleteGuestSoon(guest)}
-						/>
-					) : (
-						<SendAgainButton {...row} onSend={() => swiped.current || onSend(guest)} />
-					)}
-				</GuestLine>
-			</View>
+			<GuestLine
+				guest={guest}
+				details={[dotted(mobile, visit), plan]}
+				onPress={() => swiped.current || inviteGuest(guest)}
+				style={[styles.row, swiping && { backgroundColor: colors.page }]}
+			>
+				{editing ? (
+					<Button
+						look="outline"
+						tone="error"
+						label={t("guests.delete")}
+						aria-label={t("guests.deleteGuest", { guest: guestLabel(row) })}
+						disabled={!online}
+						onPress={() => swiped.current || deleteGuestSoon(guest)}
+					/>
+				) : (
+					<SendAgainButton {...row} onSend={() => swiped.current || onSend(guest)} />
+				)}
+			</GuestLine>
 		</Swipeable>
 	);
 });

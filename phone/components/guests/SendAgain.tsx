@@ -2,6 +2,7 @@ import { type Guest, problemMessage } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
+import type { WordsProps } from "@/components/ui/Words";
 import { dotted, useWording } from "@/hooks/useWording";
 import { useAccount } from "@/stores/account";
 import { usePresence } from "@/stores/presence";
@@ -46,14 +47,14 @@ export function SendAgainButton(row: GuestRowProps): ReactNode {
 }
 
 /** Why Send again is off, or why it failed. It stands apart from the rows, so that none moves. */
-export function SendAgainStatus(): ReactNode {
+export function SendAgainStatus({ style }: Pick<WordsProps, "style">): ReactNode {
 	const { t, locale } = useWording();
 	const online = usePresence((presence) => presence.online);
 	const failure = useResending((resending) => resending.failure);
-	if (!online) return <Alert tone="dim" message={t("guests.offline")} />;
+	if (!online) return <Alert tone="dim" message={t("guests.offline")} style={style} />;
 	if (!failure) return null;
 
 	const reason =
 		failure.code === "not_found" ? t("guests.gone") : problemMessage(failure.code, locale);
-	return <Alert message={`${failure.guest.name}: ${reason}`} />;
+	return <Alert message={`${failure.guest.name}: ${reason}`} style={style} />;
 }

@@ -68,7 +68,6 @@ export function RecentGuests({ most }: { most: number }): ReactNode {
 						key={guest.id}
 						guest={guest}
 						mobile={shownMobile(guest, guests)}
-
 						onSend={send}
 					/>
 				))}

@@ -20,22 +20,17 @@ const HALF_CODE_EMS = 4.3;
 /** The panel's side: a whole number of points for each module, so that their edges are sharp. */
 function usePanelSide(): number {
 	const modules = MODULES + 2 * QUIET_MODULES;
-	const room = Math.min(
-		useLook().contentWidth,
-		Math.max(useWindowDimensions().height * 0.4, 200),
-		290,
-	);
+	const { contentWidth } = useLook();
+	const room = Math.min(contentWidth, Math.max(useWindowDimensions().height * 0.4, 200), 290);
 	return Math.floor(room / modules) * modules;
 }
 
 export function CodePanel({ code }: { code: string }): ReactNode {
 	const { t } = useWording();
 	const side = usePanelSide();
+	const { contentWidth, textScale } = useLook();
 	// However large the text, the code breaks only at its space.
-	const points = Math.min(
-		CODE_POINTS,
-		useLook().contentWidth / HALF_CODE_EMS / useLook().textScale,
-	);
+	const points = Math.min(CODE_POINTS, contentWidth / HALF_CODE_EMS / textScale);
 	const inFront = usePresence((presence) => presence.inFront);
 	const showing = useIsFocused() && inFront;
 	useEffect(() => (showing ? spotlight() : undefined), [showing]);
@@ -65,8 +60,9 @@ export function AwaitedCodePanel(): ReactNode {
 	const { t } = useWording();
 	const side = usePanelSide();
 	const { dim } = useColors();
+	const width = useLook().cramped ? "100%" : side;
 	return (
-		<View style={[styles.awaited, { width: side, minHeight: side, borderColor: dim }]}>
+		<View style={[styles.awaited, { width, minHeight: side, borderColor: dim }]}>
 			<Words size="title" centred>
 				{t("pass.noCodeYet")}
 			</Words>

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { type Tone, useColors, useLook } from "@/hooks/look";
+import { type Tone, useColors } from "@/hooks/look";
 import { Icon, type IconName } from "./Icon";
 import { Tap, type TapProps } from "./Tap";
 import { Words } from "./Words";
@@ -29,7 +29,6 @@ export function Button({
 	...rest
 }: Props): ReactNode {
 	const colors = useColors();
-	const { cramped } = useLook();
 	const ink = look === "solid" ? "page" : tone;
 	const boxed = look === "solid" || look === "outline";
 
@@ -47,7 +46,7 @@ export function Button({
 			]}
 		>
 			<Words
-				size={cramped && look === "solid" ? "title" : TEXT_SIZES[look]}
+				size={TEXT_SIZES[look]}
 				tone={ink}
 				centred={boxed}
 				style={[

@@ -68,7 +68,8 @@ const styles = StyleSheet.create({
 	end: { alignItems: "flex-end" },
 	closeBack: { marginRight: -8 },
 	grows: { flexGrow: 1 },
-	besideBack: { flexGrow: 1, flexBasis: "70%" },
+	// In a browser, a title with a word too long for this room takes the next line.
+	besideBack: { flexGrow: 1, flexBasis: "70%", minWidth: "auto" },
 	// The chevron's glyph has room at its left, which would push it off the margin.
 	back: { alignItems: "flex-start", marginLeft: -6 },
 });

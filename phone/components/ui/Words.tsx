@@ -3,13 +3,15 @@ import type { ReactNode } from "react";
 import { StyleSheet, type TextStyle } from "react-native";
 import { Text, type TextProps } from "@/device/elements";
 import { type Tone, useLook } from "@/hooks/look";
-import { sizes } from "./theme";
+import { lettering, POINTS, sizes } from "./theme";
 
 export interface WordsProps extends TextProps {
 	size?: keyof typeof sizes;
 	tone?: Tone;
 	centred?: boolean;
 }
+
+const LONG_WORD_EMS = 6.5;
 
 function inksOf(palette: Record<Tone, string>): Record<string, TextStyle> {
 	const inks = Object.entries(palette).map(([tone, color]) => [tone, { color }]);
@@ -33,9 +35,15 @@ export function Words({
 	children,
 	...rest
 }: WordsProps): ReactNode {
-	const ink = INKS[useLook().theme][tone];
+	const { theme, textScale, contentWidth } = useLook();
+	// The largest sizes stop growing where a line would no longer hold a long word.
+	const most = Math.max(contentWidth / textScale / LONG_WORD_EMS, POINTS.title);
+	const letters = POINTS[size] > most ? lettering(most) : sizes[size];
 	return (
-		<Text {...rest} style={[styles.wraps, sizes[size], ink, centred && styles.centred, style]}>
+		<Text
+			{...rest}
+			style={[styles.wraps, letters, INKS[theme][tone], centred && styles.centred, style]}
+		>
 			{bindSpaces(children)}
 		</Text>
 	);

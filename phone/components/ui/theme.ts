@@ -14,11 +14,13 @@ export function lettering(points: number): TextStyle {
 	};
 }
 
+export const POINTS = { name: 28, action: 24, title: 20, body: 17, detail: 15, small: 14 };
+
 export const sizes = StyleSheet.create({
-	name: lettering(28),
-	action: lettering(24),
-	title: lettering(20),
-	body: lettering(17),
-	detail: lettering(15),
-	small: lettering(14),
+	name: lettering(POINTS.name),
+	action: lettering(POINTS.action),
+	title: lettering(POINTS.title),
+	body: lettering(POINTS.body),
+	detail: lettering(POINTS.detail),
+	small: lettering(POINTS.small),
 });
