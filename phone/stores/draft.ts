@@ -66,9 +66,11 @@ export function rememberType(id: string): void {
 /** The last type used that needs no approval, else the first such type, else the first. */
 function usualType(passTypes: readonly PassType[]): PassType | undefined {
 	const instant = passTypes.filter((type) => !type.requiresApproval);
-	const guests = useGuestBook.getState().guests ?? [];
-	const used = [...useTypeHistory.getState().ids, ...guests.map((guest) => guest.lastPassTypeId)];
-	const lastId = used.find((id) => instant.some((type) => type.id === id));
+	const isInstant = (id: string | null): boolean => instant.some((type) => type.id === id);
+	const lastId =
+		useTypeHistory.getState().ids.find(isInstant) ??
+		useGuestBook.getState().guests?.find((guest) => isInstant(guest.lastPassTypeId))
+			?.lastPassTypeId;
 	return instant.find((type) => type.id === lastId) ?? instant[0] ?? passTypes[0];
 }
 

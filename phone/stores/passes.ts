@@ -1,6 +1,5 @@
 import { type CalendarDate, isUpcoming, noticeOn, type Pass, passSchema } from "@guest-pass/rules";
 import * as z from "zod";
-import { shallow } from "zustand/shallow";
 import * as api from "@/api/passes";
 import { toProblem } from "@/api/problem";
 import { useDay } from "./day";
@@ -25,11 +24,17 @@ export const usePassBook = personal(
 	}),
 );
 
+const FIELDS = passSchema.keyof().options;
+
+function differ(one: Pass, other: Pass): boolean {
+	return FIELDS.some((field) => one[field] !== other[field]);
+}
+
 export function keepPasses(incoming: readonly Pass[]): void {
 	const byId = new Map(usePassBook.getState().passes.map((pass) => [pass.id, pass]));
 	const changed = incoming.filter((pass) => {
 		const known = byId.get(pass.id);
-		return !known || (pass.version >= known.version && !shallow(pass, known));
+		return !known || (pass.version >= known.version && differ(pass, known));
 	});
 	if (changed.length === 0) return;
 	for (const pass of changed) byId.set(pass.id, pass);
