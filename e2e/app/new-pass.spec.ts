@@ -98,6 +98,32 @@ test("the browser's Back leads from a sent pass to Home, not to the form", async
 	await expect(app.passRow("Dana Ruiz")).toBeVisible();
 });
 
+test("the form that is drawn ahead takes no keys until it opens", async ({ app, page }) => {
+	await app.signIn();
+	await expect(page.getByLabel("Guest name", { exact: true })).toBeAttached();
+	await expect(app.field("Guest name")).toBeHidden();
+	for (let stop = 0; stop < 12; stop++) {
+		await page.keyboard.press("x");
+		await page.keyboard.press("Tab");
+	}
+
+	await app.button("New pass").click();
+	await expect(app.field("Guest name")).toBeFocused();
+	await expect(app.field("Guest name")).toHaveValue("");
+});
+
+test("screens left by the browser's Back open afresh", async ({ app, page, household }) => {
+	await household.addPastGuest("José Peña");
+	await app.signIn();
+	await app.button("Past guests").click();
+	await app.field("Search").fill("zz");
+	await page.goBack();
+	await expect(page.getByLabel("Search", { exact: true })).toHaveValue("");
+
+	await app.button("Past guests").click();
+	await expect(app.sendAgainButton("José Peña")).toBeVisible();
+});
+
 test("Send stays in view when a keyboard takes half the screen", async ({ app, page }) => {
 	await app.signIn();
 	await app.startPass("Dana Ruiz");

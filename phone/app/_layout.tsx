@@ -26,7 +26,7 @@ export default function RootLayout(): ReactNode {
 	return (
 		<Reader>
 			<StatusBar style={theme === "dark" ? "light" : "dark"} />
-			<ScreenStack background={PALETTES[theme].page}>
+			<ScreenStack background={PALETTES[theme].page} likelyNext={["new-pass", "past-guests"]}>
 				<Stack.Protected guard={phase === "in"}>
 					<Route name="(tabs)" />
 					<Route name="new-pass" />

@@ -1,13 +1,12 @@
-import { useNavigation } from "expo-router";
 import type { ReactNode } from "react";
 import { Confirmation } from "@/components/ui/Confirmation";
-import { goBack } from "@/hooks/navigation";
+import { goBack, useIsInFront } from "@/hooks/navigation";
 import { useWording } from "@/hooks/useWording";
 import { requestDeletion } from "@/stores/account";
 
 export default function RequestDeletion(): ReactNode {
 	const { t } = useWording();
-	const navigation = useNavigation();
+	const isInFront = useIsInFront();
 	return (
 		<Confirmation
 			title={t("deletion.title")}
@@ -18,7 +17,7 @@ export default function RequestDeletion(): ReactNode {
 			offlineReason={t("deletion.offline")}
 			onConfirm={async () => {
 				await requestDeletion();
-				if (navigation.isFocused()) goBack();
+				if (isInFront()) goBack();
 			}}
 		/>
 	);

@@ -6,6 +6,8 @@ export const Route = Stack.Screen;
 
 export interface ScreenStackProps {
 	background: string;
+	/** The screens that a browser draws unseen, ahead of the tap that opens them. */
+	likelyNext: ("new-pass" | "past-guests")[];
 	/** A `Route` for each screen. */
 	children: ReactNode;
 }

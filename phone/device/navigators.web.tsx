@@ -1,42 +1,27 @@
 // expo-router's own views wrap every screen in a header and animations that the app does not use,
 // and hide covered screens with `display: none`, under which a list measures its rows as empty.
 import { Navigator, TabRouter } from "expo-router";
-import { type ReactNode, useState } from "react";
+import type { ReactNode } from "react";
+import { Layers } from "./Layers.web";
 import type { ScreenStackProps, ScreenTabsProps } from "./navigators";
 
 export const Route = Navigator.Screen;
 
-/** Drawn once it first comes to the front. From then on it keeps its layout while it is covered. */
-function Layer({ inFront, children }: { inFront: boolean; children: ReactNode }): ReactNode {
-	const [drawn, setDrawn] = useState(inFront);
-	if (inFront && !drawn) setDrawn(true);
-	return (
-		<div className="layer" aria-hidden={!inFront}>
-			{drawn && children}
-		</div>
-	);
-}
-
-function Layers(): ReactNode {
-	const { state, descriptors, NavigationContent } = Navigator.useContext();
+// NavigationContent may be drawn only along with its navigator, which Layers does not keep to.
+function Screens({ likelyNext }: Pick<ScreenStackProps, "likelyNext">): ReactNode {
+	const { NavigationContent } = Navigator.useContext();
 	return (
 		<NavigationContent>
-			<div className="layers">
-				{state.routes.map(({ key }, index) => (
-					<Layer key={key} inFront={index === state.index}>
-						{descriptors[key]?.render()}
-					</Layer>
-				))}
-			</div>
+			<Layers likelyNext={likelyNext} />
 		</NavigationContent>
 	);
 }
 
-export function ScreenStack({ children }: ScreenStackProps): ReactNode {
+export function ScreenStack({ likelyNext, children }: ScreenStackProps): ReactNode {
 	return (
 		<Navigator>
 			{children}
-			<Layers />
+			<Screens likelyNext={likelyNext} />
 		</Navigator>
 	);
 }
@@ -49,7 +34,7 @@ function Bar({ bar }: ScreenTabsProps): ReactNode {
 export function ScreenTabs({ bar }: ScreenTabsProps): ReactNode {
 	return (
 		<Navigator router={TabRouter}>
-			<Layers />
+			<Screens likelyNext={[]} />
 			<Bar bar={bar} />
 		</Navigator>
 	);

@@ -1,5 +1,5 @@
 import { router, useNavigation } from "expo-router";
-import { useCallback, useEffect } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { feelNews } from "@/device/haptics";
 import type { Sent } from "@/stores/sending";
 import { useSignIn } from "@/stores/sign-in";
@@ -26,18 +26,28 @@ export function openForm(): void {
 	router.push("/new-pass");
 }
 
+/** Gives a function that says whether the screen is in front. It stays the same as the screen opens. */
+export function useIsInFront(): () => boolean {
+	const navigation = useNavigation();
+	const latest = useRef(navigation);
+	useEffect(() => {
+		latest.current = navigation;
+	}, [navigation]);
+	return useCallback(() => latest.current.isFocused(), []);
+}
+
 /** Shows a pass that was just sent, with Home behind it, unless the resident has moved on. */
 export function useShowSent(): (sent: Sent, ifEarlier: Outcome) => void {
-	const navigation = useNavigation();
+	const isInFront = useIsInFront();
 	return useCallback(
 		({ pass, earlier }, ifEarlier) => {
 			feelNews(!earlier);
-			if (!navigation.isFocused()) return;
+			if (!isInFront()) return;
 			if (router.canDismiss()) router.dismissAll();
 			const outcome = earlier ? ifEarlier : "sent";
 			router.push({ pathname: "/pass/[id]", params: { id: pass.id, outcome } });
 		},
-		[navigation],
+		[isInFront],
 	);
 }
 

@@ -1,15 +1,15 @@
 import { type FieldError, fieldMessage } from "@guest-pass/rules";
-import { useState } from "react";
+import { createRef, type RefObject, useCallback, useState } from "react";
 import type { Focusable } from "@/device/pickers/props";
 import { useWording } from "./useWording";
 
 export interface FieldBinding {
-	ref(control: Focusable | null): void;
+	ref: RefObject<Focusable | null>;
 	error: string | undefined;
 }
 
 interface FieldErrors {
-	/** The props that tie a control to its field's error. */
+	/** The props that tie a control to its field's error. They change only when the error does. */
 	bind(field: string): FieldBinding;
 	focus(field: string): void;
 	focusFirst(errors: readonly FieldError[]): void;
@@ -17,20 +17,19 @@ interface FieldErrors {
 
 export function useFieldErrors(shown: readonly FieldError[]): FieldErrors {
 	const { locale } = useWording();
-	const [controls] = useState(() => new Map<string, Focusable | null>());
+	const [refs] = useState(() => new Map<string, FieldBinding["ref"]>());
 
 	return {
 		bind(field) {
+			const ref = refs.get(field) ?? createRef<Focusable>();
+			refs.set(field, ref);
 			const error = shown.find((fault) => fault.field === field);
-			return {
-				ref: (control) => void controls.set(field, control),
-				error: error && fieldMessage(error, locale),
-			};
+			return { ref, error: error && fieldMessage(error, locale) };
 		},
-		focus: (field) => controls.get(field)?.focus(),
+		focus: useCallback((field) => refs.get(field)?.current?.focus(), [refs]),
 		focusFirst(errors) {
 			errors
-				.map(({ field }) => controls.get(field))
+				.map(({ field }) => refs.get(field)?.current)
 				.find(Boolean)
 				?.focus();
 		},

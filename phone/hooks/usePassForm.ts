@@ -6,15 +6,14 @@ import {
 	type ProblemCode,
 	readPhoneNumber,
 } from "@guest-pass/rules";
-import { useNavigation } from "expo-router";
-import { useState } from "react";
+import { useCallback, useState } from "react";
 import { feelNews } from "@/device/haptics";
 import { refreshAccount, useAccount } from "@/stores/account";
 import { currentDate, useToday } from "@/stores/day";
 import { clearDraft, datesOf, type Draft, useDraft } from "@/stores/draft";
 import { useGuestBook } from "@/stores/guests";
 import { readDraft, sendDraft, useDraftSending } from "@/stores/send-draft";
-import { useShowSent } from "./navigation";
+import { useIsInFront, useShowSent, useWhileInFront } from "./navigation";
 import { type FieldBinding, useFieldErrors } from "./useFieldErrors";
 
 // A pick is complete when it is made. Typing is judged only once Send has been tried.
@@ -37,7 +36,7 @@ export interface PassForm {
 }
 
 export function usePassForm(community: Community): PassForm {
-	const navigation = useNavigation();
+	const isInFront = useIsInFront();
 	const showSent = useShowSent();
 	const draft = useDraft();
 	const passTypes = useAccount((account) => account.passTypes);
@@ -56,9 +55,12 @@ export function usePassForm(community: Community): PassForm {
 		...errors.filter(({ field }) => tried || PICKED_FIELDS.includes(field)),
 		...(problem?.fieldErrors ?? []).map(placed),
 	]);
+	const { focus } = fields;
+	// A form that was drawn ahead could not take the focus then.
+	useWhileInFront(useCallback(() => focus("guestName"), [focus]));
 
 	async function send(): Promise<void> {
-		if (!navigation.isFocused()) return;
+		if (!isInFront()) return;
 		// Midnight may have passed since the last tick of the clock.
 		const now = readDraft(useDraft.getState(), community, passTypes, currentDate());
 		if (now.errors.length > 0) {
@@ -90,7 +92,7 @@ export function usePassForm(community: Community): PassForm {
 		clear() {
 			setTried(false);
 			clearDraft();
-			fields.focus("guestName");
+			focus("guestName");
 		},
 	};
 }

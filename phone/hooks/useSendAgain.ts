@@ -1,9 +1,8 @@
 import type { Guest } from "@guest-pass/rules";
-import { useNavigation } from "expo-router";
 import { useCallback } from "react";
 import { startFromGuest } from "@/stores/draft";
 import { sendAgain, useResending } from "@/stores/send-again";
-import { openForm, useShowSent, useWhileInFront } from "./navigation";
+import { openForm, useIsInFront, useShowSent, useWhileInFront } from "./navigation";
 
 export function inviteGuest(guest: Guest): void {
 	startFromGuest(guest);
@@ -15,18 +14,18 @@ function forgetFailureOnLeaving(): () => void {
 }
 
 export function useSendAgain(): (guest: Guest) => Promise<void> {
-	const navigation = useNavigation();
+	const isInFront = useIsInFront();
 	const showSent = useShowSent();
 	useWhileInFront(forgetFailureOnLeaving);
 
 	return useCallback(
 		async (guest) => {
 			// The second tap of a double tap can come after a quick reply has opened the pass.
-			if (!navigation.isFocused()) return;
+			if (!isInFront()) return;
 			const result = await sendAgain(guest);
 			if (result !== "retired") return result ? showSent(result, "earlier") : undefined;
-			if (navigation.isFocused()) inviteGuest(guest);
+			if (isInFront()) inviteGuest(guest);
 		},
-		[navigation, showSent],
+		[isInFront, showSent],
 	);
 }

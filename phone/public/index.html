@@ -51,8 +51,9 @@
 				cursor: pointer;
 				touch-action: manipulation;
 			}
+			/* Fades as opacity would, without laying the button out again. */
 			button:enabled:active {
-				opacity: 0.55;
+				-webkit-text-fill-color: color-mix(in srgb, currentColor 55%, transparent);
 			}
 			/* Unlike React Native's, a view is positioned only where it must be, which paints faster. */
 			[aria-busy="true"],
@@ -84,6 +85,11 @@
 			.layer[aria-hidden="true"] {
 				z-index: 0;
 				content-visibility: hidden;
+			}
+			@supports not (content-visibility: hidden) {
+				.layer[aria-hidden="true"] {
+					visibility: hidden;
+				}
 			}
 			:focus-visible {
 				outline: 2px solid CanvasText;

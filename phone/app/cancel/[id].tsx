@@ -1,14 +1,14 @@
-import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
 import { MissingPass } from "@/components/pass/MissingPass";
 import { Confirmation } from "@/components/ui/Confirmation";
-import { goHome } from "@/hooks/navigation";
+import { goHome, useIsInFront } from "@/hooks/navigation";
 import { useWording } from "@/hooks/useWording";
 import { cancelPass, usePass } from "@/stores/passes";
 
 export default function CancelPass(): ReactNode {
 	const { t } = useWording();
-	const navigation = useNavigation();
+	const isInFront = useIsInFront();
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const pass = usePass(id);
 	if (!pass) return <MissingPass id={id} />;
@@ -23,7 +23,7 @@ export default function CancelPass(): ReactNode {
 			offlineReason={t("pass.cancelOffline")}
 			onConfirm={async () => {
 				await cancelPass(id);
-				if (navigation.isFocused()) goHome();
+				if (isInFront()) goHome();
 			}}
 		/>
 	);

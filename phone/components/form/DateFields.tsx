@@ -1,5 +1,5 @@
 import { addCalendarDays, type CalendarDate, spanInDays } from "@guest-pass/rules";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
@@ -24,7 +24,7 @@ interface DateFieldProps extends FieldBinding {
 	onChange(date: CalendarDate): void;
 }
 
-function DateField({ hint, error, ...picker }: DateFieldProps): ReactNode {
+const DateField = memo(function DateField({ hint, error, ...picker }: DateFieldProps): ReactNode {
 	const { t, locale, weekday } = useWording();
 	const { theme, textScale } = useLook();
 	const flexBasis = NARROWEST_DATE * textScale;
@@ -44,6 +44,10 @@ function DateField({ hint, error, ...picker }: DateFieldProps): ReactNode {
 			</Field>
 		</View>
 	);
+});
+
+function moveEnd(endDate: CalendarDate): void {
+	editDraft({ endDate });
 }
 
 export function DateFields({
@@ -74,7 +78,7 @@ export function DateFields({
 						hint={days}
 						value={dates.endDate}
 						earliest={dates.startDate}
-						onChange={(endDate) => editDraft({ endDate })}
+						onChange={moveEnd}
 					/>
 				)}
 			</View>

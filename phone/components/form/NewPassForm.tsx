@@ -14,6 +14,10 @@ import { MobileField } from "./MobileField";
 import { NameField } from "./NameField";
 import { TypeField } from "./TypeField";
 
+function editNote(note: string): void {
+	editDraft({ note });
+}
+
 export function NewPassForm({ community }: { community: Community }): ReactNode {
 	const { t } = useWording();
 	const form = usePassForm(community);
@@ -38,7 +42,7 @@ export function NewPassForm({ community }: { community: Community }): ReactNode 
 	return (
 		<Screen title={t("tabs.newPass")} back action={clear} footer={footer}>
 			<NameField form={form} />
-			<TypeField form={form} />
+			<TypeField {...form.bind("passTypeId")} passType={form.passType} />
 			<DateFields form={form} />
 			<MobileField form={form} />
 			<TextField
@@ -47,7 +51,7 @@ export function NewPassForm({ community }: { community: Community }): ReactNode 
 				multiline
 				autoCorrect
 				value={form.draft.note}
-				onChangeText={(note) => editDraft({ note })}
+				onChangeText={editNote}
 			/>
 		</Screen>
 	);

@@ -1,19 +1,23 @@
-import type { ReactNode } from "react";
+import type { PassType } from "@guest-pass/rules";
+import { memo, type ReactNode } from "react";
 import { Field } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
 import { ChoicePicker } from "@/device/pickers/ChoicePicker";
 import { useLook } from "@/hooks/look";
-import type { PassForm } from "@/hooks/usePassForm";
+import type { FieldBinding } from "@/hooks/useFieldErrors";
 import { useWording } from "@/hooks/useWording";
 import { useAccount } from "@/stores/account";
 import { editDraft } from "@/stores/draft";
 import { PickedValue } from "./PickedValue";
 
-export function TypeField({ form: { passType, bind } }: { form: PassForm }): ReactNode {
+interface Props extends FieldBinding {
+	passType: PassType | undefined;
+}
+
+export const TypeField = memo(function TypeField({ passType, ref, error }: Props): ReactNode {
 	const { t } = useWording();
 	const { theme } = useLook();
 	const passTypes = useAccount((account) => account.passTypes);
-	const { ref, error } = bind("passTypeId");
 	const label = t("form.type");
 	const valueText = passType?.label ?? t("form.chooseType");
 
@@ -39,4 +43,4 @@ export function TypeField({ form: { passType, bind } }: { form: PassForm }): Rea
 			)}
 		</Field>
 	);
-}
+});

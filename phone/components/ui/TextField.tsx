@@ -1,4 +1,4 @@
-import { type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
+import { memo, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
 import { StyleSheet, TextInput, type TextInputProps } from "react-native";
 import { View } from "@/device/elements";
 import type { Focusable } from "@/device/pickers/props";
@@ -17,7 +17,7 @@ export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "ref"> 
 	accessory?: ReactNode;
 }
 
-export function TextField(props: TextFieldProps): ReactNode {
+export const TextField = memo(function TextField(props: TextFieldProps): ReactNode {
 	const { ref, label, labelUnseen, aside, hint, hintTone, error, accessory, ...input } = props;
 	const { t } = useWording();
 	const { text, dim } = useColors();
@@ -61,7 +61,7 @@ export function TextField(props: TextFieldProps): ReactNode {
 			)}
 		</Field>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center" },
