@@ -1,37 +1,54 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
+import type { PassStatus } from "@guest-pass/rules";
 import { type Expression, type SelectQueryBuilder, sql, type SqlBool } from "kysely";
 import type { Sql } from "./engine";
 import {
+	cursorAt,
 	newestFirst,
 	type Page,
 	type PageRequest,
 	readCursor,
-	readPage,
 	readRows,
+	roundedUp,
 	toPage,
 } from "./paging";
 import type { Instant } from "./tables";
 
 export const ROWS_IN_A_STRETCH = 500;
+// Ids and times are compared as text.
+const BEFORE_ALL = "";
+const AFTER_ALL = "~";
 
-interface History {
-	table: "passes" | "entries";
-	communityId: string;
-}
+// A community's passes are indexed by status and then time. An index by time alone would slow the
+// making of passes by a sixth.
+type History = { communityId: string } & (
+	{ table: "passes"; statuses: readonly PassStatus[] } | { table: "entries"; statuses?: never }
+);
 
-/** Where the stretch before a time begins, unless it reaches the start of the history. */
+/**
+ * Where the stretch before a time begins. Unless it is the last, it holds more than `length` rows
+ * in all, and about that many at most of any one status.
+ */
 async function stretchStart(
 	db: Sql,
-	{ table, communityId }: History,
-	before?: Instant,
-): Promise<Instant | undefined> {
-	let times = db.selectFrom(table).select("createdAt").where("communityId", "=", communityId);
-	if (before) times = times.where("createdAt", "<", before);
-	const first = times
+	{ table, communityId, statuses }: History,
+	length: number,
+	before: Instant,
+): Promise<Instant> {
+	const start = db
+		.selectFrom(table)
+		.select("createdAt")
+		.where("communityId", "=", communityId)
+		.where("createdAt", "<", before)
 		.orderBy("createdAt", "desc")
 		.limit(sql.lit(1))
-		.offset(sql.lit(ROWS_IN_A_STRETCH));
-	return (await first.executeTakeFirst())?.createdAt;
+		.offset(sql.lit(length));
+	const starts = statuses?.map((status) => start.where("status", "=", sql.lit(status))) ?? [start];
+	const found = await db
+		.selectNoFrom(starts.map((query, index) => query.as(`start${index}`)))
+		.executeTakeFirstOrThrow();
+	const times = Object.values(found).map((time) => time ?? BEFORE_ALL);
+	return times.sort().at(-1)!;
 }
 
 /**
@@ -46,25 +63,28 @@ export async function readHistory<
 	db: Sql,
 	rows: SelectQueryBuilder<DB, Table, Row>,
 	{ search, ...history }: History & { search: Expression<SqlBool> | null },
-	{ after, limit }: PageRequest,
+	page: PageRequest,
 ): Promise<Page<Row>> {
-	const order = newestFirst(history.table);
-	const query = rows.where(sql.ref(`${history.table}.communityId`), "=", history.communityId);
-	if (!search) return readPage(query, order, { after, limit });
+	const { table, communityId, statuses } = history;
+	let matches = rows.where(sql.ref(`${table}.communityId`), "=", communityId);
+	if (statuses) matches = matches.where(sql.ref("passes.status"), "in", statuses.map(sql.lit));
+	if (search) matches = matches.where(search);
 
-	const createdAt = sql.ref(`${history.table}.createdAt`);
-	const matches = query.where(search);
+	const { limit } = page;
+	const order = newestFirst(table);
+	const createdAt = sql.ref(`${table}.createdAt`);
+	const length = search ? ROWS_IN_A_STRETCH : roundedUp(limit);
 	const found: Row[] = [];
-	let rest = matches;
-	let start = await stretchStart(db, history, after && readCursor(after).key);
+	let after = page.after || cursorAt({ id: BEFORE_ALL, key: AFTER_ALL });
 	for (;;) {
-		const stretch = start ? rest.where(createdAt, ">=", start) : rest;
+		const end = readCursor(after).key;
+		const start = await stretchStart(db, history, length, end);
+		// Told both ends, PostgreSQL expects few rows, and does not read every account to join them.
+		const stretch = matches.where(createdAt, ">=", start).where(createdAt, "<=", end);
 		found.push(...(await readRows(stretch, order, { after, limit })));
-		if (!start || found.length > limit) return toPage(found, order.by, limit);
+		if (start === BEFORE_ALL || found.length > limit) return toPage(found, order.by, limit);
 
 		await nextTurn();
-		rest = matches.where(createdAt, "<", start);
-		after = undefined;
-		start = await stretchStart(db, history, start);
+		after = cursorAt({ id: BEFORE_ALL, key: start });
 	}
 }

@@ -1,7 +1,11 @@
 import { type SelectQueryBuilder, sql, type SqlBool } from "kysely";
 
-// Limits are rounded up to this, so that a few statements serve every page size.
 const LIMIT_STEP = 50;
+
+/** Limits are rounded up, so that a few statements serve every page size. */
+export function roundedUp(limit: number): number {
+	return Math.ceil(limit / LIMIT_STEP) * LIMIT_STEP;
+}
 
 export interface PageRequest {
 	/** The `next` of the page before. */
@@ -24,8 +28,17 @@ export function newestFirst(table: string): Order<"createdAt"> {
 	return { table, by: "createdAt", direction: "desc" };
 }
 
-/** A position's id, and then its key, which may itself hold dots. */
-export function readCursor(after: string): { id: string; key: string } {
+interface Position {
+	id: string;
+	key: string;
+}
+
+/** The key comes last, since it may itself hold dots. */
+export function cursorAt({ id, key }: Position): string {
+	return `${id}.${key}`;
+}
+
+export function readCursor(after: string): Position {
 	const [id = "", ...key] = after.split(".");
 	return { id, key: key.join(".") };
 }
@@ -44,7 +57,7 @@ export async function readRows<DB, Table extends keyof DB, Row>(
 		query = query.where(sql<SqlBool>`(${key}, ${id}) ${beyond} (${last.key}, ${last.id})`);
 	}
 	// PostgreSQL plans a statement afresh on every call if its limit is a parameter.
-	const most = sql.lit(Math.ceil(limit / LIMIT_STEP) * LIMIT_STEP + 1);
+	const most = sql.lit(roundedUp(limit) + 1);
 	return (await query
 		.orderBy(key, direction)
 		.orderBy(id, direction)
@@ -59,7 +72,10 @@ export function toPage<Key extends string, Row extends Record<Key | "id", string
 	limit: number,
 ): Page<Row> {
 	const last = rows.length > limit ? rows[limit - 1] : undefined;
-	return { items: rows.slice(0, limit), next: last ? `${last.id}.${last[by]}` : null };
+	return {
+		items: rows.slice(0, limit),
+		next: last ? cursorAt({ id: last.id, key: last[by] }) : null,
+	};
 }
 
 /** Pages by position and not by offset, so that a late page costs what the first does. */

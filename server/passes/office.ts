@@ -1,4 +1,4 @@
-import { lineOfText, OPEN_STATUSES, type PassStatus } from "@guest-pass/rules";
+import { lineOfText, OPEN_STATUSES, PASS_STATUSES, type PassStatus } from "@guest-pass/rules";
 import * as z from "zod";
 import { type Caller, type Context, todayIn } from "../core/context";
 import { readHistory } from "../db/history";
@@ -52,12 +52,14 @@ export async function searchPasses(
 	{ status, q, ...page }: PassSearch,
 ): Promise<Page<StaffPass>> {
 	const { sql } = context.db;
-	let query = selectHostedPasses(sql);
-	if (status) query = query.where("passes.status", "=", status);
-	const search = q ? matchesSearch(q) : null;
-	return mapPage(
-		await readHistory(sql, query, { table: "passes", communityId: community.id, search }, page),
-		(pass) => staffPassView(context, pass),
+	const history = {
+		table: "passes",
+		communityId: community.id,
+		statuses: status ? [status] : PASS_STATUSES,
+		search: q ? matchesSearch(q) : null,
+	} as const;
+	return mapPage(await readHistory(sql, selectHostedPasses(sql), history, page), (pass) =>
+		staffPassView(context, pass),
 	);
 }
 

@@ -1,8 +1,12 @@
+import type { PassStatus } from "@guest-pass/rules";
 import { expect, test } from "vitest";
 import { ROWS_IN_A_STRETCH } from "../db/history";
 import { openWorld } from "./world";
 
-test("a search of a long history finds each match once and in order, whatever the page size", async () => {
+const statusOf = (number: number): PassStatus =>
+	number % 97 === 0 ? "denied" : number % 3 === 0 || number > 1200 ? "used" : "expired";
+
+test("a long history gives each match once and in order, whatever the page size", async () => {
 	const { office, sql, send } = await openWorld();
 	await send();
 	const model = await sql.selectFrom("passes").selectAll().executeTakeFirstOrThrow();
@@ -11,7 +15,7 @@ test("a search of a long history finds each match once and in order, whatever th
 		...model,
 		id: String(number).padStart(5, "0"),
 		searchKey: number === 0 ? "oldest" : number % 4 === 0 ? "common" : "other",
-		status: "expired" as const,
+		status: statusOf(number),
 		code: null,
 		linkToken: null,
 		createdAt: new Date(Math.floor(number / 7) * 1000).toISOString(),
@@ -31,16 +35,19 @@ test("a search of a long history finds each match once and in order, whatever th
 		}
 		return ids;
 	}
-	const idsOf = (key: string) =>
+	const idsOf = (key: string, only?: string) =>
 		history
-			.filter(({ searchKey }) => searchKey.includes(key))
+			.filter(({ searchKey, status }) => searchKey.includes(key) && status === (only ?? status))
 			.map(({ id }) => id)
 			.reverse();
 
-	for (const limit of [13, 125, 200])
+	for (const limit of [13, 50, 125, 200]) {
+		expect(await idsFound(`limit=${limit}`)).toEqual([model.id, ...idsOf("")]);
 		expect(await idsFound(`q=common&limit=${limit}`)).toEqual(idsOf("common"));
-	expect(await idsFound("q=o&status=expired&limit=200")).toEqual(idsOf(""));
-	expect(await idsFound("status=expired&limit=200")).toEqual(idsOf(""));
+	}
+	expect(await idsFound("status=denied")).toEqual(idsOf("", "denied"));
+	expect(await idsFound("q=o&status=expired&limit=200")).toEqual(idsOf("", "expired"));
+	expect(await idsFound("status=expired&limit=200")).toEqual(idsOf("", "expired"));
 	expect(await idsFound("q=oldest")).toEqual(["00000"]);
 	expect(await idsFound("q=nobody")).toEqual([]);
 });

@@ -133,9 +133,8 @@ export async function createTables<Tables>(
 		)`,
 		sql`create index "passesListed" on passes ("residentId", "listedUntil")
 			where "listedUntil" is not null`,
-		sql`create index "passesByCommunity" on passes ("communityId", "createdAt", id)`,
-		sql`create index "passesByStatus" on passes ("communityId", status, "createdAt", id)`,
-		// Pages break ties by id. Here, sorting the few ties costs less than storing every id.
+		// Pages break ties by id. In these two, sorting the few ties costs less than storing every id.
+		sql`create index "passesByStatus" on passes ("communityId", status, "createdAt")`,
 		sql`create index "passesByResident" on passes ("residentId", "createdAt")`,
 
 		sql`create table entries (
