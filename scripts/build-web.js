@@ -17,10 +17,11 @@ export function buildWeb(folder) {
 	const draft = mkdtempSync(join(folder, ".web-"));
 	process.once("exit", () => rmSync(draft, { recursive: true, force: true }));
 	const web = join(draft, "web");
-	npm(["exec", "-w", "phone", "--", "expo", "export", "--platform", "web", "--output-dir", web], {
-		EXPO_OFFLINE: "1",
-		EXPO_NO_TELEMETRY: "1",
-	});
+	npm(
+		["exec", "-w", "phone", "--", "expo", "export", "--platform", "web", "--output-dir", web],
+		{ EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" },
+		{ quiet: true },
+	);
 	for (const name of readdirSync(web, { recursive: true, encoding: "utf8" })) {
 		if (!COMPRESSIBLE.test(name)) continue;
 		if (name.endsWith(".js")) {
