@@ -6,8 +6,8 @@ import { cleanName, cleanNote } from "./names";
 import { readPhoneNumber } from "./phone-numbers";
 import type { PassType } from "./schemas";
 
-export const GUEST_NAME_LENGTH = { min: 2, max: 60 } as const;
-export const NOTE_LENGTH = { min: 0, max: 200 } as const;
+const GUEST_NAME_LENGTH = { min: 2, max: 60 } as const;
+const NOTE_LENGTH = { min: 0, max: 200 } as const;
 
 /** The shape of a request for a pass, as typed. `checkPassRequest` applies the rules. */
 export const passRequestSchema = z.object({

@@ -9,7 +9,7 @@ const inPages = (path: string) =>
 export const MARKUP = "<b>Al</b> & Sons";
 
 /** The staff pages, by the names that a screen reader gives their parts. */
-export class Staff {
+class Staff {
 	constructor(readonly page: Page) {}
 
 	button(name: string) {

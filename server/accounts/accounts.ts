@@ -13,7 +13,7 @@ export interface Person {
 	unit: string;
 }
 
-export function realmOf(role: Role): Realm {
+function realmOf(role: Role): Realm {
 	return role === "resident" ? "resident" : "staff";
 }
 

@@ -10,7 +10,7 @@ import type { Sql } from "./engine";
 type Input = Record<string, string | string[] | object[]>;
 
 /** Stands for one input of a prepared query while it is built. */
-export class Slot {
+class Slot {
 	constructor(readonly read: (input: Input) => unknown) {}
 
 	asJson(): Slot {

@@ -7,10 +7,10 @@ import {
 	type TestResident,
 } from "../stand-in";
 
-export const TODAY = "2027-03-10";
+const TODAY = "2027-03-10";
 
 /** A browser without scripts: it keeps its cookie, and follows no redirect by itself. */
-export function createVisitor(url: string) {
+function createVisitor(url: string) {
 	let cookie = "";
 
 	async function send(path: string, init: RequestInit, headers: Record<string, string>) {
