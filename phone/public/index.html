@@ -54,6 +54,7 @@
 			/* Fades as opacity would, without laying the button out again. */
 			button:enabled:active {
 				-webkit-text-fill-color: color-mix(in srgb, currentColor 55%, transparent);
+				box-shadow: inset 0 0 0 100vmax color-mix(in srgb, Canvas 30%, transparent);
 			}
 			/* Unlike React Native's, a view is positioned only where it must be, which paints faster. */
 			[aria-busy="true"],
