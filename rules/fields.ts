@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { type FieldError, isFieldErrorCode } from "./error-wording";
+import { type FieldError, isFieldErrorCode } from "./errors";
 import { cleanName, countCodePoints } from "./names";
 
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;

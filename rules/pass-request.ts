@@ -1,6 +1,6 @@
 import * as z from "zod";
 import { type CalendarDate, type DateRange, isCalendarDate, spanInDays } from "./dates";
-import type { FieldError } from "./error-wording";
+import type { FieldError } from "./errors";
 import { type Checked, lengthError } from "./fields";
 import { cleanName, cleanNote } from "./names";
 import { readPhoneNumber } from "./phone-numbers";

@@ -1,7 +1,7 @@
 import { type ProblemCode, type Tokens, tokensSchema } from "@guest-pass/rules";
 import { randomUUID } from "expo-crypto";
 import * as z from "zod";
-import { emptyVault, readVault, writeVault } from "@/device/vault";
+import { deleteSecret, readSecret, writeSecret } from "@/device/secure-storage";
 import { type Call, exchange, readBody, type Reply } from "./http";
 import { toProblem } from "./problem";
 
@@ -19,7 +19,7 @@ let reportRefusal: (reason: ProblemCode) => void = () => {};
 
 /** Null where the vault is empty or damaged. It throws where the vault cannot be opened. */
 async function readSession(): Promise<Session | null> {
-	const saved = await readVault();
+	const saved = await readSecret();
 	try {
 		return savedSchema.parse(JSON.parse(saved ?? ""));
 	} catch {
@@ -29,7 +29,7 @@ async function readSession(): Promise<Session | null> {
 
 /** Where the vault refuses, the sign-in still lasts until the app closes. */
 function saveSession({ id, tokens }: Session): Promise<void> {
-	return writeVault(JSON.stringify({ version: 1, id, tokens })).catch(() => {});
+	return writeSecret(JSON.stringify({ version: 1, id, tokens })).catch(() => {});
 }
 
 /** Takes up the saved sign-in, if any. `onRefused` hears when the server ends a sign-in. */
@@ -57,7 +57,7 @@ export async function endSession(): Promise<void> {
 	const { refreshToken } = current.tokens;
 	current = null;
 	exchange({ method: "POST", path: "/auth/logout", body: { refreshToken } }).catch(() => {});
-	await emptyVault().catch(() => {});
+	await deleteSecret().catch(() => {});
 }
 
 /** Settles as `work` does, unless the sign-in has ended by then. In that case it never settles. */

@@ -2,11 +2,11 @@ import { PALETTES } from "@guest-pass/rules";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
-import { Reader } from "@/components/ui/Reader";
+import { AppProviders } from "@/components/ui/AppProviders";
 import { Route, ScreenStack } from "@/device/navigators";
-import { launch } from "@/stores/launch";
-import { usePreferences } from "@/stores/preferences";
-import { useSignIn } from "@/stores/sign-in";
+import { launch } from "@/stores/sync/launch";
+import { usePreferences } from "@/stores/session/preferences";
+import { useSignIn } from "@/stores/session/sign-in";
 
 /** Home lies under any screen that a link or a reload opens. */
 export const unstable_settings = { anchor: "(tabs)" };
@@ -24,7 +24,7 @@ export default function RootLayout(): ReactNode {
 
 	if (phase === "loading") return null;
 	return (
-		<Reader>
+		<AppProviders>
 			<StatusBar style={theme === "dark" ? "light" : "dark"} />
 			<ScreenStack background={PALETTES[theme].page} likelyNext={["new-pass", "past-guests"]}>
 				<Stack.Protected guard={phase === "in"}>
@@ -42,6 +42,6 @@ export default function RootLayout(): ReactNode {
 				</Stack.Protected>
 				<Route name="set-password" />
 			</ScreenStack>
-		</Reader>
+		</AppProviders>
 	);
 }

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { PassRow } from "@/components/pass/PassRow";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
-import { MARGIN } from "@/components/ui/theme";
+import { MARGIN } from "@/theme/tokens";
 import { Waiting } from "@/components/ui/Waiting";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { AppText } from "@/components/ui/AppText";
 import { useEarlierPasses } from "@/hooks/useEarlierPasses";
-import { useWording } from "@/hooks/useWording";
+import { useWording } from "@/i18n/wording";
 
 export default function EarlierPasses(): ReactNode {
 	const { t } = useWording();
@@ -19,9 +18,9 @@ export default function EarlierPasses(): ReactNode {
 		if (!complete) return <Button look="link" label={t("earlier.more")} onPress={loadMore} />;
 		if (passes.length > 0) return null;
 		return (
-			<Words size="title" tone="dim">
+			<AppText size="title" tone="dim">
 				{t("earlier.empty")}
-			</Words>
+			</AppText>
 		);
 	}
 

@@ -6,10 +6,10 @@ import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Submit } from "@/components/ui/Submit";
-import { Words } from "@/components/ui/Words";
+import { AppText } from "@/components/ui/AppText";
 import { useAccountForm } from "@/hooks/useAccountForm";
-import { useWording } from "@/hooks/useWording";
-import { askForPasswordLink } from "@/stores/sign-in";
+import { useWording } from "@/i18n/wording";
+import { askForPasswordLink } from "@/stores/session/sign-in";
 
 export default function ForgotPassword(): ReactNode {
 	const { t } = useWording();
@@ -47,9 +47,9 @@ export default function ForgotPassword(): ReactNode {
 				/>
 			}
 		>
-			<Words size="body" tone="dim">
+			<AppText size="body" tone="dim">
 				{t("forgot.intro")}
-			</Words>
+			</AppText>
 			<EmailField {...form.bind("email")} autoFocus enterKeyHint="send" />
 		</Screen>
 	);

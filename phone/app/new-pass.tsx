@@ -1,12 +1,12 @@
+import { useFocusEffect } from "expo-router";
 import type { ReactNode } from "react";
 import { NewPassForm } from "@/components/form/NewPassForm";
 import { Screen } from "@/components/ui/Screen";
 import { WaitingForSync } from "@/components/ui/Waiting";
-import { Words } from "@/components/ui/Words";
+import { AppText } from "@/components/ui/AppText";
 import { afterPaint } from "@/device/after-paint";
-import { useWhileInFront } from "@/hooks/navigation";
-import { useWording } from "@/hooks/useWording";
-import { refreshAccount, useAccount } from "@/stores/account";
+import { useWording } from "@/i18n/wording";
+import { refreshAccount, useAccount } from "@/stores/session/account";
 
 /** The form opens on the saved rules, and then follows if the office has changed them. */
 function checkRules(): () => void {
@@ -17,12 +17,12 @@ export default function NewPass(): ReactNode {
 	const { t } = useWording();
 	const community = useAccount(({ me }) => me?.community);
 	const hasTypes = useAccount(({ passTypes }) => passTypes.length > 0);
-	useWhileInFront(checkRules);
+	useFocusEffect(checkRules);
 
 	if (community && hasTypes) return <NewPassForm community={community} />;
 	return (
 		<Screen title={t("tabs.newPass")} back>
-			{community ? <Words size="title">{t("form.noTypes")}</Words> : <WaitingForSync />}
+			{community ? <AppText size="title">{t("form.noTypes")}</AppText> : <WaitingForSync />}
 		</Screen>
 	);
 }

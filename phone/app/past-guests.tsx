@@ -3,7 +3,7 @@ import { GuestList } from "@/components/guests/GuestList";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { useGuests } from "@/hooks/useGuests";
-import { useWording } from "@/hooks/useWording";
+import { useWording } from "@/i18n/wording";
 
 export default function PastGuests(): ReactNode {
 	const { t } = useWording();

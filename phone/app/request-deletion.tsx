@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { Confirmation } from "@/components/ui/Confirmation";
 import { goBack, useIsInFront } from "@/hooks/navigation";
-import { useWording } from "@/hooks/useWording";
-import { requestDeletion } from "@/stores/account";
+import { useWording } from "@/i18n/wording";
+import { requestDeletion } from "@/stores/session/account";
 
 export default function RequestDeletion(): ReactNode {
 	const { t } = useWording();

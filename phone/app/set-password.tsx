@@ -5,10 +5,10 @@ import { Platform, StyleSheet } from "react-native";
 import { PasswordField } from "@/components/account/fields";
 import { Screen } from "@/components/ui/Screen";
 import { Submit } from "@/components/ui/Submit";
-import { Words } from "@/components/ui/Words";
+import { AppText } from "@/components/ui/AppText";
 import { useAccountForm } from "@/hooks/useAccountForm";
-import { useWording } from "@/hooks/useWording";
-import { setPassword } from "@/stores/sign-in";
+import { useWording } from "@/i18n/wording";
+import { setPassword } from "@/stores/session/sign-in";
 
 type Choice = Parameters<typeof setPassword>[0];
 
@@ -61,9 +61,9 @@ export default function SetPassword(): ReactNode {
 					href={`guestpass://set-password?token=${encodeURIComponent(token)}`}
 					style={styles.link}
 				>
-					<Words size="body" style={styles.underlined}>
+					<AppText size="body" style={styles.underlined}>
 						{t("setPassword.openApp")}
-					</Words>
+					</AppText>
 				</Link>
 			)}
 		</Screen>

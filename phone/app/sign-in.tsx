@@ -5,10 +5,10 @@ import { EmailField, PasswordField } from "@/components/account/fields";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Submit } from "@/components/ui/Submit";
-import { Words } from "@/components/ui/Words";
+import { AppText } from "@/components/ui/AppText";
 import { useAccountForm } from "@/hooks/useAccountForm";
-import { useWording } from "@/hooks/useWording";
-import { signIn, useSignIn } from "@/stores/sign-in";
+import { useWording } from "@/i18n/wording";
+import { signIn, useSignIn } from "@/stores/session/sign-in";
 
 export default function SignIn(): ReactNode {
 	const { t } = useWording();
@@ -31,9 +31,9 @@ export default function SignIn(): ReactNode {
 				/>
 			}
 		>
-			<Words size="body" tone="dim">
+			<AppText size="body" tone="dim">
 				{t("signIn.intro")}
-			</Words>
+			</AppText>
 			<EmailField
 				{...form.bind("email")}
 				autoFocus

@@ -1,8 +1,8 @@
 import { router, useNavigation } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
-import { feelNews } from "@/device/haptics";
-import type { Sent } from "@/stores/sending";
-import { useSignIn } from "@/stores/sign-in";
+import { outcomeHaptic } from "@/device/haptics";
+import type { Sent } from "@/stores/draft/sending";
+import { useSignIn } from "@/stores/session/sign-in";
 
 /** How Pass Detail was reached, when it was by sending. */
 export type Outcome = "sent" | "earlier" | "edited";
@@ -41,7 +41,7 @@ export function useShowSent(): (sent: Sent, ifEarlier: Outcome) => void {
 	const isInFront = useIsInFront();
 	return useCallback(
 		({ pass, earlier }, ifEarlier) => {
-			feelNews(!earlier);
+			outcomeHaptic(!earlier);
 			if (!isInFront()) return;
 			if (router.canDismiss()) router.dismissAll();
 			const outcome = earlier ? ifEarlier : "sent";
@@ -49,29 +49,4 @@ export function useShowSent(): (sent: Sent, ifEarlier: Outcome) => void {
 		},
 		[isInFront],
 	);
-}
-
-/**
- * Runs `effect` while the screen is in front. Unlike expo-router's `useFocusEffect`, it does not
- * draw the screen a second time as it opens.
- */
-export function useWhileInFront(effect: () => void | (() => void)): void {
-	const navigation = useNavigation();
-	useEffect(() => {
-		let running: { undo: ReturnType<typeof effect> } | null = null;
-		function begin(): void {
-			running ??= { undo: effect() };
-		}
-		function end(): void {
-			running?.undo?.();
-			running = null;
-		}
-		if (navigation.isFocused()) begin();
-		const stops = [
-			navigation.addListener("focus", begin),
-			navigation.addListener("blur", end),
-			end,
-		];
-		return () => stops.forEach((stop) => stop());
-	}, [navigation, effect]);
 }

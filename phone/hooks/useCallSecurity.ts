@@ -1,16 +1,16 @@
 import { formatPhoneNumber } from "@guest-pass/rules";
+import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { dial } from "@/device/dialer";
-import { refreshAccount, useAccount } from "@/stores/account";
-import { useWhileInFront } from "./navigation";
-import { useWording } from "./useWording";
+import { refreshAccount, useAccount } from "@/stores/session/account";
+import { useWording } from "@/i18n/wording";
 
 export function useCallSecurity(): { call(): Promise<void>; notice: string | null } {
 	const { t } = useWording();
 	const community = useAccount(({ me }) => me?.community);
 	const number = community?.securityPhone;
 	const [failure, setFailure] = useState<"noNumber" | "noDialer" | null>(null);
-	useWhileInFront(useCallback(() => () => setFailure(null), []));
+	useFocusEffect(useCallback(() => () => setFailure(null), []));
 
 	async function call(): Promise<void> {
 		if (number) return setFailure((await dial(number)) ? null : "noDialer");

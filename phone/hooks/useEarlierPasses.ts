@@ -1,7 +1,7 @@
 import { isUpcoming, type Pass, type ProblemCode } from "@guest-pass/rules";
 import { useCallback, useEffect, useMemo, useState } from "react";
-import { useToday } from "@/stores/day";
-import { loadPassPage, usePassBook } from "@/stores/passes";
+import { useToday } from "@/stores/session/day";
+import { loadPassPage, usePassStore } from "@/stores/passes/passes";
 import { useAction } from "./useAction";
 
 interface EarlierPasses {
@@ -16,7 +16,7 @@ interface EarlierPasses {
 export function useEarlierPasses(): EarlierPasses {
 	const [loaded, setLoaded] = useState({ ids: [] as string[], next: "" as string | null });
 	const { busy, problem, run } = useAction();
-	const book = usePassBook().passes;
+	const book = usePassStore().passes;
 	const today = useToday();
 
 	const passes = useMemo(() => {

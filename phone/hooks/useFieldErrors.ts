@@ -1,7 +1,7 @@
 import { type FieldError, fieldMessage } from "@guest-pass/rules";
 import { createRef, type RefObject, useCallback, useState } from "react";
 import type { Focusable } from "@/device/pickers/props";
-import { useWording } from "./useWording";
+import { useWording } from "@/i18n/wording";
 
 export interface FieldBinding {
 	ref: RefObject<Focusable | null>;

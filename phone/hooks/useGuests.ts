@@ -1,14 +1,14 @@
 import type { Guest } from "@guest-pass/rules";
 import { useMemo } from "react";
-import { useToday } from "@/stores/day";
-import { useDeletions } from "@/stores/guest-deletion";
-import { guestsWithPassOn } from "@/stores/guest-lists";
-import { useGuestBook } from "@/stores/guests";
-import { usePassBook } from "@/stores/passes";
+import { useToday } from "@/stores/session/day";
+import { useDeletions } from "@/stores/guests/deletion";
+import { guestsWithPassOn } from "@/stores/guests/lists";
+import { useGuestStore } from "@/stores/guests/guests";
+import { usePassStore } from "@/stores/passes/passes";
 
 /** The saved guests, less those being deleted. */
 export function useGuests(): readonly Guest[] {
-	const { guests } = useGuestBook();
+	const { guests } = useGuestStore();
 	const { undoable, goneIds } = useDeletions();
 	return useMemo(() => {
 		const hidden = new Set([...goneIds, ...undoable.map(({ id }) => id)]);
@@ -19,7 +19,7 @@ export function useGuests(): readonly Guest[] {
 }
 
 export function useGuestIdsWithPassToday(): Set<string> {
-	const { passes } = usePassBook();
+	const { passes } = usePassStore();
 	const today = useToday();
 	return useMemo(() => guestsWithPassOn(passes, today), [passes, today]);
 }

@@ -6,14 +6,15 @@ import {
 	type ProblemCode,
 	readPhoneNumber,
 } from "@guest-pass/rules";
+import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
-import { feelNews } from "@/device/haptics";
-import { refreshAccount, useAccount } from "@/stores/account";
-import { currentDate, useToday } from "@/stores/day";
-import { clearDraft, datesOf, type Draft, useDraft } from "@/stores/draft";
-import { useGuestBook } from "@/stores/guests";
-import { readDraft, sendDraft, useDraftSending } from "@/stores/send-draft";
-import { useIsInFront, useShowSent, useWhileInFront } from "./navigation";
+import { outcomeHaptic } from "@/device/haptics";
+import { refreshAccount, useAccount } from "@/stores/session/account";
+import { currentDate, useToday } from "@/stores/session/day";
+import { clearDraft, datesOf, type Draft, useDraft } from "@/stores/draft/draft";
+import { useGuestStore } from "@/stores/guests/guests";
+import { readDraft, sendDraft, useDraftSending } from "@/stores/draft/send-draft";
+import { useIsInFront, useShowSent } from "./navigation";
 import { type FieldBinding, useFieldErrors } from "./useFieldErrors";
 
 // A pick is complete when it is made. Typing is judged only once Send has been tried.
@@ -44,7 +45,7 @@ export function usePassForm(community: Community): PassForm {
 	const { sending, problem } = useDraftSending();
 	const [tried, setTried] = useState(false);
 	// The usual type depends on the saved guests, which may arrive after the form opens.
-	useGuestBook();
+	useGuestStore();
 
 	const { request, passType, errors } = readDraft(draft, community, passTypes, today);
 	const dates = datesOf(draft, today);
@@ -57,7 +58,7 @@ export function usePassForm(community: Community): PassForm {
 	]);
 	const { focus } = fields;
 	// A form that was drawn ahead could not take the focus then.
-	useWhileInFront(useCallback(() => focus("guestName"), [focus]));
+	useFocusEffect(useCallback(() => focus("guestName"), [focus]));
 
 	async function send(): Promise<void> {
 		if (!isInFront()) return;
@@ -65,7 +66,7 @@ export function usePassForm(community: Community): PassForm {
 		const now = readDraft(useDraft.getState(), community, passTypes, currentDate());
 		if (now.errors.length > 0) {
 			setTried(true);
-			feelNews(false);
+			outcomeHaptic(false);
 			fields.focusFirst(now.errors);
 			// The office may have allowed it since the phone last asked.
 			if (now.errors.some(({ field }) => PICKED_FIELDS.includes(field))) {

@@ -1,10 +1,10 @@
 import type { Guest } from "@guest-pass/rules";
 import { useIsFocused } from "expo-router";
 import { useMemo, useState } from "react";
-import { useToday } from "@/stores/day";
-import { likeliestGuests } from "@/stores/guest-lists";
-import { useLastUpdate, useLive } from "@/stores/live";
-import { usePresence } from "@/stores/presence";
+import { useToday } from "@/stores/session/day";
+import { likeliestGuests } from "@/stores/guests/lists";
+import { useLastUpdate, useSyncStatus } from "@/stores/sync/sync-loop";
+import { useAppState } from "@/stores/session/app-state";
 import { useGuestIdsWithPassToday, useGuests } from "./useGuests";
 
 const MOST = 3;
@@ -18,8 +18,8 @@ export function useRecentGuests(): Guest[] {
 	const withPass = useGuestIdsWithPassToday();
 	const today = useToday();
 	const passesKnown = useLastUpdate(({ atMs }) => atMs !== null);
-	const refreshing = useLive((live) => live.refreshing);
-	const inFront = usePresence((presence) => presence.inFront);
+	const refreshing = useSyncStatus((live) => live.refreshing);
+	const inFront = useAppState((presence) => presence.inFront);
 	const inView = useIsFocused() && inFront && !refreshing;
 
 	const best = useMemo(

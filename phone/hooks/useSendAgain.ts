@@ -1,8 +1,9 @@
 import type { Guest } from "@guest-pass/rules";
+import { useFocusEffect } from "expo-router";
 import { useCallback } from "react";
-import { startFromGuest } from "@/stores/draft";
-import { sendAgain, useResending } from "@/stores/send-again";
-import { openForm, useIsInFront, useShowSent, useWhileInFront } from "./navigation";
+import { startFromGuest } from "@/stores/draft/draft";
+import { sendAgain, useResending } from "@/stores/guests/send-again";
+import { openForm, useIsInFront, useShowSent } from "./navigation";
 
 export function inviteGuest(guest: Guest): void {
 	startFromGuest(guest);
@@ -16,7 +17,7 @@ function forgetFailureOnLeaving(): () => void {
 export function useSendAgain(): (guest: Guest) => Promise<void> {
 	const isInFront = useIsInFront();
 	const showSent = useShowSent();
-	useWhileInFront(forgetFailureOnLeaving);
+	useFocusEffect(forgetFailureOnLeaving);
 
 	return useCallback(
 		async (guest) => {

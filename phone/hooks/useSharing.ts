@@ -2,12 +2,12 @@ import { guestText, type Pass, problemMessage } from "@guest-pass/rules";
 import { useState } from "react";
 import { toProblem } from "@/api/problem";
 import { shareMessage } from "@/device/share-sheet";
-import { useAccount } from "@/stores/account";
-import { useLive } from "@/stores/live";
-import { textPass } from "@/stores/passes";
-import { usePresence } from "@/stores/presence";
+import { useAccount } from "@/stores/session/account";
+import { useSyncStatus } from "@/stores/sync/sync-loop";
+import { textPass } from "@/stores/passes/passes";
+import { useAppState } from "@/stores/session/app-state";
 import { useAction } from "./useAction";
-import { useWording } from "./useWording";
+import { useWording } from "@/i18n/wording";
 
 interface Sharing {
 	share(): void;
@@ -31,7 +31,7 @@ export function useSharing(pass: Pass): Sharing {
 
 	async function share(): Promise<void> {
 		setCopied(false);
-		const connected = usePresence.getState().online && !useLive.getState().unreachable;
+		const connected = useAppState.getState().online && !useSyncStatus.getState().unreachable;
 		if (!pass.guestMobile || pass.textStatus === "failed" || !connected) return offerSheet();
 		try {
 			await textPass(pass.id);

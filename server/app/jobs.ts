@@ -1,5 +1,5 @@
 import { Cron } from "croner";
-import { linkMailDelivery } from "../accounts/link-mail";
+import { linkMailDelivery } from "../messages/link-mail";
 import type { Context } from "../core/context";
 import { sweep } from "../core/sweep";
 import { Courier } from "../messages/courier";

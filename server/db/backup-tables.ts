@@ -1,22 +1,6 @@
 import { sql } from "kysely";
 import type { Sql } from "./engine";
-import type { Tables } from "./tables";
-
-/** Every table's primary key. A table comes after those that it refers to. */
-export const PRIMARY_KEYS: { [Table in keyof Tables]: (keyof Tables[Table])[] } = {
-	communities: ["id"],
-	passTypes: ["id"],
-	accounts: ["id"],
-	tokens: ["accessHash"],
-	passwordLinks: ["tokenHash"],
-	knownAddresses: ["accountId", "addressHash"],
-	counters: ["subject", "scope"],
-	guests: ["id"],
-	passes: ["id"],
-	entries: ["id"],
-	outbox: ["id"],
-	deletionRequests: ["id"],
-};
+import { PRIMARY_KEYS, type Tables } from "./tables";
 
 export const TABLES = Object.keys(PRIMARY_KEYS) as (keyof Tables)[];
 

@@ -1,9 +1,9 @@
 import { sql } from "kysely";
 import { type Batch, writeBackupFile } from "./backup-file";
-import { countRows, PRIMARY_KEYS, type Progress, TABLES } from "./backup-tables";
+import { countRows, type Progress, TABLES } from "./backup-tables";
 import type { Engine, Sql } from "./engine";
 import { SCHEMA_VERSION } from "./migrate";
-import type { Tables } from "./tables";
+import { PRIMARY_KEYS, type Tables } from "./tables";
 
 // A batch is restored by one statement, and SQLite binds at most 32,766 values.
 const ROWS_IN_A_BATCH = 500;

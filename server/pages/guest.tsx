@@ -1,4 +1,4 @@
-import { formatCode, formatDateRange, type Locale, LOCALES } from "@guest-pass/rules";
+import { formatCode, formatDateRange, type Locale, LOCALES, translator } from "@guest-pass/rules";
 import type { VNode } from "preact";
 import * as z from "zod";
 import type { Context } from "../core/context";
@@ -8,29 +8,6 @@ import { type GuestsView, readByLink } from "../passes/guest-link";
 import { PassChip } from "./parts/chip";
 import { Document, sendPage } from "./parts/document";
 
-const EN = {
-	language: "English",
-	title: "Guest pass",
-	qr: "QR code",
-	show: "Show this code at the gate.",
-	showLater: "Show this code at the gate on the dates above.",
-	over: "This pass no longer opens the gate. Ask your host for a new one.",
-	unknown: "This link doesn't lead to a pass. Ask your host to send it again.",
-};
-
-const WORDING: Record<Locale, typeof EN> = {
-	en: EN,
-	es: {
-		language: "Español",
-		title: "Pase de invitado",
-		qr: "Código QR",
-		show: "Muestra este código en la entrada.",
-		showLater: "Muestra este código en la entrada en las fechas indicadas.",
-		over: "Este pase ya no da acceso. Pide uno nuevo a quien te invitó.",
-		unknown: "Este enlace no lleva a ningún pase. Pide a quien te invitó que lo reenvíe.",
-	},
-};
-
 async function drawQr(code: string): Promise<string> {
 	const { toString } = await import("qrcode");
 	const svg = await toString(code, { type: "svg", margin: 4 });
@@ -38,9 +15,9 @@ async function drawQr(code: string): Promise<string> {
 }
 
 async function viewPass(pass: GuestsView, locale: Locale): Promise<VNode> {
-	const words = WORDING[locale];
+	const t = translator(locale);
 	return (
-		<Document title={`${words.title} · ${pass.communityName}`} locale={locale}>
+		<Document title={`${t("guestPage.title")} · ${pass.communityName}`} locale={locale}>
 			<header class="guest">{pass.communityName}</header>
 			<main class="guest">
 				<h1>{pass.guestName}</h1>
@@ -48,18 +25,20 @@ async function viewPass(pass: GuestsView, locale: Locale): Promise<VNode> {
 				<PassChip status={pass.status} locale={locale} />
 				{pass.code ? (
 					<>
-						<img class="qr" src={await drawQr(pass.code)} alt={words.qr} />
+						<img class="qr" src={await drawQr(pass.code)} alt={t("guestPage.qr")} />
 						<p class="code" translate={false}>
 							{formatCode(pass.code)}
 						</p>
-						<p class="dim">{pass.startDate > pass.today ? words.showLater : words.show}</p>
+						<p class="dim">
+							{pass.startDate > pass.today ? t("guestPage.showLater") : t("guestPage.show")}
+						</p>
 					</>
 				) : (
-					<p class="lead">{words.over}</p>
+					<p class="lead">{t("guestPage.over")}</p>
 				)}
 				{LOCALES.filter((other) => other !== locale).map((other) => (
 					<a class="link" href={`?lang=${other}`} lang={other}>
-						{WORDING[other].language}
+						{translator(other)("languageName")}
 					</a>
 				))}
 			</main>
@@ -79,13 +58,14 @@ export function guestPage(scope: Api, context: Context): void {
 			},
 			errorHandler(error, request, reply) {
 				const locale = requestLocale(request);
+				const t = translator(locale);
 				const { status, detail } = wordProblem(toProblem(error, request), locale);
 				sendPage(
 					reply.code(status),
-					<Document title={WORDING[locale].title} locale={locale}>
+					<Document title={t("guestPage.title")} locale={locale}>
 						<main class="guest">
-							<h1>{WORDING[locale].title}</h1>
-							<p class="lead">{status === 404 ? WORDING[locale].unknown : detail}</p>
+							<h1>{t("guestPage.title")}</h1>
+							<p class="lead">{status === 404 ? t("guestPage.unknown") : detail}</p>
 						</main>
 					</Document>,
 				);

@@ -11,7 +11,7 @@ import {
 	pageQuery,
 } from "../http/api";
 import { createPass } from "./create";
-import { sendUpcoming } from "./held-list";
+import { sendUpcoming } from "./long-poll";
 import { cancelOwnPass, dismissNotice, listOwnPasses, readOwnPass } from "./resident";
 import { textPass } from "./texts";
 

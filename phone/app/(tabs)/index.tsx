@@ -6,12 +6,12 @@ import { Alert } from "@/components/ui/Alert";
 import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { Icon } from "@/components/ui/Icon";
 import { Screen } from "@/components/ui/Screen";
-import { Tap } from "@/components/ui/Tap";
-import { MARGIN } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
+import { Touchable } from "@/components/ui/Touchable";
+import { MARGIN } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
 import { useCallSecurity } from "@/hooks/useCallSecurity";
-import { useWording } from "@/hooks/useWording";
-import { useAccount } from "@/stores/account";
+import { useWording } from "@/i18n/wording";
+import { useAccount } from "@/stores/session/account";
 
 export default function Home(): ReactNode {
 	const { t } = useWording();
@@ -20,10 +20,10 @@ export default function Home(): ReactNode {
 	const room = useRoomForGuests();
 
 	const callSecurity = (
-		<Tap aria-label={t("security.call")} onPress={security.call} style={styles.call}>
+		<Touchable aria-label={t("security.call")} onPress={security.call} style={styles.call}>
 			<Icon name="call" size={20} />
-			<Words size="body">{t("security.call")}</Words>
-		</Tap>
+			<AppText size="body">{t("security.call")}</AppText>
+		</Touchable>
 	);
 	return (
 		<Screen title={communityName ?? t("tabs.passes")} leading action={callSecurity} list tab>

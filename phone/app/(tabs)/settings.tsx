@@ -1,21 +1,21 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { LanguageChoice } from "@/components/account/LanguageChoice";
 import { Profile } from "@/components/account/Profile";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Toggle } from "@/components/ui/Toggle";
-import { View } from "@/device/elements";
-import { useLook } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
-import { useDeletionRequest } from "@/stores/account";
-import { usePreferences } from "@/stores/preferences";
-import { signOut } from "@/stores/sign-in";
+import { useTheme } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
+import { useDeletionRequest } from "@/stores/session/account";
+import { usePreferences } from "@/stores/session/preferences";
+import { signOut } from "@/stores/session/sign-in";
 
 export default function Settings(): ReactNode {
 	const { t } = useWording();
-	const { theme } = useLook();
+	const { theme } = useTheme();
 	const { made } = useDeletionRequest();
 
 	return (

@@ -3,8 +3,8 @@ import type { ReactNode } from "react";
 import { MissingPass } from "@/components/pass/MissingPass";
 import { Confirmation } from "@/components/ui/Confirmation";
 import { goHome, useIsInFront } from "@/hooks/navigation";
-import { useWording } from "@/hooks/useWording";
-import { cancelPass, usePass } from "@/stores/passes";
+import { useWording } from "@/i18n/wording";
+import { cancelPass, usePass } from "@/stores/passes/passes";
 
 export default function CancelPass(): ReactNode {
 	const { t } = useWording();

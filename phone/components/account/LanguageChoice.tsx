@@ -1,27 +1,26 @@
-import { type Locale, LOCALES } from "@guest-pass/rules";
+import { type Locale, LOCALES, translator } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
-import { Tap } from "@/components/ui/Tap";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
-import { useWording } from "@/hooks/useWording";
-import { usePreferences } from "@/stores/preferences";
+import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/AppText";
+import { useWording } from "@/i18n/wording";
+import { usePreferences } from "@/stores/session/preferences";
 
 // Each in its own language, so that it can be found from any other.
-const NAMES: Record<Locale, string> = { en: "English", es: "Español" };
+const nameOf = (locale: Locale): string => translator(locale)("languageName");
 
 export function LanguageChoice(): ReactNode {
 	const { t, locale: current } = useWording();
 	return (
 		<View role="radiogroup" aria-label={t("settings.language")}>
-			<Words tone="dim">{t("settings.language")}</Words>
+			<AppText tone="dim">{t("settings.language")}</AppText>
 			<View style={styles.choices}>
 				{LOCALES.map((locale) => (
-					<Tap
+					<Touchable
 						key={locale}
 						role="radio"
-						aria-label={NAMES[locale]}
+						aria-label={nameOf(locale)}
 						aria-checked={locale === current}
 						onPress={() => usePreferences.setState({ locale })}
 						style={styles.choice}
@@ -30,8 +29,8 @@ export function LanguageChoice(): ReactNode {
 							name={locale === current ? "radio-button-checked" : "radio-button-unchecked"}
 							size={20}
 						/>
-						<Words size="action">{NAMES[locale]}</Words>
-					</Tap>
+						<AppText size="action">{nameOf(locale)}</AppText>
+					</Touchable>
 				))}
 			</View>
 		</View>

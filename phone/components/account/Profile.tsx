@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { WaitingForSync } from "@/components/ui/Waiting";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
-import { useWording } from "@/hooks/useWording";
-import { useAccount } from "@/stores/account";
+import { AppText } from "@/components/ui/AppText";
+import { useWording } from "@/i18n/wording";
+import { useAccount } from "@/stores/session/account";
 
 /** What the office has on file. Only the office can change it. */
 export function Profile(): ReactNode {
@@ -18,8 +18,8 @@ export function Profile(): ReactNode {
 		[t("settings.community"), me.community.name],
 	].map(([label, value]) => (
 		<View key={label} accessible>
-			<Words tone="dim">{label}</Words>
-			<Words size="title">{value}</Words>
+			<AppText tone="dim">{label}</AppText>
+			<AppText size="title">{value}</AppText>
 		</View>
 	));
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { IconButton } from "@/components/ui/Button";
 import { TextField, type TextFieldProps } from "@/components/ui/TextField";
-import { useWording } from "@/hooks/useWording";
+import { useWording } from "@/i18n/wording";
 
 export function EmailField(props: Omit<TextFieldProps, "label">): ReactNode {
 	const { t } = useWording();

@@ -1,17 +1,16 @@
 import { addCalendarDays, type CalendarDate, spanInDays } from "@guest-pass/rules";
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { AppText } from "@/components/ui/AppText";
 import { DatePicker } from "@/device/pickers/DatePicker";
-import { useLook } from "@/hooks/look";
+import { useTheme } from "@/theme/context";
 import type { FieldBinding } from "@/hooks/useFieldErrors";
 import type { PassForm } from "@/hooks/usePassForm";
-import { localDate, useWording } from "@/hooks/useWording";
-import { useDay } from "@/stores/day";
-import { editDraft, moveStart } from "@/stores/draft";
+import { localDate, useWording } from "@/i18n/wording";
+import { useDay } from "@/stores/session/day";
+import { editDraft, moveStart } from "@/stores/draft/draft";
 import { PickedValue } from "./PickedValue";
 
 const NARROWEST_DATE = 150;
@@ -26,7 +25,7 @@ interface DateFieldProps extends FieldBinding {
 
 const DateField = memo(function DateField({ hint, error, ...picker }: DateFieldProps): ReactNode {
 	const { t, locale, weekday } = useWording();
-	const { theme, textScale } = useLook();
+	const { theme, textScale } = useTheme();
 	const flexBasis = NARROWEST_DATE * textScale;
 	const valueText = weekday(picker.value);
 
@@ -83,13 +82,13 @@ export function DateFields({
 				)}
 			</View>
 			{localDate(new Date().toISOString()) !== today && (
-				<Words tone="dim">
+				<AppText tone="dim">
 					{t("form.whoseDate", { community: community.name, date: weekday(today) })}
-				</Words>
+				</AppText>
 			)}
 			{inLastHour && dates.endDate === today && (
 				<View>
-					<Words tone="pending">{t("form.endsSoon", { when: time(dayEndsAt) })}</Words>
+					<AppText tone="pending">{t("form.endsSoon", { when: time(dayEndsAt) })}</AppText>
 					<Button
 						look="link"
 						label={t("form.useTomorrow")}

@@ -1,14 +1,13 @@
 import { formatPhoneNumber, nameKey } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { TextField } from "@/components/ui/TextField";
 import { Toggle } from "@/components/ui/Toggle";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { AppText } from "@/components/ui/AppText";
 import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
-import { useWording } from "@/hooks/useWording";
-import { editDraft, editMobile } from "@/stores/draft";
+import { useWording } from "@/i18n/wording";
+import { editDraft, editMobile } from "@/stores/draft/draft";
 
 export function MobileField({ form: { draft, mobile, bind } }: { form: PassForm }): ReactNode {
 	const { t } = useWording();
@@ -31,7 +30,7 @@ export function MobileField({ form: { draft, mobile, bind } }: { form: PassForm 
 				onChangeText={editMobile}
 			/>
 			{owner && nameKey(owner.name) !== nameKey(draft.guestName) && (
-				<Words tone="pending">{t("form.savedAs", { name: owner.name })}</Words>
+				<AppText tone="pending">{t("form.savedAs", { name: owner.name })}</AppText>
 			)}
 			{draft.guestMobile.trim() !== "" && (
 				<Toggle

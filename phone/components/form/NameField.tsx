@@ -1,26 +1,25 @@
 import { type Guest, isOpen, matchGuest, overlaps } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { guestLabel } from "@/components/guests/SendAgain";
 import { Button } from "@/components/ui/Button";
-import { Tap } from "@/components/ui/Tap";
+import { Touchable } from "@/components/ui/Touchable";
 import { TextField } from "@/components/ui/TextField";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { AppText } from "@/components/ui/AppText";
 import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
-import { useWording } from "@/hooks/useWording";
-import { editDraft, fillFromGuest } from "@/stores/draft";
-import { shownMobile, suggestGuests } from "@/stores/guest-lists";
-import { usePassBook } from "@/stores/passes";
+import { useWording } from "@/i18n/wording";
+import { editDraft, fillFromGuest } from "@/stores/draft/draft";
+import { shownMobile, suggestGuests } from "@/stores/guests/lists";
+import { usePassStore } from "@/stores/passes/passes";
 
 const MOST_SUGGESTIONS = 3;
 
 /** Says so if the guest in the form already has a pass on its dates. */
 function useOverlapHint({ draft, mobile, dates }: PassForm): string | undefined {
 	const wording = useWording();
-	const { passes } = usePassBook();
+	const { passes } = usePassStore();
 	const holders = passes
 		.filter((pass) => isOpen(pass.status) && overlaps(pass, dates))
 		.map((pass) => ({ name: pass.guestName, mobile: pass.guestMobile, pass }));
@@ -42,14 +41,14 @@ function Suggestion({
 }): ReactNode {
 	const { t } = useWording();
 	return (
-		<Tap
+		<Touchable
 			aria-label={t("form.useGuest", { guest: guestLabel({ guest, mobile }) })}
 			onPress={onPress}
 			style={styles.suggestion}
 		>
-			<Words size="title">{guest.name}</Words>
-			{mobile && <Words tone="dim">{mobile}</Words>}
-		</Tap>
+			<AppText size="title">{guest.name}</AppText>
+			{mobile && <AppText tone="dim">{mobile}</AppText>}
+		</Touchable>
 	);
 }
 

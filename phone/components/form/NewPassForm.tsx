@@ -6,9 +6,9 @@ import { Screen } from "@/components/ui/Screen";
 import { Submit } from "@/components/ui/Submit";
 import { TextField } from "@/components/ui/TextField";
 import { usePassForm } from "@/hooks/usePassForm";
-import { useWording } from "@/hooks/useWording";
-import { editDraft } from "@/stores/draft";
-import { usePresence } from "@/stores/presence";
+import { useWording } from "@/i18n/wording";
+import { editDraft } from "@/stores/draft/draft";
+import { useAppState } from "@/stores/session/app-state";
 import { DateFields } from "./DateFields";
 import { MobileField } from "./MobileField";
 import { NameField } from "./NameField";
@@ -21,7 +21,7 @@ function editNote(note: string): void {
 export function NewPassForm({ community }: { community: Community }): ReactNode {
 	const { t } = useWording();
 	const form = usePassForm(community);
-	const online = usePresence((presence) => presence.online);
+	const online = useAppState((presence) => presence.online);
 
 	const footer = (
 		<>

@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { TOUCH } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { StyleSheet, View } from "react-native";
+import { TOUCH } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
 
 /** A picker's value, drawn like the text of an input. */
 export function PickedValue({ text, children }: { text: string; children?: ReactNode }): ReactNode {
 	return (
 		<View style={styles.row}>
-			<Words size="action">{text}</Words>
+			<AppText size="action">{text}</AppText>
 			{children}
 		</View>
 	);

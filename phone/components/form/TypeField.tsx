@@ -3,11 +3,11 @@ import { memo, type ReactNode } from "react";
 import { Field } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
 import { ChoicePicker } from "@/device/pickers/ChoicePicker";
-import { useLook } from "@/hooks/look";
+import { useTheme } from "@/theme/context";
 import type { FieldBinding } from "@/hooks/useFieldErrors";
-import { useWording } from "@/hooks/useWording";
-import { useAccount } from "@/stores/account";
-import { editDraft } from "@/stores/draft";
+import { useWording } from "@/i18n/wording";
+import { useAccount } from "@/stores/session/account";
+import { editDraft } from "@/stores/draft/draft";
 import { PickedValue } from "./PickedValue";
 
 interface Props extends FieldBinding {
@@ -16,7 +16,7 @@ interface Props extends FieldBinding {
 
 export const TypeField = memo(function TypeField({ passType, ref, error }: Props): ReactNode {
 	const { t } = useWording();
-	const { theme } = useLook();
+	const { theme } = useTheme();
 	const passTypes = useAccount((account) => account.passTypes);
 	const label = t("form.type");
 	const valueText = passType?.label ?? t("form.chooseType");

@@ -1,13 +1,12 @@
 import { problemMessage } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
-import { MARGIN } from "@/components/ui/theme";
-import { View } from "@/device/elements";
-import { useColors } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
-import { undoDeletion, useDeletions } from "@/stores/guest-deletion";
+import { MARGIN } from "@/theme/tokens";
+import { useColors } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
+import { undoDeletion, useDeletions } from "@/stores/guests/deletion";
 
 /** Undo for each deletion that has not been sent, and word of one that failed. */
 export function DeletionStatus(): ReactNode {

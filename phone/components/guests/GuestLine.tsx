@@ -1,10 +1,9 @@
 import type { Guest } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Tap } from "@/components/ui/Tap";
-import { Words } from "@/components/ui/Words";
-import { View, type ViewProps } from "@/device/elements";
-import { useLook } from "@/hooks/look";
+import { StyleSheet, View, type ViewProps } from "react-native";
+import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/AppText";
+import { useTheme } from "@/theme/context";
 
 interface Props extends Pick<ViewProps, "style"> {
 	guest: Guest;
@@ -16,21 +15,21 @@ interface Props extends Pick<ViewProps, "style"> {
 
 /** A guest's name and details, with one button beside them. */
 export function GuestLine({ guest, details, onPress, style, children }: Props): ReactNode {
-	const { cramped } = useLook();
+	const { cramped } = useTheme();
 	return (
 		<View style={[cramped ? styles.stacked : styles.row, style]}>
-			<Tap
+			<Touchable
 				aria-label={[guest.name, ...details].join(", ")}
 				onPress={onPress}
 				style={!cramped && styles.text}
 			>
-				<Words size="title">{guest.name}</Words>
+				<AppText size="title">{guest.name}</AppText>
 				{details.map((detail) => (
-					<Words key={detail} tone="dim">
+					<AppText key={detail} tone="dim">
 						{detail}
-					</Words>
+					</AppText>
 				))}
-			</Tap>
+			</Touchable>
 			{children}
 		</View>
 	);

@@ -1,17 +1,16 @@
 import { type ReactNode, useMemo, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Icon } from "@/components/ui/Icon";
 import { TextField } from "@/components/ui/TextField";
-import { MARGIN } from "@/components/ui/theme";
+import { MARGIN } from "@/theme/tokens";
 import { WaitingForSync } from "@/components/ui/Waiting";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
-import { SwipeArea } from "@/device/Swipeable";
+import { AppText } from "@/components/ui/AppText";
 import { useGuestIdsWithPassToday, useGuests } from "@/hooks/useGuests";
 import { useSendAgain } from "@/hooks/useSendAgain";
-import { useWording } from "@/hooks/useWording";
-import { searchGuests, shownMobile } from "@/stores/guest-lists";
-import { useGuestBook } from "@/stores/guests";
+import { useWording } from "@/i18n/wording";
+import { searchGuests, shownMobile } from "@/stores/guests/lists";
+import { useGuestStore } from "@/stores/guests/guests";
 import { DeletionStatus } from "./DeletionStatus";
 import { PastGuestRow } from "./PastGuestRow";
 import { SendAgainStatus } from "./SendAgain";
@@ -19,19 +18,19 @@ import { SendAgainStatus } from "./SendAgain";
 export function GuestList({ editing }: { editing: boolean }): ReactNode {
 	const { t } = useWording();
 	const guests = useGuests();
-	const loaded = useGuestBook((book) => book.guests !== null);
+	const loaded = useGuestStore((book) => book.guests !== null);
 	const withPass = useGuestIdsWithPassToday();
 	const send = useSendAgain();
 	const [query, setQuery] = useState("");
 	const found = useMemo(() => searchGuests(guests, query), [guests, query]);
 
 	const nothing = (
-		<Words size="title" tone="dim">
+		<AppText size="title" tone="dim">
 			{guests.length === 0 ? t("guests.empty") : t("guests.noMatch", { query: query.trim() })}
-		</Words>
+		</AppText>
 	);
 	return (
-		<SwipeArea style={styles.fill}>
+		<GestureHandlerRootView style={styles.fill}>
 			{guests.length > 0 && (
 				<View style={styles.search}>
 					<TextField
@@ -69,7 +68,7 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 			/>
 			<SendAgainStatus style={styles.status} />
 			<DeletionStatus />
-		</SwipeArea>
+		</GestureHandlerRootView>
 	);
 }
 

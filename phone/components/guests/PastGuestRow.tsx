@@ -1,15 +1,14 @@
 import { memo, type ReactNode, useRef, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Button } from "@/components/ui/Button";
-import { MARGIN } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
-import { Swipeable } from "@/device/Swipeable";
-import { useColors } from "@/hooks/look";
+import { MARGIN } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
+import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { useColors } from "@/theme/context";
 import { inviteGuest } from "@/hooks/useSendAgain";
-import { dotted, useWording } from "@/hooks/useWording";
-import { deleteGuestSoon } from "@/stores/guest-deletion";
-import { usePresence } from "@/stores/presence";
+import { dotted, useWording } from "@/i18n/wording";
+import { deleteGuestSoon } from "@/stores/guests/deletion";
+import { useAppState } from "@/stores/session/app-state";
 import { GuestLine } from "./GuestLine";
 import { guestLabel, type GuestRowProps, SendAgainButton, useLastType } from "./SendAgain";
 
@@ -29,7 +28,7 @@ export const PastGuestRow = memo(function PastGuestRow({
 	const { guest, mobile, onSend } = row;
 	const { t, dayOf } = useWording();
 	const colors = useColors();
-	const online = usePresence((presence) => presence.online);
+	const online = useAppState((presence) => presence.online);
 	const [swiping, setSwiping] = useState(false);
 	// With a mouse, the end of a swipe is also a click on whatever it began on.
 	const swiped = useRef(false);
@@ -55,9 +54,9 @@ export const PastGuestRow = memo(function PastGuestRow({
 			renderRightActions={() => (
 				<View aria-hidden style={[styles.behind, swiping && { backgroundColor: colors.error }]}>
 					{swiping && (
-						<Words size="title" tone="page">
+						<AppText size="title" tone="page">
 							{t("guests.delete")}
-						</Words>
+						</AppText>
 					)}
 				</View>
 			)}

@@ -2,11 +2,11 @@ import { type Guest, problemMessage } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
-import type { WordsProps } from "@/components/ui/Words";
-import { dotted, useWording } from "@/hooks/useWording";
-import { useAccount } from "@/stores/account";
-import { usePresence } from "@/stores/presence";
-import { useResending } from "@/stores/send-again";
+import type { AppTextProps } from "@/components/ui/AppText";
+import { dotted, useWording } from "@/i18n/wording";
+import { useAccount } from "@/stores/session/account";
+import { useAppState } from "@/stores/session/app-state";
+import { useResending } from "@/stores/guests/send-again";
 
 export interface GuestRowProps {
 	guest: Guest;
@@ -32,7 +32,7 @@ export function useLastType(guest: Guest): string {
 
 export function SendAgainButton(row: GuestRowProps): ReactNode {
 	const { t } = useWording();
-	const online = usePresence((presence) => presence.online);
+	const online = useAppState((presence) => presence.online);
 	const busy = useResending(({ guestIds }) => guestIds.includes(row.guest.id));
 	return (
 		<Button
@@ -47,9 +47,9 @@ export function SendAgainButton(row: GuestRowProps): ReactNode {
 }
 
 /** Why Send again is off, or why it failed. It stands apart from the rows, so that none moves. */
-export function SendAgainStatus({ style }: Pick<WordsProps, "style">): ReactNode {
+export function SendAgainStatus({ style }: Pick<AppTextProps, "style">): ReactNode {
 	const { t, locale } = useWording();
-	const online = usePresence((presence) => presence.online);
+	const online = useAppState((presence) => presence.online);
 	const failure = useResending((resending) => resending.failure);
 	if (!online) return <Alert tone="dim" message={t("guests.offline")} style={style} />;
 	if (!failure) return null;

@@ -1,20 +1,19 @@
 import type { Pass } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
-import { FlatList, StyleSheet } from "react-native";
+import { FlatList, StyleSheet, View } from "react-native";
 import { PassRow } from "@/components/pass/PassRow";
 import { Button } from "@/components/ui/Button";
-import { MARGIN } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { MARGIN } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
 import { PullToRefresh } from "@/device/PullToRefresh";
-import { useColors } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
-import { useToday } from "@/stores/day";
-import { refreshNow, useLastUpdate, useLive } from "@/stores/live";
-import { type PassNotice, standingNotices, useDismissals } from "@/stores/notices";
-import { upcomingPasses, usePassBook } from "@/stores/passes";
-import { usePresence } from "@/stores/presence";
+import { useColors } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
+import { useToday } from "@/stores/session/day";
+import { refreshNow, useLastUpdate, useSyncStatus } from "@/stores/sync/sync-loop";
+import { type PassNotice, standingNotices, useDismissals } from "@/stores/passes/notices";
+import { upcomingPasses, usePassStore } from "@/stores/passes/passes";
+import { useAppState } from "@/stores/session/app-state";
 import { NoticeRow } from "./NoticeRow";
 
 type Row = PassNotice | { pass: Pass; notice: null };
@@ -27,12 +26,12 @@ function keyOf({ pass, notice }: Row): string {
 export function HomeList({ above, below }: { above?: ReactNode; below?: ReactNode }): ReactNode {
 	const { t } = useWording();
 	const { dim } = useColors();
-	const { passes } = usePassBook();
+	const { passes } = usePassStore();
 	const { marks } = useDismissals();
 	const today = useToday();
-	const online = usePresence((presence) => presence.online);
-	const refreshing = useLive((live) => live.refreshing);
-	const unreachable = useLive((live) => live.unreachable);
+	const online = useAppState((presence) => presence.online);
+	const refreshing = useSyncStatus((live) => live.refreshing);
+	const unreachable = useSyncStatus((live) => live.unreachable);
 	const known = useLastUpdate(({ atMs }) => atMs !== null);
 
 	const rows = useMemo<Row[]>(
@@ -50,9 +49,9 @@ export function HomeList({ above, below }: { above?: ReactNode; below?: ReactNod
 	const footer = (
 		<>
 			{noneUpcoming && (known || (online && !unreachable)) && (
-				<Words size="title" tone="dim" style={styles.empty}>
+				<AppText size="title" tone="dim" style={styles.empty}>
 					{t(known ? "home.empty" : "common.loading")}
-				</Words>
+				</AppText>
 			)}
 			<View style={styles.links}>
 				<Button

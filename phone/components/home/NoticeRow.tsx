@@ -1,17 +1,16 @@
 import { statusOn } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { endingOf } from "@/components/pass/PassFacts";
 import { IconButton } from "@/components/ui/Button";
 import { Entrance } from "@/components/ui/Entrance";
-import { Tap } from "@/components/ui/Tap";
-import { MARGIN } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { Touchable } from "@/components/ui/Touchable";
+import { MARGIN } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
 import { openPass } from "@/hooks/navigation";
-import { useColors } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
-import { dismissNotice, type PassNotice } from "@/stores/notices";
+import { useColors } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
+import { dismissNotice, type PassNotice } from "@/stores/passes/notices";
 
 const TONES = {
 	denied: "error",
@@ -34,14 +33,14 @@ export function NoticeRow({ pass, notice, fresh }: PassNotice & { fresh: boolean
 	return (
 		<Entrance as="row" when={fresh}>
 			<View style={[styles.notice, { borderColor }]}>
-				<Tap
+				<Touchable
 					aria-label={`${headline}, ${reason}`}
 					onPress={() => openPass(pass.id)}
 					style={styles.text}
 				>
-					<Words size="body">{headline}</Words>
-					<Words tone="dim">{reason}</Words>
-				</Tap>
+					<AppText size="body">{headline}</AppText>
+					<AppText tone="dim">{reason}</AppText>
+				</Touchable>
 				<IconButton
 					icon="close"
 					label={t("notice.dismiss", { notice: headline })}

@@ -1,6 +1,6 @@
 import { router } from "expo-router";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GuestLine } from "@/components/guests/GuestLine";
 import {
 	type GuestRowProps,
@@ -9,21 +9,20 @@ import {
 	useLastType,
 } from "@/components/guests/SendAgain";
 import { Button } from "@/components/ui/Button";
-import { MARGIN } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
-import { useColors, useLook } from "@/hooks/look";
+import { MARGIN } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
+import { useColors, useTheme } from "@/theme/context";
 import { useGuests } from "@/hooks/useGuests";
 import { useRecentGuests } from "@/hooks/useRecentGuests";
 import { inviteGuest, useSendAgain } from "@/hooks/useSendAgain";
-import { dotted, useWording } from "@/hooks/useWording";
-import { shownMobile } from "@/stores/guest-lists";
+import { dotted, useWording } from "@/i18n/wording";
+import { shownMobile } from "@/stores/guests/lists";
 
 /** The height, at the usual text size, that leaves the passes room beside one, two or three rows. */
 const HEIGHTS_FOR_ROWS = [520, 640, 780];
 
 export function useRoomForGuests(): number {
-	const height = useWindowDimensions().height / useLook().textScale;
+	const height = useWindowDimensions().height / useTheme().textScale;
 	return HEIGHTS_FOR_ROWS.filter((needed) => height >= needed).length;
 }
 
@@ -52,9 +51,9 @@ export function RecentGuests({ most }: { most: number }): ReactNode {
 	return (
 		<View style={[styles.panel, { borderColor: headerTop }]}>
 			<View style={styles.heading}>
-				<Words role="heading" aria-level={2} tone="dim">
+				<AppText role="heading" aria-level={2} tone="dim">
 					{t("home.recent")}
-				</Words>
+				</AppText>
 				<Button
 					look="link"
 					label={t("guests.title")}
@@ -62,7 +61,11 @@ export function RecentGuests({ most }: { most: number }): ReactNode {
 				/>
 			</View>
 			<View style={styles.rows}>
-				{recent.length > 0 ? <SendAgainStatus /> : <Words tone="dim">{t("home.allInvited")}</Words>}
+				{recent.length > 0 ? (
+					<SendAgainStatus />
+				) : (
+					<AppText tone="dim">{t("home.allInvited")}</AppText>
+				)}
 				{recent.map((guest) => (
 					<RecentGuest
 						key={guest.id}

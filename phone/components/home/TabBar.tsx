@@ -1,19 +1,18 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Icon, type IconName } from "@/components/ui/Icon";
-import { Tap, type TapProps } from "@/components/ui/Tap";
-import { COLUMN_WIDTH, MARGIN } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
+import { COLUMN_WIDTH, MARGIN } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
 import type { TabControls } from "@/device/navigators";
-import { useColors, useLook } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
-import { dropCarriedOver } from "@/stores/draft";
-import { usePresence } from "@/stores/presence";
+import { useColors, useTheme } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
+import { dropCarriedOver } from "@/stores/draft/draft";
+import { useAppState } from "@/stores/session/app-state";
 
-interface ItemProps extends TapProps {
+interface ItemProps extends TouchableProps {
 	icon: IconName;
 	label: string;
 }
@@ -22,16 +21,16 @@ function Item({ icon, label, ...rest }: ItemProps): ReactNode {
 	// The item that is an action, and not a place, is never dim.
 	const tone = rest.current === false ? "dim" : "text";
 	return (
-		<Tap
+		<Touchable
 			aria-label={label}
 			{...rest}
 			style={[styles.item, rest.style, rest.disabled && styles.disabled]}
 		>
 			<Icon name={icon} size={32} tone={tone} />
-			<Words size="small" tone={tone} centred>
+			<AppText size="small" tone={tone} centred>
 				{label}
-			</Words>
-		</Tap>
+			</AppText>
+		</Touchable>
 	);
 }
 
@@ -44,8 +43,8 @@ export function TabBar({ current, show }: TabControls): ReactNode {
 	const { t } = useWording();
 	const { page } = useColors();
 	const { bottom } = useSafeAreaInsets();
-	const online = usePresence((presence) => presence.online);
-	const { cramped } = useLook();
+	const online = useAppState((presence) => presence.online);
+	const { cramped } = useTheme();
 
 	return (
 		<View role="navigation" style={{ backgroundColor: page, paddingBottom: Math.max(bottom, 10) }}>

@@ -1,15 +1,14 @@
 import { formatCode, PALETTES } from "@guest-pass/rules";
 import { useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet, useWindowDimensions } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
-import { CODE_POINTS, lettering } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
-import { spotlight } from "@/device/spotlight";
-import { useColors, useLook } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
-import { usePresence } from "@/stores/presence";
+import { CODE_POINTS, textStyle } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
+import { keepScreenBright } from "@/device/brightness";
+import { useColors, useTheme } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
+import { useAppState } from "@/stores/session/app-state";
 
 // Eight characters always fit the smallest QR code, which is 21 modules wide.
 const MODULES = 21;
@@ -20,7 +19,7 @@ const HALF_CODE_EMS = 4.3;
 /** The panel's side: a whole number of points for each module, so that their edges are sharp. */
 function usePanelSide(): number {
 	const modules = MODULES + 2 * QUIET_MODULES;
-	const { contentWidth } = useLook();
+	const { contentWidth } = useTheme();
 	const room = Math.min(contentWidth, Math.max(useWindowDimensions().height * 0.4, 200), 290);
 	return Math.floor(room / modules) * modules;
 }
@@ -28,12 +27,12 @@ function usePanelSide(): number {
 export function CodePanel({ code }: { code: string }): ReactNode {
 	const { t } = useWording();
 	const side = usePanelSide();
-	const { contentWidth, textScale } = useLook();
+	const { contentWidth, textScale } = useTheme();
 	// However large the text, the code breaks only at its space.
 	const points = Math.min(CODE_POINTS, contentWidth / HALF_CODE_EMS / textScale);
-	const inFront = usePresence((presence) => presence.inFront);
+	const inFront = useAppState((presence) => presence.inFront);
 	const showing = useIsFocused() && inFront;
-	useEffect(() => (showing ? spotlight() : undefined), [showing]);
+	useEffect(() => (showing ? keepScreenBright() : undefined), [showing]);
 
 	return (
 		<View style={styles.code}>
@@ -47,9 +46,9 @@ export function CodePanel({ code }: { code: string }): ReactNode {
 				/>
 			</View>
 			<View accessible role="group" aria-label={t("pass.code", { spelled: [...code].join(" ") })}>
-				<Words selectable centred style={[lettering(points), styles.spaced]}>
+				<AppText selectable centred style={[textStyle(points), styles.spaced]}>
 					{formatCode(code)}
-				</Words>
+				</AppText>
 			</View>
 		</View>
 	);
@@ -60,12 +59,12 @@ export function AwaitedCodePanel(): ReactNode {
 	const { t } = useWording();
 	const side = usePanelSide();
 	const { dim } = useColors();
-	const width = useLook().cramped ? "100%" : side;
+	const width = useTheme().cramped ? "100%" : side;
 	return (
 		<View style={[styles.awaited, { width, minHeight: side, borderColor: dim }]}>
-			<Words size="title" centred>
+			<AppText size="title" centred>
 				{t("pass.noCodeYet")}
-			</Words>
+			</AppText>
 		</View>
 	);
 }

@@ -1,10 +1,10 @@
 import { type ReactNode, useCallback, useEffect, useState } from "react";
 import { Screen } from "@/components/ui/Screen";
 import { Waiting } from "@/components/ui/Waiting";
-import { Words } from "@/components/ui/Words";
+import { AppText } from "@/components/ui/AppText";
 import { useAction } from "@/hooks/useAction";
-import { useWording } from "@/hooks/useWording";
-import { refreshPass } from "@/stores/passes";
+import { useWording } from "@/i18n/wording";
+import { refreshPass } from "@/stores/passes/passes";
 
 /** Asks the server for a pass that the phone does not have, as after a reload in a browser. */
 export function MissingPass({ id }: { id: string }): ReactNode {
@@ -20,9 +20,9 @@ export function MissingPass({ id }: { id: string }): ReactNode {
 	return (
 		<Screen title={t("pass.title")} back>
 			{answered ? (
-				<Words size="title" tone="dim">
+				<AppText size="title" tone="dim">
 					{t("pass.missing")}
-				</Words>
+				</AppText>
 			) : (
 				<Waiting failure={problem?.code ?? null} onRetry={load} />
 			)}

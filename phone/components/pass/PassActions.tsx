@@ -1,16 +1,16 @@
 import { isOpen, type Pass, type PassStatus } from "@guest-pass/rules";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
+import { View } from "react-native";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { AppText } from "@/components/ui/AppText";
 import { openForm, type Outcome } from "@/hooks/navigation";
 import { useCallSecurity } from "@/hooks/useCallSecurity";
 import { useSharing } from "@/hooks/useSharing";
-import { useWording } from "@/hooks/useWording";
-import { startAlongside, startFromPass } from "@/stores/draft";
-import { usePresence } from "@/stores/presence";
+import { useWording } from "@/i18n/wording";
+import { startAlongside, startFromPass } from "@/stores/draft/draft";
+import { useAppState } from "@/stores/session/app-state";
 
 interface Props {
 	pass: Pass;
@@ -20,7 +20,7 @@ interface Props {
 
 export function PassActions({ pass, status, outcome }: Props): ReactNode {
 	const { t } = useWording();
-	const online = usePresence((presence) => presence.online);
+	const online = useAppState((presence) => presence.online);
 	const sharing = useSharing(pass);
 	const security = useCallSecurity();
 
@@ -50,7 +50,7 @@ export function PassActions({ pass, status, outcome }: Props): ReactNode {
 					onPress={() => router.navigate({ pathname: "/cancel/[id]", params: { id: pass.id } })}
 				/>
 			)}
-			{isOpen(status) && !online && <Words tone="dim">{t("pass.cancelOffline")}</Words>}
+			{isOpen(status) && !online && <AppText tone="dim">{t("pass.cancelOffline")}</AppText>}
 		</View>
 	);
 }

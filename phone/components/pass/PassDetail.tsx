@@ -1,14 +1,13 @@
 import { type Pass, statusOn } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { Alert } from "@/components/ui/Alert";
 import { Screen } from "@/components/ui/Screen";
-import { MARGIN } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { MARGIN } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
 import type { Outcome } from "@/hooks/navigation";
-import { useWording } from "@/hooks/useWording";
+import { useWording } from "@/i18n/wording";
 import { AwaitedCodePanel, CodePanel } from "./CodePanel";
 import { PassActions } from "./PassActions";
 import { endingOf, PassFacts } from "./PassFacts";
@@ -38,9 +37,9 @@ export function PassDetail({ pass, outcome }: { pass: Pass; outcome?: Outcome })
 					{status === "ready" && pass.code && <CodePanel code={pass.code} />}
 					{status === "pending" && <AwaitedCodePanel />}
 					{ending && (
-						<Words size="action" centred style={styles.ending}>
+						<AppText size="action" centred style={styles.ending}>
 							{ending}
-						</Words>
+						</AppText>
 					)}
 					<PassFacts pass={pass} status={status} />
 				</View>

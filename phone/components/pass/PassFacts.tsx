@@ -1,10 +1,9 @@
 import { maskPhoneNumber, type Pass, type PassStatus } from "@guest-pass/rules";
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
-import { dotted, useWording } from "@/hooks/useWording";
+import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { dotted, useWording } from "@/i18n/wording";
 
 interface Props {
 	pass: Pass;
@@ -49,23 +48,23 @@ export function PassFacts({ pass, status }: Props): ReactNode {
 
 	return (
 		<View style={styles.facts}>
-			<Words size="body" centred>
+			<AppText size="body" centred>
 				{dotted(pass.passTypeLabel, datesInFull(pass))}
-			</Words>
+			</AppText>
 			{status === "ready" && startsLater && (
-				<Words size="body" centred>
+				<AppText size="body" centred>
 					{t("pass.validFrom", { date: weekday(pass.startDate) })}
-				</Words>
+				</AppText>
 			)}
 			{lines.map((line) => (
-				<Words key={line} tone="dim" centred>
+				<AppText key={line} tone="dim" centred>
 					{line}
-				</Words>
+				</AppText>
 			))}
 			{texting && (
-				<Words tone={pass.textStatus === "failed" ? "error" : "dim"} centred>
+				<AppText tone={pass.textStatus === "failed" ? "error" : "dim"} centred>
 					{texting}
-				</Words>
+				</AppText>
 			)}
 		</View>
 	);

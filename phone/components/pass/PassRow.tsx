@@ -1,13 +1,12 @@
 import { type Pass, statusOn } from "@guest-pass/rules";
 import { memo, type ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Entrance } from "@/components/ui/Entrance";
-import { Tap } from "@/components/ui/Tap";
-import { MARGIN } from "@/components/ui/theme";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
+import { Touchable } from "@/components/ui/Touchable";
+import { MARGIN } from "@/theme/tokens";
+import { AppText } from "@/components/ui/AppText";
 import { openPass } from "@/hooks/navigation";
-import { dotted, useWording } from "@/hooks/useWording";
+import { dotted, useWording } from "@/i18n/wording";
 import { StatusChip } from "./StatusChip";
 
 interface Props {
@@ -23,17 +22,17 @@ export const PassRow = memo(function PassRow({ pass, fresh = false }: Props): Re
 
 	return (
 		<Entrance as="row" when={fresh}>
-			<Tap
+			<Touchable
 				aria-label={`${pass.guestName}, ${detail}, ${t(`status.${status}`)}`}
 				onPress={() => openPass(pass.id)}
 				style={styles.row}
 			>
-				<Words size="name">{pass.guestName}</Words>
+				<AppText size="name">{pass.guestName}</AppText>
 				<View style={styles.details}>
-					<Words tone="dim">{detail}</Words>
+					<AppText tone="dim">{detail}</AppText>
 					<StatusChip status={status} />
 				</View>
-			</Tap>
+			</Touchable>
 		</Entrance>
 	);
 });

@@ -1,12 +1,11 @@
 import type { PassStatus } from "@guest-pass/rules";
 import { type ReactNode, useState } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon, type IconName } from "@/components/ui/Icon";
 import { Entrance } from "@/components/ui/Entrance";
-import { Words } from "@/components/ui/Words";
-import { View } from "@/device/elements";
-import { type Tone, useColors } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
+import { AppText } from "@/components/ui/AppText";
+import { type Tone, useColors } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
 
 const LOOKS: Record<PassStatus, { icon: IconName; tone: Tone }> = {
 	ready: { icon: "check", tone: "ready" },
@@ -27,9 +26,9 @@ export function StatusChip({ status }: { status: PassStatus }): ReactNode {
 		<Entrance key={status} as="chip" when={status !== firstStatus}>
 			<View style={[styles.chip, { borderColor }]}>
 				<Icon name={icon} size={16} tone={tone} />
-				<Words size="small" tone={tone}>
+				<AppText size="small" tone={tone}>
 					{t(`status.${status}`)}
-				</Words>
+				</AppText>
 			</View>
 		</Entrance>
 	);

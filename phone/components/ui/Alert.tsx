@@ -1,10 +1,10 @@
 import { problemMessage, type ProblemCode } from "@guest-pass/rules";
 import { type ReactNode, useEffect } from "react";
 import { announceAlert } from "@/device/screen-reader";
-import { useWording } from "@/hooks/useWording";
-import { Words, type WordsProps } from "./Words";
+import { useWording } from "@/i18n/wording";
+import { AppText, type AppTextProps } from "./AppText";
 
-type Props = Omit<WordsProps, "children">;
+type Props = Omit<AppTextProps, "children">;
 
 /** A message that a screen reader says as it appears. With no message it draws nothing. */
 export function Alert({
@@ -17,9 +17,9 @@ export function Alert({
 
 	if (!message) return null;
 	return (
-		<Words role="alert" tone="error" {...rest}>
+		<AppText role="alert" tone="error" {...rest}>
 			{message}
-		</Words>
+		</AppText>
 	);
 }
 

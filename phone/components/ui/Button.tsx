@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { ActivityIndicator, StyleSheet } from "react-native";
-import { type Tone, useColors } from "@/hooks/look";
+import { type Tone, useColors } from "@/theme/context";
 import { Icon, type IconName } from "./Icon";
-import { Tap, type TapProps } from "./Tap";
-import { Words } from "./Words";
+import { Touchable, type TouchableProps } from "./Touchable";
+import { AppText } from "./AppText";
 
 const TEXT_SIZES = {
 	solid: "action",
@@ -13,7 +13,7 @@ const TEXT_SIZES = {
 	corner: "body",
 } as const;
 
-interface Props extends TapProps {
+interface Props extends TouchableProps {
 	label: string;
 	look?: keyof typeof TEXT_SIZES;
 	tone?: Tone;
@@ -33,7 +33,7 @@ export function Button({
 	const boxed = look === "solid" || look === "outline";
 
 	return (
-		<Tap
+		<Touchable
 			aria-label={label}
 			aria-busy={busy}
 			{...rest}
@@ -45,7 +45,7 @@ export function Button({
 				style,
 			]}
 		>
-			<Words
+			<AppText
 				size={TEXT_SIZES[look]}
 				tone={ink}
 				centred={boxed}
@@ -55,24 +55,24 @@ export function Button({
 				]}
 			>
 				{label}
-			</Words>
+			</AppText>
 			{busy && boxed && (
 				<ActivityIndicator aria-hidden color={colors[ink]} style={StyleSheet.absoluteFill} />
 			)}
-		</Tap>
+		</Touchable>
 	);
 }
 
-interface IconButtonProps extends TapProps {
+interface IconButtonProps extends TouchableProps {
 	icon: IconName;
 	label: string;
 }
 
 export function IconButton({ icon, label, style, ...rest }: IconButtonProps): ReactNode {
 	return (
-		<Tap aria-label={label} {...rest} style={[styles.icon, style]}>
+		<Touchable aria-label={label} {...rest} style={[styles.icon, style]}>
 			<Icon name={icon} />
-		</Tap>
+		</Touchable>
 	);
 }
 

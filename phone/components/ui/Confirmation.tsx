@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { View } from "@/device/elements";
+import { StyleSheet, View } from "react-native";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
-import { usePresence } from "@/stores/presence";
+import { useAppState } from "@/stores/session/app-state";
 import { Alert, ProblemAlert } from "./Alert";
 import { Button } from "./Button";
 import { Screen } from "./Screen";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 interface Props {
 	title: string;
@@ -22,15 +21,15 @@ interface Props {
 /** A screen that asks before something that cannot be undone. */
 export function Confirmation(props: Props): ReactNode {
 	const { busy, problem, run } = useAction();
-	const online = usePresence((presence) => presence.online);
+	const online = useAppState((presence) => presence.online);
 
 	return (
 		<Screen title={props.title} back>
 			<View style={styles.question}>
-				<Words size="action">{props.question}</Words>
-				<Words size="body" tone="dim">
+				<AppText size="action">{props.question}</AppText>
+				<AppText size="body" tone="dim">
 					{props.consequence}
-				</Words>
+				</AppText>
 			</View>
 			<ProblemAlert code={problem?.code} />
 			<Alert tone="dim" message={online ? null : props.offlineReason} />

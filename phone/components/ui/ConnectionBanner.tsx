@@ -1,21 +1,20 @@
 import { problemMessage } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { View } from "@/device/elements";
-import { useColors } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
-import { useLastUpdate, useLive } from "@/stores/live";
-import { usePresence } from "@/stores/presence";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
+import { useLastUpdate, useSyncStatus } from "@/stores/sync/sync-loop";
+import { useAppState } from "@/stores/session/app-state";
 import { Alert } from "./Alert";
-import { MARGIN } from "./theme";
-import { Words } from "./Words";
+import { MARGIN } from "@/theme/tokens";
+import { AppText } from "./AppText";
 
 /** Says when what is on screen may be out of date, and since when. */
 export function ConnectionBanner(): ReactNode {
 	const { t, locale, moment } = useWording();
 	const { text } = useColors();
-	const online = usePresence((presence) => presence.online);
-	const stale = useLive((live) => live.unreachable) || !online;
+	const online = useAppState((presence) => presence.online);
+	const stale = useSyncStatus((live) => live.unreachable) || !online;
 	const updatedAtMs = useLastUpdate(({ atMs }) => (stale ? atMs : null));
 	if (!stale) return null;
 
@@ -26,9 +25,9 @@ export function ConnectionBanner(): ReactNode {
 				message={online ? problemMessage("unavailable", locale) : t("home.offline")}
 			/>
 			{updatedAtMs !== null && (
-				<Words size="small" tone="page">
+				<AppText size="small" tone="page">
 					{t("home.updated", { when: moment(updatedAtMs) })}
-				</Words>
+				</AppText>
 			)}
 		</View>
 	);

@@ -1,9 +1,8 @@
 import { type ReactNode, useId } from "react";
-import { StyleSheet } from "react-native";
-import { View } from "@/device/elements";
-import { type Tone, useColors } from "@/hooks/look";
+import { StyleSheet, View } from "react-native";
+import { type Tone, useColors } from "@/theme/context";
 import { Alert } from "./Alert";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 export interface FieldProps {
 	label: string;
@@ -32,9 +31,9 @@ export function Field(props: Props): ReactNode {
 		<View>
 			{!labelUnseen && (
 				<View style={styles.labelLine}>
-					<Words aria-hidden tone="dim">
+					<AppText aria-hidden tone="dim">
 						{label}
-					</Words>
+					</AppText>
 					{aside}
 				</View>
 			)}
@@ -46,9 +45,9 @@ export function Field(props: Props): ReactNode {
 			</View>
 			<Alert id={noteId} message={error} style={styles.note} />
 			{!error && !!hint && (
-				<Words id={noteId} tone={hintTone} style={styles.note}>
+				<AppText id={noteId} tone={hintTone} style={styles.note}>
 					{hint}
-				</Words>
+				</AppText>
 			)}
 		</View>
 	);

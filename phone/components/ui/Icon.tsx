@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { iconFont } from "@/device/icon-font";
-import { type Tone, useColors, useLook } from "@/hooks/look";
+import { type Tone, useColors, useTheme } from "@/theme/context";
 
 // Only the Material icons in use: the whole table would be 55 KB of script.
 const GLYPHS = {
@@ -39,6 +39,6 @@ interface Props {
 
 /** Decoration beside words or inside a labelled control. */
 export function Icon({ name, size = 24, tone = "text" }: Props): ReactNode {
-	const side = Math.round(size * Math.min(useLook().textScale, LARGEST_SCALE));
+	const side = Math.round(size * Math.min(useTheme().textScale, LARGEST_SCALE));
 	return <Glyph name={name} size={side} color={useColors()[tone]} />;
 }

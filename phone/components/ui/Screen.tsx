@@ -1,11 +1,10 @@
+import { useFocusEffect } from "expo-router";
 import { type ReactNode, useCallback } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet } from "react-native";
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { View } from "@/device/elements";
-import { nameWindow } from "@/device/surroundings";
-import { useColors, useLook } from "@/hooks/look";
-import { useWhileInFront } from "@/hooks/navigation";
-import { COLUMN_WIDTH, MARGIN } from "./theme";
+import { setWindowTitle } from "@/device/system-ui";
+import { useColors, useTheme } from "@/theme/context";
+import { COLUMN_WIDTH, MARGIN } from "@/theme/tokens";
 import { TitleBar, type TitleBarProps } from "./TitleBar";
 
 interface Props extends TitleBarProps {
@@ -23,9 +22,9 @@ export function Screen({ list, tab, footer, children, ...bar }: Props): ReactNod
 	const { page } = useColors();
 	const { bottom, left, right } = useSafeAreaInsets();
 	// With very large text a title can fill the screen, so it scrolls away with the rest.
-	const titleScrolls = useLook().cramped && !list;
+	const titleScrolls = useTheme().cramped && !list;
 
-	useWhileInFront(useCallback(() => nameWindow(bar.title), [bar.title]));
+	useFocusEffect(useCallback(() => setWindowTitle(bar.title), [bar.title]));
 
 	return (
 		<View

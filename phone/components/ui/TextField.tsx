@@ -1,13 +1,12 @@
 import { memo, type ReactNode, type Ref, useImperativeHandle, useRef, useState } from "react";
-import { StyleSheet, TextInput, type TextInputProps } from "react-native";
-import { View } from "@/device/elements";
+import { StyleSheet, TextInput, type TextInputProps, View } from "react-native";
 import type { Focusable } from "@/device/pickers/props";
-import { useColors } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
+import { useColors } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
 import { IconButton } from "./Button";
 import { forgetLastTap } from "./double-tap";
 import { Field, type FieldProps } from "./Field";
-import { sizes, TOUCH } from "./theme";
+import { sizes, TOUCH } from "@/theme/tokens";
 
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, "ref"> {
 	ref?: Ref<Focusable>;

@@ -1,14 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { View } from "@/device/elements";
 import { goBack } from "@/hooks/navigation";
-import { useColors, useLook } from "@/hooks/look";
-import { useWording } from "@/hooks/useWording";
+import { useColors, useTheme } from "@/theme/context";
+import { useWording } from "@/i18n/wording";
 import { IconButton } from "./Button";
-import { COLUMN_WIDTH, MARGIN, TOUCH } from "./theme";
-import { Words } from "./Words";
+import { COLUMN_WIDTH, MARGIN, TOUCH } from "@/theme/tokens";
+import { AppText } from "./AppText";
 
 export interface TitleBarProps {
 	title: string;
@@ -22,7 +21,7 @@ export function TitleBar({ title, leading, back, action }: TitleBarProps): React
 	const { t } = useWording();
 	const { headerTop, page } = useColors();
 	const { top } = useSafeAreaInsets();
-	const { cramped } = useLook();
+	const { cramped } = useTheme();
 	const centred = !leading && !cramped;
 
 	const backButton = back && (
@@ -37,14 +36,14 @@ export function TitleBar({ title, leading, back, action }: TitleBarProps): React
 		<LinearGradient colors={[headerTop, page]} style={{ paddingTop: top }}>
 			<View style={[styles.bar, !centred && styles.wrapping]}>
 				{centred ? <View style={styles.side}>{backButton}</View> : backButton}
-				<Words
+				<AppText
 					role="heading"
 					size="title"
 					centred={centred}
 					style={!centred && (back ? styles.besideBack : styles.grows)}
 				>
 					{title}
-				</Words>
+				</AppText>
 				{centred ? <View style={[styles.side, styles.end]}>{action}</View> : action}
 			</View>
 		</LinearGradient>

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
-import { StyleSheet } from "react-native";
-import { View } from "@/device/elements";
-import { useColors } from "@/hooks/look";
-import { Tap } from "./Tap";
-import { Words } from "./Words";
+import { StyleSheet, View } from "react-native";
+import { useColors } from "@/theme/context";
+import { Touchable } from "./Touchable";
+import { AppText } from "./AppText";
 
 interface Props {
 	label: string;
@@ -15,7 +14,7 @@ interface Props {
 export function Toggle({ label, on, onChange }: Props): ReactNode {
 	const { text, page } = useColors();
 	return (
-		<Tap
+		<Touchable
 			role="switch"
 			aria-label={label}
 			aria-checked={on}
@@ -30,8 +29,8 @@ export function Toggle({ label, on, onChange }: Props): ReactNode {
 			>
 				<View style={[styles.dot, { borderColor: text, backgroundColor: on ? text : page }]} />
 			</View>
-			<Words size="action">{label}</Words>
-		</Tap>
+			<AppText size="action">{label}</AppText>
+		</Touchable>
 	);
 }
 

@@ -1,12 +1,12 @@
 import type { ProblemCode } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { View } from "@/device/elements";
-import { useWording } from "@/hooks/useWording";
-import { refreshNow, useLive } from "@/stores/live";
-import { usePresence } from "@/stores/presence";
+import { View } from "react-native";
+import { useWording } from "@/i18n/wording";
+import { refreshNow, useSyncStatus } from "@/stores/sync/sync-loop";
+import { useAppState } from "@/stores/session/app-state";
 import { ProblemAlert } from "./Alert";
 import { Button } from "./Button";
-import { Words } from "./Words";
+import { AppText } from "./AppText";
 
 interface Props {
 	failure: ProblemCode | null;
@@ -18,9 +18,9 @@ export function Waiting({ failure, onRetry }: Props): ReactNode {
 	const { t } = useWording();
 	if (!failure) {
 		return (
-			<Words size="title" tone="dim">
+			<AppText size="title" tone="dim">
 				{t("common.loading")}
-			</Words>
+			</AppText>
 		);
 	}
 	return (
@@ -33,7 +33,7 @@ export function Waiting({ failure, onRetry }: Props): ReactNode {
 
 /** For what the app fetches by itself after signing in. */
 export function WaitingForSync(): ReactNode {
-	const online = usePresence((presence) => presence.online);
-	const unreachable = useLive((live) => live.unreachable);
+	const online = useAppState((presence) => presence.online);
+	const unreachable = useSyncStatus((live) => live.unreachable);
 	return <Waiting failure={online && !unreachable ? null : "unavailable"} onRetry={refreshNow} />;
 }

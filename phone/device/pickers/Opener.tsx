@@ -1,6 +1,6 @@
 import { type ReactNode, useImperativeHandle, useRef } from "react";
 import { AccessibilityInfo, Keyboard, Pressable, type View } from "react-native";
-import { feelPress } from "../haptics";
+import { pressHaptic } from "../haptics";
 import type { PickerProps } from "./props";
 
 type Props = Pick<PickerProps, "ref" | "label" | "valueText" | "children"> & { onOpen(): void };
@@ -23,7 +23,7 @@ export function Opener({ ref, label, valueText, children, onOpen }: Props): Reac
 			aria-valuetext={valueText}
 			style={({ pressed }) => pressed && { opacity: 0.6 }}
 			onPress={() => {
-				feelPress();
+				pressHaptic();
 				Keyboard.dismiss();
 				onOpen();
 			}}

@@ -7,7 +7,7 @@ import { type GateAnswer, gateAnswer, lookUpCode } from "../../gate/look-up";
 import { addressText } from "../../http/api";
 import { readStaffPass } from "../../passes/staff-view";
 import { Frame } from "../parts/shell";
-import type { Visit } from "../parts/visit";
+import type { PageContext } from "../parts/page-context";
 import { refuse, type Site } from "../staff/site";
 import { Panel, VerdictPanel } from "./verdict";
 
@@ -65,12 +65,12 @@ function SearchInstead(): VNode {
 }
 
 export function gatePages(site: Site, context: Context): void {
-	function verdictOf({ caller }: Visit, answer: GateAnswer): VNode {
+	function verdictOf({ caller }: PageContext, answer: GateAnswer): VNode {
 		return <VerdictPanel answer={answer} today={todayIn(caller.community, context.clock())} />;
 	}
 
-	async function check(visit: Visit): Promise<VNode> {
-		const code = cleanName(visit.query.code ?? "");
+	async function check(ctx: PageContext): Promise<VNode> {
+		const code = cleanName(ctx.query.code ?? "");
 		if (!code) {
 			return (
 				<Panel words="Scan or type a code">
@@ -79,9 +79,9 @@ export function gatePages(site: Site, context: Context): void {
 			);
 		}
 		try {
-			return verdictOf(visit, await lookUpCode(context, visit.caller, code));
+			return verdictOf(ctx, await lookUpCode(context, ctx.caller, code));
 		} catch (error) {
-			const { status, detail } = refuse(visit, error).problem!;
+			const { status, detail } = refuse(ctx, error).problem!;
 			const unknown = status === 404;
 			return (
 				<Panel
@@ -95,13 +95,13 @@ export function gatePages(site: Site, context: Context): void {
 		}
 	}
 
-	async function viewPass(visit: Visit): Promise<VNode> {
-		const pass = await readStaffPass(context, context.db.sql, visit.caller.account, visit.id);
-		return <Desk>{verdictOf(visit, gateAnswer(context, visit.caller, pass))}</Desk>;
+	async function viewPass(ctx: PageContext): Promise<VNode> {
+		const pass = await readStaffPass(context, context.db.sql, ctx.caller.account, ctx.id);
+		return <Desk>{verdictOf(ctx, gateAnswer(context, ctx.caller, pass))}</Desk>;
 	}
 
 	for (const path of ["/gate", "/gate/"]) {
-		site.page(path, async (visit) => <Desk>{await check(visit)}</Desk>);
+		site.page(path, async (ctx) => <Desk>{await check(ctx)}</Desk>);
 	}
 	site.page("/gate/passes/:id", viewPass);
 	site.form("/gate/passes/:id/admit", viewPass, async ({ caller, id, typed }) => {

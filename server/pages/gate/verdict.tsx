@@ -7,7 +7,7 @@ import type { StaffPass } from "../../passes/staff-view";
 import { Icon, type Tone, TONE_ICONS } from "../parts/chip";
 import { Disclosure, Form } from "../parts/form";
 import { formatMoment, nameOrErased } from "../parts/pass";
-import { useVisit } from "../parts/visit";
+import { usePageContext } from "../parts/page-context";
 
 const LOOKS = {
 	valid: { tone: "ready", words: "Valid" },
@@ -89,7 +89,7 @@ function Admission({ pass }: { pass: StaffPass }): VNode {
 }
 
 export function VerdictPanel({ answer, today }: { answer: GateAnswer; today: string }): VNode {
-	const { caller, query, problem } = useVisit();
+	const { caller, query, problem } = usePageContext();
 	const { verdict, pass } = answer;
 	const particulars = <Particulars pass={pass} today={today} />;
 	const doneAt = query.done === "admit" ? pass.lastEntryAt : query.done === "use" && pass.usedAt;

@@ -8,7 +8,7 @@ import { Disclosure, Field, Form } from "../parts/form";
 import { Row } from "../parts/list";
 import { PassFacts } from "../parts/pass";
 import { Shell } from "../parts/shell";
-import type { Visit } from "../parts/visit";
+import type { PageContext } from "../parts/page-context";
 import type { Site } from "../staff/site";
 
 function Request({ pass, today }: { pass: StaffPass; today: string }): VNode {
@@ -31,7 +31,7 @@ function Request({ pass, today }: { pass: StaffPass; today: string }): VNode {
 }
 
 export function approvalPages(site: Site, context: Context): void {
-	async function wordDecision({ caller, query }: Visit): Promise<string | undefined> {
+	async function wordDecision({ caller, query }: PageContext): Promise<string | undefined> {
 		if (!query.decided) return undefined;
 		const id = cleanName(query.decided);
 		const { guestName, status } = await readStaffPass(context, context.db.sql, caller.account, id);
@@ -39,11 +39,11 @@ export function approvalPages(site: Site, context: Context): void {
 		return status === "denied" ? `Denied the pass for ${guestName}.` : undefined;
 	}
 
-	async function view(visit: Visit): Promise<VNode> {
-		const passes = await listAwaitingApproval(context, visit.caller);
-		const today = todayIn(visit.caller.community, context.clock());
+	async function view(ctx: PageContext): Promise<VNode> {
+		const passes = await listAwaitingApproval(context, ctx.caller);
+		const today = todayIn(ctx.caller.community, context.clock());
 		return (
-			<Shell title="Approvals" section="Approvals" notice={await wordDecision(visit)}>
+			<Shell title="Approvals" section="Approvals" notice={await wordDecision(ctx)}>
 				<ul id="approvals" class="rows">
 					{passes.map((pass) => (
 						<Request pass={pass} today={today} />

@@ -12,7 +12,7 @@ import { Disclosure, Form } from "../parts/form";
 import { Facts, List, Row } from "../parts/list";
 import { formatMoment, nameOrErased } from "../parts/pass";
 import { Shell } from "../parts/shell";
-import type { Visit } from "../parts/visit";
+import type { PageContext } from "../parts/page-context";
 import type { Site } from "../staff/site";
 
 const DELETIONS = "/office/deletions";
@@ -32,7 +32,7 @@ function Completion({ id, displayName, status }: NamedRequest): VNode {
 }
 
 export function deletionPages(site: Site, context: Context): void {
-	async function view({ caller, query }: Visit): Promise<VNode> {
+	async function view({ caller, query }: PageContext): Promise<VNode> {
 		const page = await listDeletionRequests(context, caller, parseFields(pageQuery, query));
 		return (
 			<Shell title="Deletion requests" section="Deletions">

@@ -14,7 +14,7 @@ import { AccountChip, HandOver } from "../parts/account";
 import { Disclosure, Field, Form } from "../parts/form";
 import { Facts, Row } from "../parts/list";
 import { Shell } from "../parts/shell";
-import type { Visit } from "../parts/visit";
+import type { PageContext } from "../parts/page-context";
 import type { Site } from "../staff/site";
 
 const STAFF = "/office/staff";
@@ -49,7 +49,7 @@ function MemberRow({ id, displayName, email, role, status }: Member): VNode {
 }
 
 export function memberPages(site: Site, context: Context): void {
-	async function view({ caller }: Visit, invited?: InvitedMember): Promise<VNode> {
+	async function view({ caller }: PageContext, invited?: InvitedMember): Promise<VNode> {
 		const members = await listMembers(context, caller);
 		return (
 			<Shell title="Staff" section="Staff">
@@ -70,11 +70,11 @@ export function memberPages(site: Site, context: Context): void {
 	}
 
 	site.page(STAFF, view);
-	site.form(STAFF, view, async (visit) =>
-		view(visit, await addMember(context, visit.caller, parseFields(newMemberSchema, visit.typed))),
+	site.form(STAFF, view, async (ctx) =>
+		view(ctx, await addMember(context, ctx.caller, parseFields(newMemberSchema, ctx.typed))),
 	);
-	site.form(`${STAFF}/:id/invitation`, view, async (visit) =>
-		view(visit, await sendMemberLink(context, visit.caller, visit.id)),
+	site.form(`${STAFF}/:id/invitation`, view, async (ctx) =>
+		view(ctx, await sendMemberLink(context, ctx.caller, ctx.id)),
 	);
 	site.form(`${STAFF}/:id/deactivate`, view, async ({ caller, id }) => {
 		await deactivateMember(context, caller, id);

@@ -1,4 +1,4 @@
-import { formatCode, isUpcoming, PASS_STATUSES, statusOn } from "@guest-pass/rules";
+import { formatCode, isUpcoming, PASS_STATUSES, statusOn, translator } from "@guest-pass/rules";
 import type { VNode } from "preact";
 import { type Context, todayIn } from "../../core/context";
 import { parseFields } from "../../core/problem";
@@ -6,19 +6,21 @@ import { listEntries } from "../../gate/entries";
 import { decide, searchPasses } from "../../passes/office";
 import { passSearchQuery } from "../../passes/office-routes";
 import { readStaffPass, type StaffPass } from "../../passes/staff-view";
-import { PASS_LOOKS, PassChip } from "../parts/chip";
+import { PassChip } from "../parts/chip";
 import { Field, Form, Search } from "../parts/form";
 import { Facts, List, Row } from "../parts/list";
 import { formatMoment, hostFacts, nameOrErased, PassFacts } from "../parts/pass";
 import { Shell } from "../parts/shell";
-import { useVisit, type Visit } from "../parts/visit";
+import { usePageContext, type PageContext } from "../parts/page-context";
 import type { Site } from "../staff/site";
 
 const PASSES = "/office/passes";
 const SEARCH_LABEL = "Guest, host, unit or code";
 const STATUS_CHOICES = {
 	"": "Any",
-	...Object.fromEntries(PASS_STATUSES.map((status) => [status, PASS_LOOKS[status].en])),
+	...Object.fromEntries(
+		PASS_STATUSES.map((status) => [status, translator("en")(`status.${status}`)]),
+	),
 };
 
 function wordDecision({ decidedBy, endedAs }: StaffPass): string | null {
@@ -35,7 +37,7 @@ interface PassRowProps {
 }
 
 export function PassRow({ pass, today, back }: PassRowProps): VNode {
-	const { caller } = useVisit();
+	const { caller } = usePageContext();
 	const aside = (
 		<>
 			<PassChip status={statusOn(pass, today)} />
@@ -65,7 +67,7 @@ export function PassRow({ pass, today, back }: PassRowProps): VNode {
 	);
 }
 
-function wayBack({ query, typed }: Visit): string {
+function wayBack({ query, typed }: PageContext): string {
 	const back = typed.back ?? query.back ?? "";
 	return /^\/office\/residents\/[\w/-]+$/.test(back) ? back : PASSES;
 }
@@ -86,10 +88,10 @@ export function passPages(site: Site, context: Context): void {
 		);
 	});
 
-	async function viewCancel(visit: Visit): Promise<VNode> {
-		const { account, community } = visit.caller;
-		const pass = await readStaffPass(context, context.db.sql, account, visit.id);
-		const back = wayBack(visit);
+	async function viewCancel(ctx: PageContext): Promise<VNode> {
+		const { account, community } = ctx.caller;
+		const pass = await readStaffPass(context, context.db.sql, account, ctx.id);
+		const back = wayBack(ctx);
 		return (
 			<Shell title={`Cancel the pass for ${nameOrErased(pass.guestName)}?`} section="Passes">
 				<div>
@@ -111,9 +113,9 @@ export function passPages(site: Site, context: Context): void {
 	}
 
 	site.page(`${PASSES}/:id/cancel`, viewCancel);
-	site.form(`${PASSES}/:id/cancel`, viewCancel, async (visit) => {
-		await decide(context, visit.caller, visit.id, { action: "cancel" });
-		return `${wayBack(visit)}?done=cancelled`;
+	site.form(`${PASSES}/:id/cancel`, viewCancel, async (ctx) => {
+		await decide(context, ctx.caller, ctx.id, { action: "cancel" });
+		return `${wayBack(ctx)}?done=cancelled`;
 	});
 
 	site.page("/office/log", async ({ caller, query }) => {

@@ -15,7 +15,7 @@ import { AccountChip, HandOver } from "../parts/account";
 import { Field, Form } from "../parts/form";
 import { List } from "../parts/list";
 import { Shell } from "../parts/shell";
-import type { Visit } from "../parts/visit";
+import type { PageContext } from "../parts/page-context";
 import type { Site } from "../staff/site";
 import { PassRow } from "./passes";
 
@@ -49,7 +49,7 @@ function AccountActions({ id, status }: Resident): VNode {
 }
 
 export function residentPages(site: Site, context: Context): void {
-	async function viewOpenPasses({ caller, id }: Visit, back: string): Promise<VNode> {
+	async function viewOpenPasses({ caller, id }: PageContext, back: string): Promise<VNode> {
 		const today = todayIn(caller.community, context.clock());
 		return (
 			<>
@@ -61,8 +61,8 @@ export function residentPages(site: Site, context: Context): void {
 		);
 	}
 
-	async function view(visit: Visit, link?: string): Promise<VNode> {
-		const resident = await readResident(context, visit.caller, visit.id);
+	async function view(ctx: PageContext, link?: string): Promise<VNode> {
+		const resident = await readResident(context, ctx.caller, ctx.id);
 		const chip = <AccountChip status={resident.status} />;
 		return (
 			<Shell title={resident.displayName || "Closed account"} section="Residents" actions={chip}>
@@ -74,13 +74,13 @@ export function residentPages(site: Site, context: Context): void {
 				<div class="actions">
 					<AccountActions {...resident} />
 				</div>
-				{await viewOpenPasses(visit, pathOf(resident.id))}
+				{await viewOpenPasses(ctx, pathOf(resident.id))}
 			</Shell>
 		);
 	}
 
-	async function viewDeactivation(visit: Visit): Promise<VNode> {
-		const { id, displayName } = await readResident(context, visit.caller, visit.id);
+	async function viewDeactivation(ctx: PageContext): Promise<VNode> {
+		const { id, displayName } = await readResident(context, ctx.caller, ctx.id);
 		const action = `${pathOf(id)}/deactivate`;
 		return (
 			<Shell title={`Deactivate ${displayName}?`} section="Residents">
@@ -91,7 +91,7 @@ export function residentPages(site: Site, context: Context): void {
 						Keep the account
 					</a>
 				</div>
-				{await viewOpenPasses(visit, action)}
+				{await viewOpenPasses(ctx, action)}
 			</Shell>
 		);
 	}
@@ -102,8 +102,8 @@ export function residentPages(site: Site, context: Context): void {
 		await changeResident(context, caller, id, parseFields(personSchema, typed));
 		return `${pathOf(id)}?done=saved`;
 	});
-	site.form(`${one}/invitation`, view, async (visit) =>
-		view(visit, (await resendInvitation(context, visit.caller, visit.id)).link),
+	site.form(`${one}/invitation`, view, async (ctx) =>
+		view(ctx, (await resendInvitation(context, ctx.caller, ctx.id)).link),
 	);
 	site.page(`${one}/deactivate`, viewDeactivation);
 	site.form(`${one}/deactivate`, viewDeactivation, async ({ caller, id }) => {

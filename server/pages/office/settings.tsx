@@ -13,7 +13,7 @@ import type { CommunityRow } from "../../db/tables";
 import { Disclosure, Field, Form, Toggle } from "../parts/form";
 import { Facts, Row } from "../parts/list";
 import { Shell } from "../parts/shell";
-import type { Typed, Visit } from "../parts/visit";
+import type { Typed, PageContext } from "../parts/page-context";
 import type { Site } from "../staff/site";
 
 const SETTINGS = "/office/settings";
@@ -80,7 +80,7 @@ function readType(typed: Typed): Omit<PassType, "id" | "communityId"> {
 }
 
 export function settingsPages(site: Site, context: Context): void {
-	async function view({ caller: { community } }: Visit): Promise<VNode> {
+	async function view({ caller: { community } }: PageContext): Promise<VNode> {
 		const types = await listPassTypes(context.db.sql, [community.id]);
 		return (
 			<Shell title="Settings" section="Settings">

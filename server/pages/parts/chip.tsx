@@ -1,4 +1,4 @@
-import type { Locale, PassStatus } from "@guest-pass/rules";
+import { type Locale, type PassStatus, translator } from "@guest-pass/rules";
 import type { VNode } from "preact";
 
 const STROKES = {
@@ -30,14 +30,14 @@ export function Chip({ tone, label }: { tone: Tone; label: string }): VNode {
 	);
 }
 
-export const PASS_LOOKS = {
-	pending: { tone: "pending", en: "Awaiting approval", es: "Por aprobar" },
-	ready: { tone: "ready", en: "Ready", es: "Listo" },
-	denied: { tone: "error", en: "Denied", es: "Rechazado" },
-	cancelled: { tone: "dim", en: "Cancelled", es: "Cancelado" },
-	used: { tone: "dim", en: "Used", es: "Usado" },
-	expired: { tone: "dim", en: "Expired", es: "Vencido" },
-} as const satisfies Record<PassStatus, { tone: Tone } & Record<Locale, string>>;
+const STATUS_TONES = {
+	pending: "pending",
+	ready: "ready",
+	denied: "error",
+	cancelled: "dim",
+	used: "dim",
+	expired: "dim",
+} as const satisfies Record<PassStatus, Tone>;
 
 export function PassChip({
 	status,
@@ -46,5 +46,5 @@ export function PassChip({
 	status: PassStatus;
 	locale?: Locale;
 }): VNode {
-	return <Chip tone={PASS_LOOKS[status].tone} label={PASS_LOOKS[status][locale]} />;
+	return <Chip tone={STATUS_TONES[status]} label={translator(locale)(`status.${status}`)} />;
 }

@@ -1,9 +1,9 @@
 import { type ComponentChildren, createContext, type VNode } from "preact";
 import { useContext, useId } from "preact/hooks";
-import { type Typed, useVisit, type Visit } from "./visit";
+import { type Typed, usePageContext, type PageContext } from "./page-context";
 
 /** Set inside the one form that was just refused. */
-const RefusedVisit = createContext<Visit | null>(null);
+const RefusedVisit = createContext<PageContext | null>(null);
 
 interface FormProps {
 	action: string;
@@ -18,7 +18,7 @@ interface FormProps {
 
 export function Form(props: FormProps): VNode {
 	const { action, submit, about, look = "primary", hidden = {}, multipart, children } = props;
-	const visit = useVisit();
+	const ctx = usePageContext();
 	return (
 		<form
 			method="post"
@@ -29,7 +29,7 @@ export function Form(props: FormProps): VNode {
 			{Object.entries(hidden).map(
 				([name, value]) => value && <input type="hidden" name={name} value={value} />,
 			)}
-			<RefusedVisit.Provider value={visit.problem && visit.path === action ? visit : null}>
+			<RefusedVisit.Provider value={ctx.problem && ctx.path === action ? ctx : null}>
 				{children}
 			</RefusedVisit.Provider>
 			<button class={look} aria-label={about && `${submit}: ${about}`}>
@@ -123,7 +123,7 @@ interface DisclosureProps {
 }
 
 export function Disclosure({ summary, action, children }: DisclosureProps): VNode {
-	const { problem, path } = useVisit();
+	const { problem, path } = usePageContext();
 	return (
 		<details open={problem && path === action}>
 			<summary class="button">{summary}</summary>
@@ -141,7 +141,7 @@ export function Search({
 }): VNode {
 	return (
 		<form class="search" role="search">
-			<Field name="q" label={label} value={useVisit().query.q} />
+			<Field name="q" label={label} value={usePageContext().query.q} />
 			{children}
 			<button class="button">Search</button>
 		</form>

@@ -1,6 +1,6 @@
 import type { ComponentChildren, VNode } from "preact";
 import { nextPagePath } from "../../http/api";
-import { useVisit } from "./visit";
+import { usePageContext } from "./page-context";
 
 interface ListProps<Item> {
 	items: Item[];
@@ -11,7 +11,7 @@ interface ListProps<Item> {
 }
 
 export function List<Item>({ items, next, empty, children }: ListProps<Item>): VNode {
-	const { request, query } = useVisit();
+	const { request, query } = usePageContext();
 	if (items.length === 0) {
 		return <p class="empty">{query.q || query.status ? "Nothing matches that search." : empty}</p>;
 	}

@@ -1,6 +1,6 @@
 import type { ComponentChildren, VNode } from "preact";
 import { Document } from "./document";
-import { useVisit } from "./visit";
+import { usePageContext } from "./page-context";
 
 const OFFICE_LINKS = {
 	Approvals: "/office",
@@ -27,7 +27,7 @@ const NOTICES = new Map([
 type Section = keyof typeof OFFICE_LINKS | keyof typeof GATE_LINKS;
 
 function Masthead({ section }: { section?: Section | undefined }): VNode {
-	const { caller, path } = useVisit();
+	const { caller, path } = usePageContext();
 	if (!caller) return <header class="masthead">Guest Pass</header>;
 	const isOffice = caller.account.role === "office";
 	const gateLinks = isOffice ? { ...GATE_LINKS, Office: "/office" } : GATE_LINKS;
@@ -79,7 +79,7 @@ interface ShellProps extends FrameProps {
 }
 
 export function Shell({ narrow, actions, notice, children, ...frame }: ShellProps): VNode {
-	const { query, problem, typed } = useVisit();
+	const { query, problem, typed } = usePageContext();
 	const isBesideFields = problem?.errors?.every(({ field }) => field in typed);
 	return (
 		<Frame {...frame}>

@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from "fastify";
-import { SHIFT_MS } from "../../accounts/shifts";
+import { BROWSER_SESSION_MS } from "../../accounts/browser-sessions";
 import { SECOND_MS } from "../../core/clock";
 import type { Context } from "../../core/context";
 
@@ -12,17 +12,21 @@ function cookieName(context: Context): string {
 	return isSecure(context) ? "__Host-shift" : "shift";
 }
 
-export function shiftToken(context: Context, request: FastifyRequest): string | undefined {
+export function sessionToken(context: Context, request: FastifyRequest): string | undefined {
 	return request.cookies[cookieName(context)];
 }
 
 /** Keeps a shift's token in the browser, or with `null` removes it. */
-export function keepShift(context: Context, reply: FastifyReply, token: string | null): void {
+export function setSessionCookie(
+	context: Context,
+	reply: FastifyReply,
+	token: string | null,
+): void {
 	reply.setCookie(cookieName(context), token ?? "", {
 		path: "/",
 		httpOnly: true,
 		sameSite: "lax",
 		secure: isSecure(context),
-		maxAge: token ? SHIFT_MS / SECOND_MS : 0,
+		maxAge: token ? BROWSER_SESSION_MS / SECOND_MS : 0,
 	});
 }

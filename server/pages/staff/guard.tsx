@@ -3,13 +3,13 @@ import formbody from "@fastify/formbody";
 import multipart from "@fastify/multipart";
 import type { FastifyRequest } from "fastify";
 import { authenticate } from "../../accounts/authenticate";
-import { renewShift } from "../../accounts/shifts";
+import { renewBrowserSession } from "../../accounts/browser-sessions";
 import type { Context } from "../../core/context";
 import { Problem } from "../../core/problem";
 import type { Api } from "../../http/api";
 import { Shell } from "../parts/shell";
-import { keepShift, shiftToken } from "./cookie";
-import { refuse, show, visitOf } from "./site";
+import { setSessionCookie, sessionToken } from "./cookie";
+import { refuse, show, pageContextOf } from "./site";
 
 // Browsers send Sec-Fetch-Site only over HTTPS and to loopback, but Origin with every post.
 function isCrossSite({ headers, host }: FastifyRequest, publicUrl: string): boolean {
@@ -42,21 +42,21 @@ export async function guardStaffPages(scope: Api, context: Context): Promise<voi
 		}
 		const access = request.routeOptions.config.access!;
 		if (access === "anyone") return;
-		const token = shiftToken(context, request);
+		const token = sessionToken(context, request);
 		request.caller = await authenticate(context, token, access);
 		// A page that refreshes itself is not in use, and must not keep a shift going for ever.
-		if (token && !request.headers["x-unattended"] && (await renewShift(context, token))) {
-			keepShift(context, reply, token);
+		if (token && !request.headers["x-unattended"] && (await renewBrowserSession(context, token))) {
+			setSessionCookie(context, reply, token);
 		}
 	});
 
 	scope.setErrorHandler((error, request, reply) => {
-		const visit = refuse(visitOf(request, reply), error);
+		const ctx = refuse(pageContextOf(request, reply), error);
 		if (reply.statusCode === 401) return reply.redirect(signInPath(request), 303);
 		return show(
-			visit,
+			ctx,
 			<Shell title="That didn't work" narrow>
-				{!visit.caller && (
+				{!ctx.caller && (
 					<div class="actions">
 						<a class="button" href="/gate">
 							Go to the gate

@@ -11,14 +11,14 @@ import {
 	SET_PASSWORD_PATHS,
 	setPassword,
 } from "../../accounts/password-links";
-import { endShift, grantShift } from "../../accounts/shifts";
+import { endBrowserSession, grantBrowserSession } from "../../accounts/browser-sessions";
 import { signIn } from "../../accounts/sign-in";
 import type { Account, Context } from "../../core/context";
 import { invalid, parseFields } from "../../core/problem";
 import { Field, Form } from "../parts/form";
 import { Shell } from "../parts/shell";
-import type { Visit } from "../parts/visit";
-import { keepShift, shiftToken } from "./cookie";
+import type { PageContext } from "../parts/page-context";
+import { setSessionCookie, sessionToken } from "./cookie";
 import type { Site } from "./site";
 
 const realm = "staff";
@@ -30,7 +30,7 @@ function landing({ role }: Account, next = ""): string {
 	return role === "office" ? "/office" : "/gate";
 }
 
-function viewSignIn({ query, typed }: Visit): VNode {
+function viewSignIn({ query, typed }: PageContext): VNode {
 	return (
 		<Shell title="Staff sign-in" narrow>
 			<Form action="/office/sign-in" submit="Sign in" hidden={{ next: typed.next ?? query.next }}>
@@ -50,18 +50,18 @@ function viewSignIn({ query, typed }: Visit): VNode {
 }
 
 export function signInPages(site: Site, context: Context): void {
-	async function leaveShift({ request }: Visit): Promise<void> {
-		const token = shiftToken(context, request);
-		if (token) await endShift(context, token);
+	async function leaveSession({ request }: PageContext): Promise<void> {
+		const token = sessionToken(context, request);
+		if (token) await endBrowserSession(context, token);
 	}
 
-	async function beginShift(
-		visit: Visit,
+	async function beginSession(
+		ctx: PageContext,
 		{ token, account }: { token: string; account: Account },
 	): Promise<string> {
-		await leaveShift(visit);
-		keepShift(context, visit.reply, token);
-		return landing(account, visit.typed.next);
+		await leaveSession(ctx);
+		setSessionCookie(context, ctx.reply, token);
+		return landing(account, ctx.typed.next);
 	}
 
 	const viewForgot = (): VNode => (
@@ -79,7 +79,7 @@ export function signInPages(site: Site, context: Context): void {
 		</Shell>
 	);
 
-	async function viewSetPassword({ query, typed }: Visit): Promise<VNode> {
+	async function viewSetPassword({ query, typed }: PageContext): Promise<VNode> {
 		const token = typed.token ?? query.token ?? "";
 		const { email } = await readLink(context.db.sql, realm, token, context.clock());
 		const secret = { type: "password", autocomplete: "new-password" } as const;
@@ -96,14 +96,14 @@ export function signInPages(site: Site, context: Context): void {
 	}
 
 	site.page("/office/sign-in", viewSignIn);
-	site.form("/office/sign-in", viewSignIn, async (visit) => {
-		const attempt = { ...parseFields(signInSchema, visit.typed), address: visit.request.ip };
-		return beginShift(visit, await signIn(context, { ...attempt, realm }, grantShift));
+	site.form("/office/sign-in", viewSignIn, async (ctx) => {
+		const attempt = { ...parseFields(signInSchema, ctx.typed), address: ctx.request.ip };
+		return beginSession(ctx, await signIn(context, { ...attempt, realm }, grantBrowserSession));
 	});
 
-	site.form("/office/sign-out", viewSignIn, async (visit) => {
-		await leaveShift(visit);
-		keepShift(context, visit.reply, null);
+	site.form("/office/sign-out", viewSignIn, async (ctx) => {
+		await leaveSession(ctx);
+		setSessionCookie(context, ctx.reply, null);
 		return "/office/sign-in";
 	});
 
@@ -114,11 +114,11 @@ export function signInPages(site: Site, context: Context): void {
 	});
 
 	site.page(SET_PASSWORD_PATHS.staff, viewSetPassword);
-	site.form(SET_PASSWORD_PATHS.staff, viewSetPassword, async (visit) => {
-		const wish = { ...parseFields(setPasswordSchema, visit.typed), address: visit.request.ip };
-		if (wish.password !== visit.typed.confirmation) {
+	site.form(SET_PASSWORD_PATHS.staff, viewSetPassword, async (ctx) => {
+		const wish = { ...parseFields(setPasswordSchema, ctx.typed), address: ctx.request.ip };
+		if (wish.password !== ctx.typed.confirmation) {
 			throw invalid([{ field: "confirmation", code: "password_mismatch" }]);
 		}
-		return beginShift(visit, await setPassword(context, { ...wish, realm }, grantShift));
+		return beginSession(ctx, await setPassword(context, { ...wish, realm }, grantBrowserSession));
 	});
 }

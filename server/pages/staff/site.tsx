@@ -4,11 +4,11 @@ import type { VNode } from "preact";
 import type { Access, Api } from "../../http/api";
 import { toProblem, wordProblem } from "../../http/errors";
 import { sendPage } from "../parts/document";
-import { type Typed, type Visit, VisitContext } from "../parts/visit";
+import { type Typed, type PageContext, CurrentPage } from "../parts/page-context";
 
-export type View = (visit: Visit) => VNode | Promise<VNode>;
+export type View = (ctx: PageContext) => VNode | Promise<VNode>;
 /** Gives the page to show, or the path to go on to. */
-export type Action = (visit: Visit) => Promise<VNode | string>;
+export type Action = (ctx: PageContext) => Promise<VNode | string>;
 
 export interface Site {
 	page(path: string, view: View): void;
@@ -16,7 +16,7 @@ export interface Site {
 	form(path: string, again: View, action: Action): void;
 }
 
-export function visitOf(request: FastifyRequest, reply: FastifyReply): Visit {
+export function pageContextOf(request: FastifyRequest, reply: FastifyReply): PageContext {
 	const url = new URL(request.url, "http://origin.invalid");
 	return {
 		request,
@@ -29,17 +29,17 @@ export function visitOf(request: FastifyRequest, reply: FastifyReply): Visit {
 	};
 }
 
-export function show(visit: Visit, page: VNode): FastifyReply {
-	return sendPage(visit.reply, <VisitContext.Provider value={visit}>{page}</VisitContext.Provider>);
+export function show(ctx: PageContext, page: VNode): FastifyReply {
+	return sendPage(ctx.reply, <CurrentPage.Provider value={ctx}>{page}</CurrentPage.Provider>);
 }
 
-/** Sets the reply's status from an error, and gives the visit with that error in words. */
-export function refuse(visit: Visit, error: unknown): Visit {
-	const problem = toProblem(error, visit.request);
+/** Sets the reply's status from an error, and gives the context with that error in words. */
+export function refuse(ctx: PageContext, error: unknown): PageContext {
+	const problem = toProblem(error, ctx.request);
 	const { retryAfterSeconds } = problem.particulars;
-	if (retryAfterSeconds) visit.reply.header("retry-after", retryAfterSeconds);
-	visit.reply.code(problem.status);
-	return { ...visit, problem: wordProblem(problem, "en") };
+	if (retryAfterSeconds) ctx.reply.header("retry-after", retryAfterSeconds);
+	ctx.reply.code(problem.status);
+	return { ...ctx, problem: wordProblem(problem, "en") };
 }
 
 export function siteFor(scope: Api, access: Access): Site {
@@ -47,18 +47,18 @@ export function siteFor(scope: Api, access: Access): Site {
 	return {
 		page(path, view) {
 			scope.get(path, options, async (request, reply) => {
-				const visit = visitOf(request, reply);
-				return show(visit, await view(visit));
+				const ctx = pageContextOf(request, reply);
+				return show(ctx, await view(ctx));
 			});
 		},
 		form(path, again, action) {
 			scope.post(path, options, async (request, reply) => {
-				const visit = visitOf(request, reply);
+				const ctx = pageContextOf(request, reply);
 				try {
-					const next = await action(visit);
-					return typeof next === "string" ? reply.redirect(next, 303) : show(visit, next);
+					const next = await action(ctx);
+					return typeof next === "string" ? reply.redirect(next, 303) : show(ctx, next);
 				} catch (error) {
-					const refused = refuse(visit, error);
+					const refused = refuse(ctx, error);
 					return show(refused, await again(refused));
 				}
 			});

@@ -1,5 +1,0 @@
-/** A page can keep the screen awake, where the browser agrees, but cannot brighten it. */
-export function spotlight(): () => void {
-	const lock = navigator.wakeLock?.request("screen").catch(() => undefined);
-	return () => void lock?.then((held) => held?.release());
-}

@@ -1,0 +1,7 @@
+export const community = {
+	defaultPassTypes: {
+		dayVisitor: "Day visitor",
+		houseGuest: "House guest",
+		contractor: "Contractor",
+	},
+};

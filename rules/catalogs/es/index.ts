@@ -1,0 +1,24 @@
+import { es as dateLocale } from "date-fns/locale/es";
+import { accountErrors } from "./account-errors";
+import { app } from "./app";
+import { community } from "./community";
+import { dates } from "./dates";
+import { generalErrors } from "./general-errors";
+import { home } from "./home";
+import { messages } from "./messages";
+import { pass } from "./pass";
+import { passErrors } from "./pass-errors";
+
+export { dateLocale };
+
+export const translation = {
+	languageName: "Español",
+	...app,
+	...home,
+	...pass,
+	...dates,
+	...community,
+	...messages,
+	field: { ...generalErrors.field, ...accountErrors.field, ...passErrors.field },
+	problem: { ...generalErrors.problem, ...accountErrors.problem, ...passErrors.problem },
+};

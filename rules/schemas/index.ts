@@ -1,0 +1,4 @@
+// What the server sends to a resident.
+export * from "./account";
+export * from "./pass";
+export * from "./problem";

@@ -1,0 +1,47 @@
+import { HOUR_MS, instant, MINUTE_MS } from "../core/clock";
+import type { Account, Context } from "../core/context";
+import { digest, drawToken } from "../core/secrets";
+import { firstOfSignIn, type Grant } from "./tokens";
+
+// A shift is a member of staff's sign-in in a browser: one token, kept in a cookie.
+
+export const BROWSER_SESSION_MS = 12 * HOUR_MS;
+const RENEW_EVERY_MS = 5 * MINUTE_MS;
+
+export const grantBrowserSession: Grant<{ token: string; account: Account }> = async (
+	tx,
+	account,
+	nowMs,
+) => {
+	const token = drawToken();
+	const expiresAt = instant(nowMs + BROWSER_SESSION_MS);
+	await tx.sql
+		.insertInto("tokens")
+		.values({
+			...firstOfSignIn(account),
+			accessHash: digest(token),
+			refreshed: false,
+			accessExpiresAt: expiresAt,
+			expiresAt,
+		})
+		.execute();
+	return { token, account };
+};
+
+/** Starts the shift afresh, at most every few minutes. Tells whether the cookie needs renewing too. */
+export async function renewBrowserSession({ db, clock }: Context, token: string): Promise<boolean> {
+	const expiresAt = instant(clock() + BROWSER_SESSION_MS);
+	const { numUpdatedRows } = await db.sql
+		.updateTable("tokens")
+		.set({ accessExpiresAt: expiresAt, expiresAt })
+		.where("accessHash", "=", digest(token))
+		.where("refreshHash", "is", null)
+		.where("expiresAt", ">", instant(clock()))
+		.where("expiresAt", "<", instant(clock() + BROWSER_SESSION_MS - RENEW_EVERY_MS))
+		.executeTakeFirst();
+	return numUpdatedRows > 0;
+}
+
+export async function endBrowserSession({ db }: Context, token: string): Promise<void> {
+	await db.sql.deleteFrom("tokens").where("accessHash", "=", digest(token)).execute();
+}

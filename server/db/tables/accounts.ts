@@ -1,0 +1,99 @@
+import type { AccountStatus, Locale, PassType } from "@guest-pass/rules";
+import type { Instant, PrimaryKeys } from "./common";
+
+/** Residents and staff sign in apart, so that one person can be both. */
+export type Realm = "resident" | "staff";
+export type Role = "resident" | "office" | "gate";
+
+export interface CommunityRow {
+	id: string;
+	name: string;
+	securityPhone: string | null;
+	timezone: string;
+	country: string;
+	maxPassDays: number;
+}
+
+export interface AccountRow {
+	id: string;
+	communityId: string;
+	realm: Realm;
+	role: Role;
+	displayName: string;
+	email: string;
+	/** Empty for staff. */
+	unit: string;
+	/** The name and unit, folded for searching. */
+	searchKey: string;
+	status: AccountStatus;
+	locale: Locale;
+	passwordHash: string | null;
+	/** Raising this voids every sign-in made so far. */
+	signInEra: number;
+	/** Set once a deletion request has been completed. */
+	closedAt: Instant | null;
+	createdAt: Instant;
+}
+
+/** One generation of a sign-in. A browser's sign-in has no refresh token. */
+export interface TokenRow {
+	accessHash: string;
+	refreshHash: string | null;
+	signInId: string;
+	accountId: string;
+	generation: number;
+	refreshed: boolean;
+	/** The account's, when this sign-in began. */
+	signInEra: number;
+	accessExpiresAt: Instant;
+	expiresAt: Instant;
+}
+
+export interface PasswordLinkRow {
+	tokenHash: string;
+	accountId: string;
+	expiresAt: Instant;
+}
+
+export interface KnownAddressRow {
+	accountId: string;
+	addressHash: string;
+	expiresAt: Instant;
+}
+
+export interface CounterRow {
+	subject: string;
+	scope: string;
+	count: number;
+	expiresAt: Instant;
+}
+
+export interface DeletionRequestRow {
+	id: string;
+	communityId: string;
+	residentId: string;
+	status: "open" | "done";
+	createdAt: Instant;
+}
+
+export interface AccountTables {
+	communities: CommunityRow;
+	passTypes: PassType;
+	accounts: AccountRow;
+	tokens: TokenRow;
+	passwordLinks: PasswordLinkRow;
+	knownAddresses: KnownAddressRow;
+	counters: CounterRow;
+	deletionRequests: DeletionRequestRow;
+}
+
+export const ACCOUNT_KEYS: PrimaryKeys<AccountTables> = {
+	communities: ["id"],
+	passTypes: ["id"],
+	accounts: ["id"],
+	tokens: ["accessHash"],
+	passwordLinks: ["tokenHash"],
+	knownAddresses: ["accountId", "addressHash"],
+	counters: ["subject", "scope"],
+	deletionRequests: ["id"],
+};
