@@ -1,9 +1,13 @@
 import { sql } from "kysely";
 import type { Engine, Sql } from "./engine";
 import { createTables } from "./migrations/001-tables";
+import { extendPasses } from "./migrations/002-passes";
+import { extendAccounts } from "./migrations/003-accounts";
+import { extendMessages } from "./migrations/004-messages";
+import { extendEntries } from "./migrations/005-entries";
 
 /** A schema's version is the number of these that it has had. Only ever add to the end. */
-const MIGRATIONS = [createTables];
+const MIGRATIONS = [createTables, extendPasses, extendAccounts, extendMessages, extendEntries];
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
