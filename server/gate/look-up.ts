@@ -4,7 +4,6 @@ import { batched } from "../core/batching";
 import { type Caller, type Context, todayIn } from "../core/context";
 import { checkEach, countEach, type Tally, throwAnyRefusal } from "../core/limits";
 import { notFound, type Problem } from "../core/problem";
-import { prepared } from "../db/prepared";
 import {
 	type HostedPass,
 	hostSchema,
@@ -26,20 +25,17 @@ function missesOf({ account }: Caller): Tally {
 	return { limit: "missedCodes", subject: account.id };
 }
 
-const findByCodes = prepared((sql, { codes }: { codes: string[] }) =>
-	selectHostedPasses(sql).where("passes.code", "in", codes),
-);
-
 // Past the limit a right code is refused too, or guessing could simply go on.
 const findCode = batched<{ caller: Caller; code: string }, HostedPass | undefined>(
 	async ({ db, clock }, lookUps) => {
+		const codes = lookUps.map(({ code }) => code);
 		const [refusals, rows] = await Promise.all([
 			checkEach(
 				db.sql,
 				lookUps.map(({ caller }) => missesOf(caller)),
 				clock(),
 			),
-			findByCodes(db.sql, { codes: lookUps.map(({ code }) => code) }),
+			selectHostedPasses(db.sql).where("passes.code", "in", codes).execute(),
 		]);
 		return lookUps.map(
 			({ caller, code }, index): Problem | HostedPass | undefined =>
