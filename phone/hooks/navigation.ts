@@ -1,6 +1,7 @@
 import { router, useNavigation } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 import { outcomeHaptic } from "@/device/haptics";
+import type { ActionResult } from "@/stores/actions/record";
 import type { Sent } from "@/stores/draft/sending";
 import { useSignIn } from "@/stores/session/sign-in";
 
@@ -18,6 +19,11 @@ export function goBack(): void {
 
 export function openPass(id: string): void {
 	router.navigate({ pathname: "/pass/[id]", params: { id } });
+}
+
+export function openResult({ passId, partyId }: ActionResult): void {
+	if (partyId) router.navigate({ pathname: "/party/[id]", params: { id: partyId } });
+	else openPass(passId);
 }
 
 /** Opens the form directly above Home, whatever was open. There is only ever one form. */

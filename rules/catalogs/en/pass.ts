@@ -60,6 +60,10 @@ export const pass = {
 			failed: "Couldn't text {{number}}. Use Share by text to send it yourself.",
 		},
 	},
+	outcome: {
+		open: "Open",
+		close: "Close this message",
+	},
 	cancel: {
 		question: "Cancel the pass for {{name}}?",
 		consequence: "The gate won't accept it, and this can't be undone.",

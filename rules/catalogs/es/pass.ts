@@ -62,6 +62,10 @@ export const pass: typeof en = {
 				"No se pudo enviar el mensaje al {{number}}. Usa Compartir por mensaje para enviarlo tú.",
 		},
 	},
+	outcome: {
+		open: "Abrir",
+		close: "Cerrar este mensaje",
+	},
 	cancel: {
 		question: "¿Cancelar el pase de {{name}}?",
 		consequence: "No se aceptará en el acceso, y no se puede deshacer.",
