@@ -31,7 +31,10 @@ export async function buildServer(folder) {
 	mkdirSync(folder, { recursive: true });
 	const { metafile } = await build({
 		absWorkingDir: ROOT,
-		entryPoints: { "guest-pass": "server/cli/main.ts" },
+		entryPoints: {
+			"guest-pass": "server/cli/main.ts",
+			"sqlite-purge": "server/db/sqlite-purge.js",
+		},
 		outdir: folder,
 		bundle: true,
 		splitting: true,

@@ -1,7 +1,6 @@
 import { DAY_MS, type ProblemCode } from "@guest-pass/rules";
 import type { Sql } from "../db/engine";
-import { prepared } from "../db/prepared";
-import type { CounterRow, Instant } from "../db/tables";
+import type { CounterRow } from "../db/tables";
 import { HOUR_MS, instant, MINUTE_MS, SECOND_MS } from "./clock";
 import { Problem } from "./problem";
 
@@ -25,96 +24,114 @@ const LIMITS = {
 	missedCodes: { most: 60, windowMs: MINUTE_MS, refusal: "rate_limited" },
 } as const satisfies Record<string, Limit>;
 
-/** One count, kept in the database so that it holds across instances and restarts. */
-export interface Tally {
+/** Use of a limit. It is counted in the database, so that it holds across instances and restarts. */
+export interface Usage {
 	limit: keyof typeof LIMITS;
 	subject: string;
 	/** Splits a subject's count, as by the address that it came from. */
 	part?: string;
+	/** One unless given. */
+	amount?: number;
+}
+/** @deprecated */
+export type Tally = Usage;
+
+type CounterKey = Pick<CounterRow, "subject" | "scope">;
+
+function counterOf({ subject, limit, part }: Usage): CounterKey {
+	return { subject, scope: part ? `${limit}:${part}` : limit };
 }
 
-function scopeOf({ limit, part }: Tally): string {
-	return part ? `${limit}:${part}` : limit;
+function idOf({ subject, scope }: CounterKey): string {
+	return `${subject} ${scope}`;
 }
 
-function refusals(
-	tallies: Tally[],
-	rows: CounterRow[],
-	nowMs: number,
-	extra: number,
-): (Problem | null)[] {
-	return tallies.map((tally) => {
-		const scope = scopeOf(tally);
-		const row = rows.find((row) => row.subject === tally.subject && row.scope === scope);
-		const { most, refusal } = LIMITS[tally.limit];
-		if (!row || row.count + extra <= most) return null;
-		const retryAfterSeconds = Math.ceil((Date.parse(row.expiresAt) - nowMs) / SECOND_MS);
-		return new Problem(429, refusal, { retryAfterSeconds });
-	});
+function byId(rows: CounterRow[]): Map<string, CounterRow> {
+	return new Map(rows.map((row) => [idOf(row), row]));
 }
 
-const addCounts = prepared(
-	(sql, { firstCounts, now }: { firstCounts: CounterRow[]; now: Instant }) =>
-		sql
-			.insertInto("counters")
-			.values(firstCounts)
-			.onConflict((conflict) =>
-				conflict.columns(["subject", "scope"]).doUpdateSet((eb) => {
-					const whenLive = eb.case().when("counters.expiresAt", ">", now);
-					return {
-						count: whenLive
-							.then(eb("counters.count", "+", 1))
-							.else(1)
-							.end(),
-						expiresAt: whenLive
-							.then(eb.ref("counters.expiresAt"))
-							.else(eb.ref("excluded.expiresAt"))
-							.end(),
-					};
-				}),
-			)
-			.returningAll(),
-);
+function refusalAt(usage: Usage, count: number, expiresAt: string, nowMs: number): Problem | null {
+	const { most, refusal } = LIMITS[usage.limit];
+	if (count <= most) return null;
+	const retryAfterSeconds = Math.ceil((Date.parse(expiresAt) - nowMs) / SECOND_MS);
+	return new Problem(429, refusal, { retryAfterSeconds });
+}
 
-const readCounts = prepared(
-	(sql, { subjects, scopes, now }: { subjects: string[]; scopes: string[]; now: Instant }) =>
-		sql
-			.selectFrom("counters")
-			.selectAll()
-			.where("subject", "in", subjects)
-			.where("scope", "in", scopes)
-			.where("expiresAt", ">", now),
-);
+function unusedCounter(usage: Usage, nowMs: number): CounterRow {
+	const expiresAt = instant(nowMs + LIMITS[usage.limit].windowMs);
+	return { ...counterOf(usage), count: 0, expiresAt };
+}
 
-/** Adds one to each tally, and gives a refusal for each that is now past its limit. */
+/** One row a counter, in a fixed order so that two statements never deadlock over them. */
+function sumByCounter(usages: Usage[], nowMs: number): CounterRow[] {
+	const sums = new Map<string, CounterRow>();
+	for (const usage of usages) {
+		const id = idOf(counterOf(usage));
+		const sum = sums.get(id) ?? unusedCounter(usage, nowMs);
+		sums.set(id, { ...sum, count: sum.count + (usage.amount ?? 1) });
+	}
+	return [...sums.keys()].sort().map((id) => sums.get(id)!);
+}
+
+/**
+ * Counts each usage, in one statement, and gives a refusal for each that went past its limit.
+ * Repeats add up in the order given, so the first of them may fit where the last does not.
+ */
 export async function countEach(
 	sql: Sql,
-	tallies: Tally[],
+	usages: Usage[],
 	nowMs: number,
 ): Promise<(Problem | null)[]> {
-	if (tallies.length === 0) return [];
-	const firstCounts = tallies.map((tally) => ({
-		subject: tally.subject,
-		scope: scopeOf(tally),
-		count: 1,
-		expiresAt: instant(nowMs + LIMITS[tally.limit].windowMs),
-	}));
-	const rows = await addCounts(sql, { firstCounts, now: instant(nowMs) });
-	return refusals(tallies, rows, nowMs, 0);
+	if (usages.length === 0) return [];
+	const counters = await sql
+		.insertInto("counters")
+		.values(sumByCounter(usages, nowMs))
+		.onConflict((conflict) =>
+			conflict.columns(["subject", "scope"]).doUpdateSet((eb) => {
+				const whenLive = eb.case().when("counters.expiresAt", ">", instant(nowMs));
+				const earlier = whenLive.then(eb.ref("counters.count")).else(0).end();
+				return {
+					count: eb(earlier, "+", eb.ref("excluded.count")),
+					expiresAt: whenLive
+						.then(eb.ref("counters.expiresAt"))
+						.else(eb.ref("excluded.expiresAt"))
+						.end(),
+				};
+			}),
+		)
+		.returningAll()
+		.execute()
+		.then(byId);
+	// Working back from the totals gives the count as it stood after each usage.
+	const refusals = usages.toReversed().map((usage) => {
+		const counter = counters.get(idOf(counterOf(usage)))!;
+		const refusal = refusalAt(usage, counter.count, counter.expiresAt, nowMs);
+		counter.count -= usage.amount ?? 1;
+		return refusal;
+	});
+	return refusals.reverse();
 }
 
-/** Gives a refusal for each tally that has no room for one more, and counts nothing. */
+/** Gives a refusal for each usage that, taken alone, would go past its limit. Counts nothing. */
 export async function checkEach(
 	sql: Sql,
-	tallies: Tally[],
+	usages: Usage[],
 	nowMs: number,
 ): Promise<(Problem | null)[]> {
-	const rows = await readCounts(sql, {
-		subjects: tallies.map(({ subject }) => subject),
-		scopes: tallies.map(scopeOf),
-		now: instant(nowMs),
+	const keys = usages.map(counterOf);
+	const counters = await sql
+		.selectFrom("counters")
+		.selectAll()
+		.where("subject", "in", [...new Set(keys.map(({ subject }) => subject))])
+		.where("scope", "in", [...new Set(keys.map(({ scope }) => scope))])
+		.where("expiresAt", ">", instant(nowMs))
+		.execute()
+		.then(byId);
+	return usages.map((usage) => {
+		const { count, expiresAt } =
+			counters.get(idOf(counterOf(usage))) ?? unusedCounter(usage, nowMs);
+		return refusalAt(usage, count + (usage.amount ?? 1), expiresAt, nowMs);
 	});
-	return refusals(tallies, rows, nowMs, 1);
 }
 
 export function throwAnyRefusal(outcomes: (Problem | null)[]): void {
@@ -122,15 +139,15 @@ export function throwAnyRefusal(outcomes: (Problem | null)[]): void {
 }
 
 /** Takes back what `countEach` added. */
-export async function uncountEach(sql: Sql, tallies: Tally[]): Promise<void> {
-	await sql
-		.updateTable("counters")
-		.set((eb) => ({ count: eb("count", "-", 1) }))
-		.where("count", ">", 0)
-		.where((eb) =>
-			eb.or(tallies.map((tally) => eb.and({ subject: tally.subject, scope: scopeOf(tally) }))),
-		)
-		.execute();
+export async function uncountEach(sql: Sql, usages: Usage[]): Promise<void> {
+	for (const { subject, scope, count } of sumByCounter(usages, 0)) {
+		await sql
+			.updateTable("counters")
+			.set((eb) => ({ count: eb("count", "-", count) }))
+			.where((eb) => eb.and({ subject, scope }))
+			.where("count", ">=", count)
+			.execute();
+	}
 }
 
 export async function forgetCounts(sql: Sql, subject: string): Promise<void> {

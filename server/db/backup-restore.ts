@@ -46,7 +46,7 @@ export function loadBackup(
 	header: Header,
 	onProgress?: Progress,
 ): Promise<void> {
-	return engine.transaction(async (tx) => {
+	return engine.maintenance.transaction().execute(async (tx) => {
 		await prepareEmptySchema(engine, tx, header.schemaVersion);
 		let done = 0;
 		for await (const batch of readBatches(path, header)) {

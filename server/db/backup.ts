@@ -47,7 +47,7 @@ async function requireOwnSchema(snapshot: Sql): Promise<void> {
 
 /** Writes every row as it stood at one moment, while others go on writing. Gives the count. */
 export function backUp(engine: Engine, path: string, options: Options): Promise<number> {
-	const reading = engine.sql.transaction().setAccessMode("read only");
+	const reading = engine.maintenance.transaction().setAccessMode("read only");
 	return reading.setIsolationLevel("repeatable read").execute(async (snapshot) => {
 		await requireOwnSchema(snapshot);
 		let rowCount = 0;

@@ -1,14 +1,17 @@
-import type { Engine, Sql, Together } from "./engine";
+import type { Engine, Sql } from "./engine";
 import { migrate } from "./migrate";
+import { together } from "./prepared";
 import type { Signals } from "./signals";
 
 const MOST_ATTEMPTS = 10;
 
 export interface Transaction {
 	sql: Sql;
-	together: Together;
+	together: typeof together;
 	/** Wakes whoever waits on this topic, once the transaction has committed. */
 	signal(topic: string): void;
+	/** Asks that no trace of what this transaction erases stay in the database's files. */
+	schedulePurge(): Promise<void>;
 }
 
 export interface Database {
@@ -20,6 +23,8 @@ export interface Database {
 	 * So `work` checks for what it must not repeat, and waits on nothing but its own queries.
 	 */
 	transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
+	/** Carries out a scheduled purge. One that a backup holds up stays scheduled. */
+	purge(): Promise<void>;
 	dropOldCopies(): Promise<void>;
 	close(): Promise<void>;
 }
@@ -35,7 +40,7 @@ export async function openEngine(location: string): Promise<Engine> {
 export async function openDatabase(location: string): Promise<Database> {
 	const engine = await openEngine(location);
 	try {
-		await engine.transaction((transaction) => migrate(engine, transaction));
+		await engine.maintenance.transaction().execute((transaction) => migrate(engine, transaction));
 	} catch (error) {
 		await engine.close();
 		throw error;
@@ -45,8 +50,13 @@ export async function openDatabase(location: string): Promise<Database> {
 		for (let attempt = 1; ; attempt++) {
 			const topics = new Set<string>();
 			try {
-				const result = await engine.transaction((sql) =>
-					work({ sql, together: engine.together, signal: (topic) => topics.add(topic) }),
+				const result = await engine.sql.transaction().execute((sql) =>
+					work({
+						sql,
+						together,
+						signal: (topic) => topics.add(topic),
+						schedulePurge: () => engine.schedulePurge(sql),
+					}),
 				);
 				if (topics.size > 0) engine.signals.publish([...topics]);
 				return result;
@@ -56,6 +66,7 @@ export async function openDatabase(location: string): Promise<Database> {
 		}
 	}
 
-	const { sql, signals, dropOldCopies, close } = engine;
-	return { sql, signals, transact, dropOldCopies, close };
+	const { sql, signals, purge, close } = engine;
+	const dropOldCopies = (): Promise<void> => engine.schedulePurge(sql);
+	return { sql, signals, transact, purge, dropOldCopies, close };
 }

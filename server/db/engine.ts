@@ -4,21 +4,12 @@ import type { Tables } from "./tables";
 
 export type Sql = Kysely<Tables>;
 
-export type Step<Result = unknown> = () => Promise<Result>;
-
-/**
- * Runs a transaction's steps in order, and in one round trip where the engine has those. So each
- * step makes at most one query, which needs nothing from the others.
- */
-export type Together = <Results extends unknown[]>(
-	...steps: { [Index in keyof Results]: Step<Results[Index]> }
-) => Promise<Results>;
-
 /** All that differs between SQLite and PostgreSQL. */
 export interface Engine {
+	/** For serving requests, where a query that waits too long fails. */
 	sql: Sql;
-	transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result>;
-	together: Together;
+	/** For migrations, backups and restores, whose queries take as long as they need. */
+	maintenance: Sql;
 	signals: Signals;
 	/** A column type for text that sorts by its bytes. */
 	textType: RawBuilder<unknown>;
@@ -26,8 +17,8 @@ export interface Engine {
 	lockSchema(transaction: Sql): Promise<void>;
 	/** Whether a transaction failed only because another got there first. */
 	lostRace(error: unknown): boolean;
-	/** Removes erased data from the engine's journal, where that is ours to do. */
-	dropOldCopies(): Promise<void>;
+	schedulePurge(transaction: Sql): Promise<void>;
+	purge(): Promise<void>;
 	close(): Promise<void>;
 }
 

@@ -1,59 +1,59 @@
+import { hash } from "node:crypto";
 import {
-	type BinaryOperationNode,
-	type DialectAdapter,
-	InsertQueryNode,
-	OperatorNode,
-	PostgresAdapter,
+	HandleEmptyInListsPlugin,
+	Kysely,
 	PostgresDialect,
-	PostgresQueryCompiler,
-	PrimitiveValueListNode,
-	type QueryCompiler,
-	type ValuesNode,
+	type PostgresPoolClient,
+	replaceWithNoncontingentExpression,
 } from "kysely";
-import { slotIn } from "./prepared";
+import pg from "pg";
+import { DatabaseUnavailable, type Sql, StorageFull } from "./engine";
 
-// Prepared queries are kept by adapter, so the pool and every transaction share one.
-const ADAPTER = new PostgresAdapter();
+// A named statement stays on its connection, and those for long lists are seldom used twice.
+const MOST_NAMED_PARAMETERS = 100;
 
-class Compiler extends PostgresQueryCompiler {
-	// With a list of texts as one parameter, the statement is the same whatever the list's length.
-	// The subquery hides that length, or PostgreSQL would plan the statement again on every call.
-	protected override visitBinaryOperation(node: BinaryOperationNode): void {
-		const { leftOperand, operator, rightOperand } = node;
-		const isIn = OperatorNode.is(operator) && operator.operator === "in";
-		if (!isIn || !PrimitiveValueListNode.is(rightOperand)) return super.visitBinaryOperation(node);
-		this.visitNode(leftOperand);
-		this.append(" = any((select ");
-		this.appendValue(slotIn(rightOperand) ?? rightOperand.values);
-		this.append("::text[])::text[])");
-	}
+const DISK_FULL = "53100";
+// Lost connections, exhausted resources, shutdowns, time-outs, and a primary that is now a replica.
+const OUTAGES = /^(08|53|57|58|55P03|25P03|25006)/;
 
-	// Likewise with an insert's rows as one parameter, which is also far less to send and to bind.
-	protected override visitValues(node: ValuesNode): void {
-		const insert = this.parentNode;
-		if (!insert || !InsertQueryNode.is(insert) || !node.values.every(PrimitiveValueListNode.is)) {
-			return super.visitValues(node);
-		}
-		const columns = insert.columns!;
-		const rows = node.values.map(({ values }) =>
-			Object.fromEntries(columns.map(({ column }, index) => [column.name, values[index]])),
-		);
-		this.append("select ");
-		this.compileList(columns);
-		this.append(" from json_populate_recordset(null::");
-		this.visitNode(insert.into!);
-		this.append(", ");
-		this.appendValue(slotIn(node.values[0])?.asJson() ?? JSON.stringify(rows));
-		this.append(")");
-	}
+export function outage(error: unknown): DatabaseUnavailable {
+	const { message, code } = error as NodeJS.ErrnoException;
+	return new DatabaseUnavailable(`PostgreSQL is unavailable: ${message || code}`, { cause: error });
 }
 
-export class Dialect extends PostgresDialect {
-	override createAdapter(): DialectAdapter {
-		return ADAPTER;
+/** PostgreSQL parses and plans a named statement once for each connection. */
+function statementName(text: string, values: unknown[]): string | undefined {
+	const worthKeeping = values.length > 0 && values.length <= MOST_NAMED_PARAMETERS;
+	return worthKeeping ? hash("sha256", text, "base64url") : undefined;
+}
+
+async function connect(pool: pg.Pool): Promise<PostgresPoolClient> {
+	const client = await pool.connect().catch((error) => Promise.reject(outage(error)));
+	let lost: DatabaseUnavailable | undefined;
+
+	async function query(text: string, values: unknown[]): Promise<pg.QueryResult> {
+		// On a silent connection, the rollback would otherwise wait out a time limit of its own.
+		if (lost) throw lost;
+		try {
+			return await client.query({ name: statementName(text, values), text, values });
+		} catch (error) {
+			if (!(error instanceof pg.DatabaseError)) throw (lost = outage(error));
+			if (error.code === DISK_FULL) throw new StorageFull("The disk is full.", { cause: error });
+			throw OUTAGES.test(error.code ?? "") ? outage(error) : error;
+		}
 	}
 
-	override createQueryCompiler(): QueryCompiler {
-		return new Compiler();
-	}
+	return {
+		// Kysely's type also covers cursors, which are used only where a dialect is given one.
+		query: query as unknown as PostgresPoolClient["query"],
+		release: (discard) => client.release(lost ?? discard),
+	};
+}
+
+export function kyselyOn(pool: pg.Pool): Sql {
+	return new Kysely({
+		dialect: new PostgresDialect({ pool: { connect: () => connect(pool), end: () => pool.end() } }),
+		// SQLite takes `in ()`, and PostgreSQL does not.
+		plugins: [new HandleEmptyInListsPlugin({ strategy: replaceWithNoncontingentExpression })],
+	});
 }

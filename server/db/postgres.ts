@@ -1,135 +1,100 @@
-import { Kysely, type PostgresPool, sql } from "kysely";
+import { sql } from "kysely";
 import pg from "pg";
-import {
-	DatabaseUnavailable,
-	type Engine,
-	type Sql,
-	type Step,
-	StorageFull,
-	type Together,
-} from "./engine";
-import { Dialect } from "./postgres-dialect";
+import type { Engine } from "./engine";
+import { kyselyOn, outage } from "./postgres-dialect";
 import { relaySignals } from "./postgres-signals";
-import type { Tables } from "./tables";
 
 const SCHEMA_LOCK = 0x6775657374;
-// A named statement stays on each connection for good, so only so many are named.
-const MOST_NAMED_STATEMENTS = 500;
-
 const UNIQUE_VIOLATION = "23505";
 const DEADLOCK = "40P01";
-const DISK_FULL = "53100";
-// Lost connections, exhausted resources, shutdowns, and a primary that has become a replica.
-const OUTAGES = /^(08|53|57|58|25006)/;
 
-function outage(error: unknown): DatabaseUnavailable {
-	const { message, code } = error as NodeJS.ErrnoException;
-	return new DatabaseUnavailable(`PostgreSQL is unavailable: ${message || code}`, { cause: error });
+// Each limit outlasts the one before. So a lost instance's locks are freed before anyone gives up
+// on them, and a request that waits for a connection and then for an answer fails within the app's
+// 15 seconds. They are set by a query, since a session pooler refuses them as start-up parameters.
+const TIME_LIMITS = `
+	set idle_in_transaction_session_timeout = '5s';
+	set lock_timeout = '6s';
+	set statement_timeout = '7s'`;
+const ANSWER_TIMEOUT_MS = 8000;
+const CONNECT_TIMEOUT_MS = 6000;
+
+function openPool(config: pg.PoolConfig): pg.Pool {
+	// The query that meets a broken connection reports it; unheard, these would end the process.
+	return new pg.Pool(config)
+		.on("error", () => {})
+		.on("connect", (client) => client.on("error", () => {}));
 }
 
-function translate(error: unknown): unknown {
-	if (!(error instanceof pg.DatabaseError)) return outage(error);
-	if (error.code === DISK_FULL) return new StorageFull("The disk is full.", { cause: error });
-	return OUTAGES.test(error.code ?? "") ? outage(error) : error;
+/** Whether each of two clients stays with a server process of its own from one query to the next. */
+async function keepsSessions(pool: pg.Pool): Promise<boolean> {
+	const clients: pg.PoolClient[] = [];
+	try {
+		clients.push(await pool.connect());
+		clients.push(await pool.connect());
+		const seen = [new Set<number>(), new Set<number>()] as const;
+		for (const turn of [0, 0, 1, 1, 0, 1, 0] as const) {
+			seen[turn].add((await clients[turn]!.query("select pg_backend_pid() as id")).rows[0].id);
+		}
+		return new Set([...seen[0], ...seen[1]]).size === 2 && seen.every(({ size }) => size === 1);
+	} catch (error) {
+		throw outage(error);
+	} finally {
+		clients.forEach((client) => client.release());
+	}
 }
 
-/** As much of a client as Kysely uses here. Its own type also asks for cursors. */
-interface Connection {
-	query(text: string, values: unknown[]): Promise<pg.QueryResult>;
-	release(discard?: boolean): void;
-}
-
-function kyselyOn(connect: () => Promise<Connection>): Sql {
-	const pool = { connect, end: async () => {} } as unknown as PostgresPool;
-	return new Kysely<Tables>({ dialect: new Dialect({ pool }) });
-}
-
-// The steps' queries leave in one write, and PostgreSQL runs them in that order.
-const together = (async (...steps: Step[]) => {
-	const results = steps.map((step) => step());
-	// After one fails, the rest only report that the transaction is aborted.
-	const failure = (await Promise.allSettled(results)).find(
-		(result) => result.status === "rejected",
-	);
-	if (failure) throw failure.reason;
-	return Promise.all(results);
-}) as Together;
-
-export function openPostgres(url: string): Engine {
+export async function openPostgres(url: string): Promise<Engine> {
 	const config: pg.PoolConfig = {
 		connectionString: url,
 		application_name: "guest-pass",
-		connectionTimeoutMillis: 5000,
-		idleTimeoutMillis: 300_000,
+		connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
 		keepAlive: true,
+		keepAliveInitialDelayMillis: 10_000,
 		types: {
 			getTypeParser: (oid, format) =>
 				oid === pg.types.builtins.INT8 ? Number : pg.types.getTypeParser(oid, format),
 		},
 	};
-	const pool = new pg.Pool({ ...config, pipeline: true });
-	// The query that meets a broken connection reports it; unheard, these would end the process.
-	pool.on("error", () => {});
-	pool.on("connect", (client) => client.on("error", () => {}));
-
-	const names = new Map<string, string>();
-	function nameOf(text: string, values: readonly unknown[]): string | undefined {
-		if (values.length > 0 && !names.has(text) && names.size < MOST_NAMED_STATEMENTS) {
-			names.set(text, `s${names.size}`);
+	const maintenancePool = openPool({ ...config, idleTimeoutMillis: 1000 });
+	try {
+		if (!(await keepsSessions(maintenancePool))) {
+			throw new Error(
+				"DATABASE_URL leads to a pooler in transaction or statement mode, which loses prepared statements, time limits and LISTEN. Connect to PostgreSQL directly, or use session mode.",
+			);
 		}
-		return names.get(text);
+	} catch (error) {
+		await maintenancePool.end();
+		throw error;
 	}
 
-	async function connect(): Promise<Connection> {
-		const client = await pool.connect().catch((error) => Promise.reject(outage(error)));
-		const { stream } = client.connection;
-		return {
-			query(text, values) {
-				stream.cork();
-				process.nextTick(() => stream.uncork());
-				return client
-					.query({ name: nameOf(text, values), text, values })
-					.catch((error) => Promise.reject(translate(error)));
-			},
-			release: (discard) => client.release(discard),
-		};
-	}
-
-	// Kysely's own transactions send a query only once the one before it is answered.
-	async function transaction<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
-		const { query, release } = await connect();
-		let unfinished = false;
-		try {
-			await query("begin", []);
-			const result = await work(kyselyOn(async () => ({ query, release() {} })));
-			await query("commit", []);
-			return result;
-		} catch (error) {
-			await query("rollback", []).catch(() => (unfinished = true));
-			throw error;
-		} finally {
-			release(unfinished);
-		}
-	}
-
-	const relay = relaySignals(config);
+	const pool = openPool({
+		...config,
+		query_timeout: ANSWER_TIMEOUT_MS,
+		idleTimeoutMillis: 300_000,
+		// A new connection starts without the named statements that the old one gathered.
+		maxLifetimeSeconds: 3600,
+		onConnect: (client) => client.query(TIME_LIMITS),
+	});
+	const relay = relaySignals({ ...config, query_timeout: ANSWER_TIMEOUT_MS });
 
 	return {
-		sql: kyselyOn(connect),
-		transaction,
-		together,
+		sql: kyselyOn(pool),
+		maintenance: kyselyOn(maintenancePool),
 		signals: relay.signals,
 		textType: sql`text collate "C"`,
 		async lockSchema(transaction) {
+			// An instance that is lost while it holds this lock must not keep the others from starting.
+			await sql`set local idle_in_transaction_session_timeout = '60s'`.execute(transaction);
 			await sql`select pg_advisory_xact_lock(${sql.lit(SCHEMA_LOCK)})`.execute(transaction);
 		},
 		lostRace: (error) =>
 			error instanceof pg.DatabaseError &&
 			(error.code === UNIQUE_VIOLATION || error.code === DEADLOCK),
-		dropOldCopies: async () => {},
+		// PostgreSQL's files belong to its own server, which vacuums them.
+		schedulePurge: async () => {},
+		purge: async () => {},
 		async close() {
-			await relay.close();
-			await pool.end();
+			await Promise.all([relay.close(), pool.end(), maintenancePool.end()]);
 		},
 	};
 }

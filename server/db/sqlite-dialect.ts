@@ -1,83 +1,124 @@
-import type BetterSqlite from "better-sqlite3";
+import { setTimeout as sleep } from "node:timers/promises";
+import BetterSqlite from "better-sqlite3";
 import {
 	CompiledQuery,
 	type DatabaseConnection,
-	type InsertQueryNode,
-	type PrimitiveValueListNode,
-	type QueryCompiler,
-	type SelectModifierNode,
+	Kysely,
+	type KyselyPlugin,
 	type SqliteDatabase,
 	SqliteDialect,
 	SqliteDriver,
-	SqliteQueryCompiler,
+	type SqliteStatement,
 	type TransactionSettings,
-	type ValuesNode,
 } from "kysely";
-import { slotIn } from "./prepared";
+import { LRUCache } from "lru-cache";
+import { DatabaseUnavailable, type Sql, StorageFull } from "./engine";
 
-class Compiler extends SqliteQueryCompiler {
-	// Row locks are dropped: a transaction here already holds the only write lock.
-	protected override visitSelectModifier(node: SelectModifierNode): void {
-		if (node.modifier === "Distinct") super.visitSelectModifier(node);
-	}
+// Within the app's 15 seconds.
+const LOCK_TIMEOUT_MS = 12_000;
+const LOCK_RETRY_MS = 20;
 
-	// A prepared list, or list of rows, is one JSON parameter, so that its length can vary.
-	protected override visitPrimitiveValueList(node: PrimitiveValueListNode): void {
-		const slot = slotIn(node);
-		if (!slot) return super.visitPrimitiveValueList(node);
-		this.append("(select value from json_each(");
-		this.appendValue(slot.asJson());
-		this.append("))");
-	}
+type Row = Record<string, unknown>;
 
-	protected override visitValues(node: ValuesNode): void {
-		const slot = slotIn(node.values[0]);
-		if (!slot) return super.visitValues(node);
-		const { columns } = this.parentNode as InsertQueryNode;
-		this.append(`select ${columns!.map(({ column }) => `value ->> '$.${column.name}'`)}`);
-		this.append(" from jsonb_each(");
-		this.appendValue(slot.asJson());
-		// Without a WHERE, SQLite would read an ON CONFLICT that follows as the ON of a join.
-		this.append(") where true");
+/** Another connection holds a lock that this statement needs. */
+class Locked extends DatabaseUnavailable {}
+
+export function codeOf(error: unknown): string {
+	return error instanceof BetterSqlite.SqliteError ? error.code : "";
+}
+
+function translating<Result>(call: () => Result): Result {
+	try {
+		return call();
+	} catch (cause) {
+		const code = codeOf(cause);
+		if (code === "SQLITE_FULL") throw new StorageFull("The disk is full.", { cause });
+		if (code.startsWith("SQLITE_BUSY")) throw new Locked("SQLite's file is locked.", { cause });
+		if (!code.startsWith("SQLITE_IOERR")) throw cause;
+		throw new DatabaseUnavailable(`SQLite reports ${code}.`, { cause });
 	}
 }
 
-class Driver extends SqliteDriver {
-	constructor(
-		private readonly file: BetterSqlite.Database,
-		database: SqliteDatabase,
-	) {
+/** Prepares a statement, and carries booleans in and out, since SQLite has only 0 and 1. */
+function prepare(file: BetterSqlite.Database, text: string): SqliteStatement {
+	const statement = translating(() => file.prepare<unknown[], Row>(text));
+	const columns = statement.reader ? statement.columns() : [];
+	const booleans = columns.filter(({ type }) => type === "boolean").map(({ name }) => name);
+	const read = (row: Row): Row => {
+		for (const name of booleans) if (row[name] !== null) row[name] = row[name] === 1;
+		return row;
+	};
+	const bind = (values: readonly unknown[]): unknown[] =>
+		values.map((value) => (typeof value === "boolean" ? Number(value) : value));
+	const all = (values: readonly unknown[]): Row[] =>
+		translating(() => statement.all(bind(values)).map(read));
+	return {
+		reader: statement.reader,
+		all,
+		iterate: (values) => all(values).values(),
+		run: (values) => translating(() => statement.run(bind(values))),
+	};
+}
+
+/** Kysely's driver, for a file that other threads and processes also write to. */
+class SharedFileDriver extends SqliteDriver {
+	constructor(private readonly database: SqliteDatabase) {
 		super({ database });
 	}
 
-	// A plain BEGIN fails at its first write, without waiting, if another process has written.
+	// SQLite's own way of waiting for a lock blocks the thread. Here, reads go on meanwhile.
+	override async acquireConnection(): Promise<DatabaseConnection> {
+		const connection = await super.acquireConnection();
+		return {
+			streamQuery: (query) => connection.streamQuery(query),
+			executeQuery: async (query) => {
+				const deadline = performance.now() + LOCK_TIMEOUT_MS;
+				for (;;) {
+					try {
+						return await connection.executeQuery(query);
+					} catch (error) {
+						const canWait = error instanceof Locked && !this.database.inTransaction;
+						if (!canWait || performance.now() > deadline) throw error;
+					}
+					await super.releaseConnection();
+					await sleep(LOCK_RETRY_MS);
+					await super.acquireConnection();
+				}
+			},
+		};
+	}
+
+	// After a plain BEGIN, the first write fails for good if another process has written since.
 	override async beginTransaction(
 		connection: DatabaseConnection,
 		settings?: TransactionSettings,
 	): Promise<void> {
-		const begin = settings?.accessMode === "read only" ? "begin" : "begin immediate";
-		await connection.executeQuery(CompiledQuery.raw(begin));
-	}
-
-	// On a full disk SQLite has rolled back by itself, and a second try would hide the cause.
-	override async rollbackTransaction(connection: DatabaseConnection): Promise<void> {
-		if (this.file.inTransaction) await super.rollbackTransaction(connection);
+		if (settings?.accessMode === "read only") return super.beginTransaction(connection);
+		await connection.executeQuery(CompiledQuery.raw("begin immediate"));
 	}
 }
 
-export class Dialect extends SqliteDialect {
-	constructor(
-		private readonly file: BetterSqlite.Database,
-		private readonly database: SqliteDatabase,
-	) {
-		super({ database });
-	}
+// SQLite has no FOR UPDATE, and needs none: a transaction already holds the only write lock.
+const withoutRowLocks: KyselyPlugin = {
+	transformQuery: ({ node }) =>
+		node.kind === "SelectQueryNode" && node.endModifiers ? { ...node, endModifiers: [] } : node,
+	transformResult: async ({ result }) => result,
+};
 
-	override createDriver(): Driver {
-		return new Driver(this.file, this.database);
+export function kyselyOn(file: BetterSqlite.Database): Sql {
+	const statements = new LRUCache<string, SqliteStatement>({
+		max: 500,
+		memoMethod: (text) => prepare(file, text),
+	});
+	const database: SqliteDatabase = {
+		prepare: (text) => statements.memo(text),
+		close: () => file.close(),
+		get inTransaction() {
+			return file.inTransaction;
+		},
+	};
+	class Dialect extends SqliteDialect {
+		override createDriver = (): SharedFileDriver => new SharedFileDriver(database);
 	}
-
-	override createQueryCompiler(): QueryCompiler {
-		return new Compiler();
-	}
+	return new Kysely({ dialect: new Dialect({ database }), plugins: [withoutRowLocks] });
 }

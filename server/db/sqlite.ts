@@ -1,58 +1,20 @@
-import { closeSync, mkdirSync, openSync } from "node:fs";
+import { once } from "node:events";
+import { closeSync, existsSync, mkdirSync, openSync } from "node:fs";
 import { dirname } from "node:path";
+import { Worker } from "node:worker_threads";
 import BetterSqlite from "better-sqlite3";
-import { Kysely, sql, type SqliteDatabase, type SqliteStatement } from "kysely";
-import { LRUCache } from "lru-cache";
-import { DatabaseUnavailable, type Engine, type Step, StorageFull, type Together } from "./engine";
+import { sql } from "kysely";
+import type { Engine, Sql } from "./engine";
 import { Signals } from "./signals";
-import { Checkpoints } from "./sqlite-checkpoints";
-import { Dialect } from "./sqlite-dialect";
-import type { Tables } from "./tables";
+import { codeOf, kyselyOn } from "./sqlite-dialect";
 
 export const IN_MEMORY = ":memory:";
 const WATCH_MS = 250;
 // A pass changes a dozen scattered pages, each written whole, so these are half the usual size.
 const PAGE_BYTES = 2048;
-// Under steady writes the background never quite catches up, so at this size a commit finishes off.
-const MOST_LOG_BYTES = 128 * 2 ** 20;
 const WAL_SWITCH_WAIT_MS = 5000;
-
-type Row = Record<string, unknown>;
-
-function codeOf(error: unknown): string {
-	return error instanceof BetterSqlite.SqliteError ? error.code : "";
-}
-
-function translate(error: unknown): unknown {
-	const code = codeOf(error);
-	if (code === "SQLITE_FULL") return new StorageFull("The disk is full.", { cause: error });
-	if (!/^SQLITE_(BUSY|IOERR)/.test(code)) return error;
-	return new DatabaseUnavailable(`SQLite reports ${code}.`, { cause: error });
-}
-
-/** Prepares a statement, and carries booleans in and out, since SQLite has only 0 and 1. */
-function prepare(file: BetterSqlite.Database, text: string): SqliteStatement {
-	const statement = file.prepare<unknown[], Row>(text);
-	const columns = statement.reader ? statement.columns() : [];
-	const booleans = columns.filter(({ type }) => type === "boolean").map(({ name }) => name);
-	const read = (row: Row): Row => {
-		for (const name of booleans) if (row[name] !== null) row[name] = row[name] === 1;
-		return row;
-	};
-	const call = <Result>(values: readonly unknown[], run: (bound: unknown[]) => Result): Result => {
-		try {
-			return run(values.map((value) => (typeof value === "boolean" ? Number(value) : value)));
-		} catch (error) {
-			throw translate(error);
-		}
-	};
-	return {
-		reader: statement.reader,
-		all: (values) => call(values, (bound) => statement.all(bound).map(read)),
-		run: (values) => call(values, (bound) => statement.run(bound)),
-		iterate: (values) => call(values, (bound) => statement.all(bound).map(read).values()),
-	};
-}
+// The build puts this file beside the bundled server too.
+const PURGE_WORKER = new URL("sqlite-purge.js", import.meta.url);
 
 // SQLite does not wait for this lock, which processes that open a new file together all want.
 function switchToWal(file: BetterSqlite.Database): void {
@@ -67,7 +29,7 @@ function switchToWal(file: BetterSqlite.Database): void {
 }
 
 function openFile(path: string): BetterSqlite.Database {
-	if (path !== IN_MEMORY) {
+	if (path !== IN_MEMORY && !existsSync(path)) {
 		mkdirSync(dirname(path), { recursive: true, mode: 0o700 });
 		// SQLite gives its other files the mode of this one.
 		closeSync(openSync(path, "a", 0o600));
@@ -80,74 +42,49 @@ function openFile(path: string): BetterSqlite.Database {
 	file.pragma("secure_delete = ON");
 	// An insert of several rows keeps an undo journal, which would otherwise spill to a file.
 	file.pragma("temp_store = MEMORY");
-	file.pragma(`wal_autocheckpoint = ${MOST_LOG_BYTES / PAGE_BYTES}`);
+	// The driver waits for locks instead.
+	file.pragma("busy_timeout = 0");
 	return file;
 }
 
-// Strictly in turn: after some failures SQLite has rolled back, and a later step would commit alone.
-const together = (async (...steps: Step[]) => {
-	const results: unknown[] = [];
-	for (const step of steps) results.push(await step());
-	return results;
-}) as Together;
-
-/** Tells whether a query's answer differs from the last time. */
-function changeWatcher(file: BetterSqlite.Database, text: string): () => boolean {
-	const query = file.prepare(text).pluck();
-	let seen = query.get();
-	return () => {
-		const before = seen;
-		seen = query.get();
-		return seen !== before;
-	};
+/** Erasures that await a purge are counted in the file's header, so a restart forgets none. */
+async function countErasures(db: Sql): Promise<number> {
+	const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
+	return rows[0]!.user_version;
 }
 
 export function openSqlite(path: string): Engine {
 	const file = openFile(path);
-	const statements = new LRUCache<string, SqliteStatement>({
-		max: 400,
-		memoMethod: (text) => prepare(file, text),
-	});
-	const database: SqliteDatabase = {
-		prepare: (text) => statements.memo(text),
-		close: () => file.close(),
-	};
-	const kysely = new Kysely<Tables>({ dialect: new Dialect(file, database) });
-
+	const kysely = kyselyOn(file);
 	const signals = new Signals();
-	const checkpoints = new Checkpoints(path);
+
 	// A command run beside the server cannot signal it, but its commits change the data version.
-	const othersWrote = changeWatcher(file, "pragma data_version");
-	const weWrote = changeWatcher(file, "select total_changes()");
-	const watch = setInterval(() => {
-		if (othersWrote()) signals.wake();
-		if (!file.memory && !file.inTransaction && weWrote()) checkpoints.start();
-	}, WATCH_MS).unref();
+	let seenVersion = file.pragma("data_version", { simple: true });
+	async function wakeIfOthersWrote(): Promise<void> {
+		const { rows } = await sql<{ data_version: number }>`pragma data_version`.execute(kysely);
+		if (rows[0]!.data_version !== seenVersion) signals.wake();
+		seenVersion = rows[0]!.data_version;
+	}
+	// Requests report an outage; here there is only waiting for its end.
+	const watch = setInterval(() => wakeIfOthersWrote().catch(() => {}), WATCH_MS).unref();
 
 	return {
 		sql: kysely,
-		transaction: (work) => kysely.transaction().execute(work),
-		together,
+		maintenance: kysely,
 		signals,
 		textType: sql`text`,
 		lockSchema: async () => {},
 		lostRace: (error) => /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)/.test(codeOf(error)),
-		async dropOldCopies() {
-			await kysely.connection().execute(async () => {
-				await checkpoints.finished();
-				// Waiting for a backup to finish reading would stall every request.
-				const timeout = file.pragma("busy_timeout", { simple: true });
-				file.pragma("busy_timeout = 0");
-				try {
-					file.pragma("wal_checkpoint(TRUNCATE)");
-				} finally {
-					file.pragma(`busy_timeout = ${timeout}`);
-				}
-			});
+		async schedulePurge(transaction) {
+			const count = (await countErasures(transaction)) + 1;
+			await sql`pragma user_version = ${sql.lit(count)}`.execute(transaction);
+		},
+		async purge() {
+			if (file.memory || (await countErasures(kysely)) === 0) return;
+			await once(new Worker(PURGE_WORKER, { workerData: path }), "exit");
 		},
 		async close() {
 			clearInterval(watch);
-			await checkpoints.close();
 			await kysely.destroy();
 			file.close();
 		},

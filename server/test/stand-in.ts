@@ -16,6 +16,8 @@ interface Options {
 	webRoot?: string;
 	/** Settings, as in the environment. SMTP_URL or TEXT_CHANNEL_URL turns the recorders off. */
 	env?: Record<string, string>;
+	/** A database that the caller made and drops, in place of an empty one. */
+	database?: string;
 }
 
 export function tokenOf(link: string): string {
@@ -26,7 +28,7 @@ export function tokenOf(link: string): string {
  * The real server on loopback and an empty database, with a clock that tests set, and with texts
  * and mail recorded in place of being sent.
  */
-export async function startStandIn({ now, webRoot, env = {} }: Options = {}) {
+export async function startStandIn({ now, webRoot, env = {}, database: location }: Options = {}) {
 	let offsetMs = now ? Date.parse(now) - Date.now() : 0;
 	const clients: Client[] = [];
 	const clock = {
@@ -58,7 +60,7 @@ export async function startStandIn({ now, webRoot, env = {} }: Options = {}) {
 	/** The next codes to be drawn, before random ones. */
 	const nextCodes: string[] = [];
 	const logs: string[] = [];
-	const database = await createTestDatabase();
+	const database = location ? { location, drop: async () => {} } : await createTestDatabase();
 	const settings = { ...readSettings({ PORT: "0", ...env }), database: database.location };
 	const service = await startService(settings, {
 		clock: clock.now,
