@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { type FieldError, isFieldErrorCode } from "./errors";
+import { type FieldError, type FieldErrorCode, isFieldErrorCode } from "./errors";
 import { cleanName, countCodePoints } from "./names";
 
 export const PASSWORD_LENGTH = { min: 8, max: 128 } as const;
@@ -23,16 +23,35 @@ function withinLength(bounds: Bounds): z.core.$ZodCheck<string> {
 	});
 }
 
+// Cleaning drops spaces and marks, so typed text may be longer than its limit, but not endlessly.
+const TYPED_PER_STORED = 8;
+
+/** Refuses far too long a text before it is normalised, which can take quadratic time. */
+function typedText(max: number, code: FieldErrorCode = "too_long"): z.ZodString {
+	return z.string().refine((typed) => typed.length <= max * TYPED_PER_STORED, {
+		error: code,
+		params: { limit: max },
+		abort: true,
+	});
+}
+
 /** A required line of text, cleaned as names are. */
 export function lineOfText(max: number): z.ZodString {
-	return z
-		.string()
+	return typedText(max)
 		.overwrite(cleanName)
 		.check(withinLength({ min: 1, max }));
 }
 
-export const emailField = z
-	.string()
+/** A line of text that may be left out. An empty one reads as null. */
+export function optionalLine(max: number): z.ZodNullable<z.ZodString> {
+	return typedText(max)
+		.overwrite(cleanName)
+		.check(withinLength({ min: 0, max }))
+		.nullable()
+		.overwrite((line) => line || null);
+}
+
+export const emailField = typedText(254, "email_invalid")
 	.overwrite((typed) => cleanName(typed).toLowerCase())
 	.max(254, { error: "email_invalid", abort: true })
 	// One address only: nothing that a mail header would read as a list, a name or a comment.
@@ -41,14 +60,18 @@ export const emailField = z
 		"email_invalid",
 	);
 
+const deviceToken = z.string().optional().describe("From an earlier sign-in on this device");
+
 export const signInSchema = z.object({
 	email: emailField,
-	password: z.string().min(1, "password_required"),
+	password: typedText(PASSWORD_LENGTH.max).min(1, "password_required"),
+	deviceToken,
 });
 
 export const setPasswordSchema = z.object({
 	token: z.string(),
 	password: z.string().check(withinLength(PASSWORD_LENGTH)),
+	deviceToken,
 });
 
 export const forgotPasswordSchema = z.object({ email: emailField });

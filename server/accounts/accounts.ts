@@ -50,6 +50,11 @@ export function newAccount(
 		searchKey: personSearchKey(person),
 		status: "invited",
 		locale: "en",
+		localeChosen: false,
+		mailUpdates: true,
+		mailArrivals: false,
+		mailRequests: true,
+		revision: 0,
 		passwordHash: null,
 		signInEra: 0,
 		closedAt: null,
@@ -108,13 +113,24 @@ export async function lockOwnAccount(
 	return account;
 }
 
-export async function updateAccount(
+/** Saves changes to an account, and tells its open apps to read it again. */
+export function updateAccount(
 	tx: Transaction,
-	account: AccountRow,
+	{ id }: Pick<AccountRow, "id">,
 	changes: Partial<AccountRow>,
 ): Promise<AccountRow> {
-	await tx.sql.updateTable("accounts").set(changes).where("id", "=", account.id).execute();
-	return { ...account, ...changes };
+	tx.signal(id);
+	return tx.sql
+		.updateTable("accounts")
+		.set((eb) => ({ ...changes, revision: eb("revision", "+", 1) }))
+		.where("id", "=", id)
+		.returningAll()
+		.executeTakeFirstOrThrow();
+}
+
+/** For a change to what is kept beside an account, such as its saved guests. */
+export async function raiseAccountRevision(tx: Transaction, id: string): Promise<void> {
+	await updateAccount(tx, { id }, {});
 }
 
 export function statusWhenOpen({ passwordHash }: AccountRow): AccountStatus {

@@ -1,46 +1,72 @@
 import type { FastifyRequest } from "fastify";
 import { batched } from "../core/batching";
 import { instant } from "../core/clock";
-import type { Caller, Context } from "../core/context";
+import type { Account, Caller, Context } from "../core/context";
 import { Problem, unauthorized } from "../core/problem";
 import { digest } from "../core/secrets";
-import { prepared } from "../db/prepared";
 import type { Access } from "../http/api";
 
-const findTokens = prepared((sql, { hashes }: { hashes: string[] }) =>
-	sql
-		.selectFrom("tokens as t")
-		.innerJoin("accounts as a", "a.id", "t.accountId")
-		.innerJoin("communities as c", "c.id", "a.communityId")
-		.select(["t.accessHash", "t.accessExpiresAt"])
-		.select([
-			"a.id",
-			"a.communityId",
-			"a.role",
-			"a.displayName",
-			"a.email",
-			"a.unit",
-			"a.status",
-			"a.locale",
-		])
-		.select(["c.name", "c.securityPhone", "c.timezone", "c.country", "c.maxPassDays"])
-		.where("t.accessHash", "in", hashes)
-		.whereRef("t.signInEra", "=", "a.signInEra"),
-);
-
 const findCaller = batched<string, Caller | undefined>(async ({ db, clock }, hashes) => {
-	const rows = await findTokens(db.sql, { hashes });
-	const now = instant(clock());
-	return hashes.map((hash) => {
-		const row = rows.find(({ accessHash }) => accessHash === hash);
-		if (!row || row.accessExpiresAt <= now || row.status !== "active") return undefined;
-		const { id, communityId, role, displayName, email, unit, status, locale } = row;
-		const { name, securityPhone, timezone, country, maxPassDays } = row;
-		return {
-			account: { id, communityId, role, displayName, email, unit, status, locale },
-			community: { id: communityId, name, securityPhone, timezone, country, maxPassDays },
+	const rows = await db.sql
+		.selectFrom("tokens")
+		.innerJoin("accounts", "accounts.id", "tokens.accountId")
+		.innerJoin("communities", "communities.id", "accounts.communityId")
+		.selectAll("communities")
+		.select([
+			"accessHash",
+			"accountId",
+			"role",
+			"displayName",
+			"email",
+			"unit",
+			"locale",
+			"localeChosen",
+			"mailUpdates",
+			"mailArrivals",
+			"mailRequests",
+			"accounts.revision as accountRevision",
+		])
+		.where("accessHash", "in", hashes)
+		.where("accessExpiresAt", ">", instant(clock()))
+		.where("status", "=", "active")
+		.whereRef("tokens.signInEra", "=", "accounts.signInEra")
+		.execute();
+
+	const callers = new Map<string, Caller>();
+	for (const row of rows) {
+		const {
+			accessHash,
+			accountId,
+			role,
+			displayName,
+			email,
+			unit,
+			locale,
+			localeChosen,
+			mailUpdates,
+			mailArrivals,
+			mailRequests,
+			accountRevision,
+			...community
+		} = row;
+		const account: Account = {
+			id: accountId,
+			communityId: community.id,
+			role,
+			displayName,
+			email,
+			unit,
+			status: "active",
+			locale,
+			localeChosen,
+			mailUpdates,
+			mailArrivals,
+			mailRequests,
+			revision: accountRevision,
 		};
-	});
+		callers.set(accessHash, { account, community });
+	}
+	return hashes.map((hash) => callers.get(hash));
 });
 
 /** Who holds this token, if they have the access asked for. It is read afresh on every call. */

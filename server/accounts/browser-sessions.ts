@@ -3,7 +3,7 @@ import type { Account, Context } from "../core/context";
 import { digest, drawToken } from "../core/secrets";
 import { firstOfSignIn, type Grant } from "./tokens";
 
-// A shift is a member of staff's sign-in in a browser: one token, kept in a cookie.
+// A member of staff's sign-in in a browser is one token, kept in a cookie.
 
 export const BROWSER_SESSION_MS = 12 * HOUR_MS;
 const RENEW_EVERY_MS = 5 * MINUTE_MS;
@@ -28,7 +28,7 @@ export const grantBrowserSession: Grant<{ token: string; account: Account }> = a
 	return { token, account };
 };
 
-/** Starts the shift afresh, at most every few minutes. Tells whether the cookie needs renewing too. */
+/** Extends the session, at most every few minutes. Tells whether the cookie needs renewing too. */
 export async function renewBrowserSession({ db, clock }: Context, token: string): Promise<boolean> {
 	const expiresAt = instant(clock() + BROWSER_SESSION_MS);
 	const { numUpdatedRows } = await db.sql

@@ -131,6 +131,5 @@ export function signOut({ db }: Context, realm: Realm, refreshToken: string): Pr
 
 /** Ends a locked account's sign-ins. Their rows stay, so that a refresh can be told why. */
 export function voidSignIns(tx: Transaction, account: AccountRow): Promise<AccountRow> {
-	tx.signal(account.id);
 	return updateAccount(tx, account, { signInEra: account.signInEra + 1 });
 }

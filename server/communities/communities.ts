@@ -2,8 +2,10 @@ import {
 	cleanName,
 	type Community,
 	emailField,
+	type FieldError,
 	isCountry,
 	lineOfText,
+	optionalLine,
 	readPhoneNumber,
 } from "@guest-pass/rules";
 import * as z from "zod";
@@ -15,7 +17,9 @@ import { newId } from "../core/ids";
 import { invalid } from "../core/problem";
 import type { Sql } from "../db/engine";
 import type { CommunityRow } from "../db/tables";
+import { leavingZone } from "./calendar";
 import { addStarterPassTypes } from "./pass-types";
+import { raiseCommunityRevision } from "./revision";
 
 const DEFAULT_MAX_PASS_DAYS = 30;
 
@@ -47,7 +51,10 @@ export const communityChangesSchema = z
 		name,
 		timezone,
 		country,
-		securityPhone: z.string().nullable(),
+		securityPhone: optionalLine(100),
+		officePhone: optionalLine(100),
+		officeHours: optionalLine(200),
+		directions: optionalLine(200),
 		maxPassDays: z.int().min(1).max(3660),
 	})
 	.partial();
@@ -66,13 +73,11 @@ export function addCommunity(
 	{ officeEmail, ...details }: z.infer<typeof newCommunitySchema>,
 ): Promise<{ community: CommunityRow; link: string }> {
 	return context.db.transact(async (tx) => {
-		const community = {
-			id: newId(),
-			...details,
-			securityPhone: null,
-			maxPassDays: DEFAULT_MAX_PASS_DAYS,
-		};
-		await tx.sql.insertInto("communities").values(community).execute();
+		const community = await tx.sql
+			.insertInto("communities")
+			.values({ id: newId(), ...details, maxPassDays: DEFAULT_MAX_PASS_DAYS, revision: 0 })
+			.returningAll()
+			.executeTakeFirstOrThrow();
 		await addStarterPassTypes(tx, community.id);
 		const person = { displayName: "Office", email: officeEmail, unit: "" };
 		const office = await addAccount(
@@ -83,33 +88,39 @@ export function addCommunity(
 	});
 }
 
-function readSecurityPhone(typed: string | null, country: string): string | null {
-	if (!cleanName(typed ?? "")) return null;
-	const number = readPhoneNumber(typed ?? "", country);
-	if (!number) throw invalid([{ field: "securityPhone", code: "phone_invalid" }]);
-	return number;
+type CommunityChanges = z.infer<typeof communityChangesSchema>;
+
+function readPhones(typed: CommunityChanges, country: string): CommunityChanges {
+	const phones: CommunityChanges = {};
+	const errors: FieldError[] = [];
+	for (const field of ["securityPhone", "officePhone"] as const) {
+		if (!typed[field]) continue;
+		phones[field] = readPhoneNumber(typed[field], country);
+		if (!phones[field]) errors.push({ field, code: "phone_invalid" });
+	}
+	if (errors.length > 0) throw invalid(errors);
+	return phones;
 }
 
 export function changeCommunity(
 	{ db, clock }: Context,
-	{ community }: Caller,
-	typed: z.infer<typeof communityChangesSchema>,
+	caller: Caller,
+	typed: CommunityChanges,
 ): Promise<Community> {
 	return db.transact(async (tx) => {
-		const changes = { ...typed };
-		if (typed.securityPhone !== undefined) {
-			changes.securityPhone = readSecurityPhone(
-				typed.securityPhone,
-				typed.country ?? community.country,
-			);
-		}
+		const before = await raiseCommunityRevision(tx, caller.community.id);
+		const { timezone = before.timezone, country = before.country } = typed;
 		const changed = await tx.sql
 			.updateTable("communities")
-			.set(({ ref }) => ({ ...changes, name: changes.name ?? ref("name") }))
-			.where("id", "=", community.id)
+			.set({
+				...typed,
+				...readPhones(typed, country),
+				...(timezone !== before.timezone && leavingZone(before, clock())),
+				timezone,
+			})
+			.where("id", "=", before.id)
 			.returningAll()
 			.executeTakeFirstOrThrow();
-		tx.signal(community.id);
 		return communityView(changed, clock());
 	});
 }

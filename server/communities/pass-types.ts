@@ -1,16 +1,25 @@
-import { lineOfText, type PassType } from "@guest-pass/rules";
+import {
+	DEFAULT_PASS_TYPE_LABELS,
+	lineOfText,
+	LOCALES,
+	localPassTypeLabel,
+	nameKey,
+	type PassType,
+} from "@guest-pass/rules";
 import * as z from "zod";
 import type { Caller, Context } from "../core/context";
 import { newId } from "../core/ids";
-import { notFound } from "../core/problem";
+import { invalid, notFound } from "../core/problem";
 import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
-import { prepared } from "../db/prepared";
+import { raiseCommunityRevision } from "./revision";
+
+const { dayVisitor, houseGuest, contractor } = DEFAULT_PASS_TYPE_LABELS;
 
 const STARTER_TYPES = [
-	{ label: "Day visitor", multiDay: false, requiresApproval: false },
-	{ label: "House guest", multiDay: true, requiresApproval: false },
-	{ label: "Contractor", multiDay: true, requiresApproval: true },
+	{ label: dayVisitor, multiDay: false, requiresApproval: false },
+	{ label: houseGuest, multiDay: true, requiresApproval: false },
+	{ label: contractor, multiDay: true, requiresApproval: true },
 ];
 
 const label = lineOfText(40);
@@ -26,13 +35,34 @@ export const passTypeChangesSchema = z
 	.object({ label, multiDay: z.boolean(), requiresApproval: z.boolean(), active: z.boolean() })
 	.partial();
 
-const findTypes = prepared((sql, { communityIds }: { communityIds: string[] }) =>
-	sql.selectFrom("passTypes").selectAll().where("communityId", "in", communityIds).orderBy("id"),
-);
-
 /** Active and retired types alike, oldest first. */
 export function listPassTypes(sql: Sql, communityIds: string[]): Promise<PassType[]> {
-	return findTypes(sql, { communityIds });
+	return sql
+		.selectFrom("passTypes")
+		.selectAll()
+		.where("communityId", "in", communityIds)
+		.orderBy("id")
+		.execute();
+}
+
+export function readPassType(sql: Sql, communityId: string, id: string): Promise<PassType> {
+	return sql
+		.selectFrom("passTypes")
+		.selectAll()
+		.where("id", "=", id)
+		.where("communityId", "=", communityId)
+		.executeTakeFirstOrThrow(notFound);
+}
+
+/** The types that a resident may choose, in their language. */
+export async function listOfferedPassTypes(
+	{ db }: Context,
+	{ account, community }: Caller,
+): Promise<PassType[]> {
+	const types = await listPassTypes(db.sql, [community.id]);
+	return types
+		.filter(({ active }) => active)
+		.map((type) => ({ ...type, label: localPassTypeLabel(type.label, account.locale) }));
 }
 
 export async function addStarterPassTypes(tx: Transaction, communityId: string): Promise<void> {
@@ -40,14 +70,35 @@ export async function addStarterPassTypes(tx: Transaction, communityId: string):
 	await tx.sql.insertInto("passTypes").values(types).execute();
 }
 
-export async function addPassType(
+function readAlike(one: string, other: string): boolean {
+	return LOCALES.some(
+		(locale) =>
+			nameKey(localPassTypeLabel(one, locale)) === nameKey(localPassTypeLabel(other, locale)),
+	);
+}
+
+/** Residents choose a type by its label alone. The community must be locked. */
+async function requireDistinctLabel(tx: Transaction, type: PassType): Promise<void> {
+	if (!type.active) return;
+	const types = await listPassTypes(tx.sql, [type.communityId]);
+	if (
+		types.some(({ id, active, label }) => id !== type.id && active && readAlike(label, type.label))
+	)
+		throw invalid([{ field: "label", code: "label_taken" }]);
+}
+
+export function addPassType(
 	{ db }: Context,
 	{ community }: Caller,
 	details: z.infer<typeof newPassTypeSchema>,
 ): Promise<PassType> {
-	const type = { id: newId(), communityId: community.id, ...details };
-	await db.sql.insertInto("passTypes").values(type).execute();
-	return type;
+	return db.transact(async (tx) => {
+		await raiseCommunityRevision(tx, community.id);
+		const type = { id: newId(), communityId: community.id, ...details };
+		await requireDistinctLabel(tx, type);
+		await tx.sql.insertInto("passTypes").values(type).execute();
+		return type;
+	});
 }
 
 export function changePassType(
@@ -56,15 +107,17 @@ export function changePassType(
 	id: string,
 	changes: z.infer<typeof passTypeChangesSchema>,
 ): Promise<PassType> {
-	return db.transact((tx) => {
-		// Residents' lists show the label.
-		tx.signal(community.id);
-		return tx.sql
+	return db.transact(async (tx) => {
+		await raiseCommunityRevision(tx, community.id);
+		const before = await readPassType(tx.sql, community.id, id);
+		const type = { ...before, ...changes };
+		if (type.label !== before.label || !before.active) await requireDistinctLabel(tx, type);
+		const { label, multiDay, requiresApproval, active } = type;
+		await tx.sql
 			.updateTable("passTypes")
-			.set(({ ref }) => ({ ...changes, label: changes.label ?? ref("label") }))
+			.set({ label, multiDay, requiresApproval, active })
 			.where("id", "=", id)
-			.where("communityId", "=", community.id)
-			.returningAll()
-			.executeTakeFirstOrThrow(notFound);
+			.execute();
+		return type;
 	});
 }

@@ -1,16 +1,24 @@
 import { communitySchema, passTypeSchema } from "@guest-pass/rules";
 import * as z from "zod";
 import { memberSchema, memberView } from "../accounts/members";
-import type { Context } from "../core/context";
+import { changePreferences } from "../accounts/preferences";
+import type { Caller, Context } from "../core/context";
 import { type Api, idParams } from "../http/api";
 import { changeCommunity, communityChangesSchema, communityView } from "./communities";
 import {
 	addPassType,
 	changePassType,
+	listOfferedPassTypes,
 	listPassTypes,
 	newPassTypeSchema,
 	passTypeChangesSchema,
 } from "./pass-types";
+
+const staffMeSchema = z.object({
+	member: memberSchema.extend({ mailRequests: z.boolean() }),
+	community: communitySchema,
+	canMail: z.boolean().describe("Whether the server has a mail server"),
+});
 
 export function communityRoutes(api: Api, context: Context): void {
 	const config = { access: "office" } as const;
@@ -22,23 +30,34 @@ export function communityRoutes(api: Api, context: Context): void {
 			config: { access: "resident" },
 			schema: { summary: "List the active pass types", response: passTypes },
 		},
-		async ({ caller }) =>
-			(await listPassTypes(context.db.sql, [caller.community.id])).filter(({ active }) => active),
+		({ caller }) => listOfferedPassTypes(context, caller),
 	);
+
+	const staffMe = { 200: staffMeSchema };
+	const staffMeView = ({ account, community }: Caller): z.infer<typeof staffMeSchema> => ({
+		member: { ...memberView(account), mailRequests: account.mailRequests },
+		community: communityView(community, context.clock()),
+		canMail: context.channels.mail !== null,
+	});
 
 	api.get(
 		"/staff/me",
+		{ config: { access: "gate" }, schema: { summary: "Read your own account", response: staffMe } },
+		async ({ caller }) => staffMeView(caller),
+	);
+
+	api.patch(
+		"/staff/me",
 		{
-			config: { access: "gate" },
+			config,
 			schema: {
-				summary: "Read your own account",
-				response: { 200: z.object({ member: memberSchema, community: communitySchema }) },
+				summary: "Choose whether you are mailed about waiting requests",
+				body: z.object({ mailRequests: z.boolean().optional() }),
+				response: staffMe,
 			},
 		},
-		async ({ caller }) => ({
-			member: memberView(caller.account),
-			community: communityView(caller.community, context.clock()),
-		}),
+		async ({ caller, body }) =>
+			staffMeView({ ...caller, account: await changePreferences(context, caller, body) }),
 	);
 
 	api.get(

@@ -42,7 +42,19 @@ export interface Context {
 
 export type Account = Pick<
 	AccountRow,
-	"id" | "communityId" | "role" | "displayName" | "email" | "unit" | "status" | "locale"
+	| "id"
+	| "communityId"
+	| "role"
+	| "displayName"
+	| "email"
+	| "unit"
+	| "status"
+	| "locale"
+	| "localeChosen"
+	| "mailUpdates"
+	| "mailArrivals"
+	| "mailRequests"
+	| "revision"
 >;
 
 /** Who is asking, as read from the database for this request. */

@@ -1,14 +1,15 @@
 import { type DeletionRequest, deletionRequestSchema, OPEN_STATUSES } from "@guest-pass/rules";
 import * as z from "zod";
-import { lockAccount, updateAccount } from "../accounts/accounts";
+import { lockAccount, raiseAccountRevision, updateAccount } from "../accounts/accounts";
 import { deactivate } from "../accounts/deactivation";
 import { emailSubject } from "../accounts/sign-in";
 import { instant } from "../core/clock";
 import { type Caller, type Context, todayIn } from "../core/context";
 import { newId } from "../core/ids";
 import { forgetCounts } from "../core/limits";
-import { notFound } from "../core/problem";
+import { notFound, unauthorized } from "../core/problem";
 import type { Transaction } from "../db/database";
+import type { Sql } from "../db/engine";
 import { newestFirst, type Page, type PageRequest, readPage } from "../db/paging";
 import type { AccountRow } from "../db/tables";
 import { selectPasses } from "../passes/store";
@@ -21,17 +22,32 @@ export const namedRequestSchema = deletionRequestSchema.extend({
 });
 export type NamedRequest = z.infer<typeof namedRequestSchema>;
 
+export function findOpenDeletionRequest(
+	sql: Sql,
+	residentId: string,
+): Promise<DeletionRequest | undefined> {
+	return sql
+		.selectFrom("deletionRequests")
+		.selectAll()
+		.where("residentId", "=", residentId)
+		.where("status", "=", "open")
+		.executeTakeFirst();
+}
+
+/** The office may have closed the account since this request's token was checked. */
+async function lockUnclosedAccount(tx: Transaction, id: string): Promise<void> {
+	if ((await lockAccount(tx, id)).closedAt) throw unauthorized();
+}
+
 export function requestDeletion(
 	{ db, clock }: Context,
 	{ account, community }: Caller,
 ): Promise<DeletionRequest> {
 	return db.transact(async (tx) => {
-		const earlier = await tx.sql
-			.selectFrom("deletionRequests")
-			.selectAll()
-			.where("residentId", "=", account.id)
-			.executeTakeFirst();
+		await lockUnclosedAccount(tx, account.id);
+		const earlier = await findOpenDeletionRequest(tx.sql, account.id);
 		if (earlier) return earlier;
+		await raiseAccountRevision(tx, account.id);
 		return tx.sql
 			.insertInto("deletionRequests")
 			.values({
@@ -43,6 +59,14 @@ export function requestDeletion(
 			})
 			.returningAll()
 			.executeTakeFirstOrThrow();
+	});
+}
+
+export function withdrawDeletionRequest({ db }: Context, { account }: Caller): Promise<void> {
+	return db.transact(async (tx) => {
+		await lockUnclosedAccount(tx, account.id);
+		await tx.sql.deleteFrom("deletionRequests").where("residentId", "=", account.id).execute();
+		await raiseAccountRevision(tx, account.id);
 	});
 }
 

@@ -1,16 +1,30 @@
-import { deletionRequestSchema, LOCALES, type Me, meSchema } from "@guest-pass/rules";
-import * as z from "zod";
+import { deletionRequestSchema, type Me, meChangesSchema, meSchema } from "@guest-pass/rules";
 import { residentView } from "../accounts/accounts";
+import { changePreferences } from "../accounts/preferences";
+import { clockChangesIn } from "../communities/calendar";
 import { communityView } from "../communities/communities";
 import { instant } from "../core/clock";
 import type { Caller, Context } from "../core/context";
-import type { Api } from "../http/api";
-import { requestDeletion } from "./deletion";
+import { type Api, noContent } from "../http/api";
+import { findOpenDeletionRequest, requestDeletion, withdrawDeletionRequest } from "./deletion";
 
-function meView({ account, community }: Caller, nowMs: number): Me {
+async function readMe(
+	{ db, clock, channels }: Context,
+	{ account, community }: Caller,
+): Promise<Me> {
+	const deletionRequest = await findOpenDeletionRequest(db.sql, account.id);
+	const { localeChosen, mailUpdates, mailArrivals } = account;
+	const nowMs = clock();
 	return {
-		resident: residentView(account),
-		community: communityView(community, nowMs),
+		resident: { ...residentView(account), localeChosen, mailUpdates, mailArrivals },
+		community: {
+			...communityView(community, nowMs),
+			clockChanges: clockChangesIn(community.timezone, nowMs),
+		},
+		canText: channels.text !== null,
+		canMail: channels.mail !== null,
+		deletionRequest: deletionRequest ?? null,
+		revisions: { account: account.revision, community: community.revision },
 		now: instant(nowMs),
 	};
 }
@@ -22,7 +36,7 @@ export function ownAccountRoutes(api: Api, context: Context): void {
 	api.get(
 		"/me",
 		{ config, schema: { summary: "Read your account and community", response } },
-		async ({ caller }) => meView(caller, context.clock()),
+		({ caller }) => readMe(context, caller),
 	);
 
 	api.patch(
@@ -30,19 +44,13 @@ export function ownAccountRoutes(api: Api, context: Context): void {
 		{
 			config,
 			schema: {
-				summary: "Choose the language of your texts and mail",
-				body: z.object({ locale: z.enum(LOCALES) }),
+				summary: "Choose your language, and what you are mailed about",
+				body: meChangesSchema,
 				response,
 			},
 		},
-		async ({ caller, body }) => {
-			await context.db.sql
-				.updateTable("accounts")
-				.set(body)
-				.where("id", "=", caller.account.id)
-				.execute();
-			return meView({ ...caller, account: { ...caller.account, ...body } }, context.clock());
-		},
+		async ({ caller, body }) =>
+			readMe(context, { ...caller, account: await changePreferences(context, caller, body) }),
 	);
 
 	api.post(
@@ -55,5 +63,17 @@ export function ownAccountRoutes(api: Api, context: Context): void {
 			},
 		},
 		async ({ caller }, reply) => reply.code(201).send(await requestDeletion(context, caller)),
+	);
+
+	api.delete(
+		"/deletion-requests",
+		{
+			config,
+			schema: { summary: "Withdraw your open deletion request", response: { 204: noContent } },
+		},
+		async ({ caller }, reply) => {
+			await withdrawDeletionRequest(context, caller);
+			return reply.code(204).send();
+		},
 	);
 }

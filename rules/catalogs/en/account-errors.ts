@@ -4,6 +4,7 @@ export const accountErrors = {
 		password_required: "Enter your password.",
 		password_common: "That password is too common. Choose another.",
 		password_mismatch: "The passwords don't match.",
+		label_taken: "Another type that residents can choose has this label.",
 		timezone_invalid: "Use a time zone name such as America/New_York.",
 		country_invalid: "Use a two-letter country code such as US.",
 	},

@@ -6,6 +6,7 @@ export const accountErrors: typeof en = {
 		password_required: "Escribe tu contraseña.",
 		password_common: "Esa contraseña es demasiado común. Elige otra.",
 		password_mismatch: "Las contraseñas no coinciden.",
+		label_taken: "Otro tipo que los residentes pueden elegir tiene este nombre.",
 		timezone_invalid: "Usa un nombre de zona horaria como America/Mexico_City.",
 		country_invalid: "Usa un código de país de dos letras, como MX.",
 	},

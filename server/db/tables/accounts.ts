@@ -9,9 +9,17 @@ export interface CommunityRow {
 	id: string;
 	name: string;
 	securityPhone: string | null;
+	officePhone: string | null;
+	officeHours: string | null;
+	directions: string | null;
 	timezone: string;
+	/** For a few days after a change of zone, a pass expires only once it has ended here too. */
+	formerTimezone: string | null;
+	formerTimezoneUntil: Instant | null;
 	country: string;
 	maxPassDays: number;
+	/** Rises with each change to the settings or the pass types. */
+	revision: number;
 }
 
 export interface AccountRow {
@@ -27,6 +35,16 @@ export interface AccountRow {
 	searchKey: string;
 	status: AccountStatus;
 	locale: Locale;
+	/** Whether the resident picked `locale` themselves. */
+	localeChosen: boolean;
+	/** For a resident: mail about decisions, lapsed requests and failed texts. */
+	mailUpdates: boolean;
+	/** For a resident: mail about a guest's first entry of the day. */
+	mailArrivals: boolean;
+	/** For the office: mail about waiting requests. */
+	mailRequests: boolean;
+	/** Rises with each change to the account, its deletion request or its saved guests. */
+	revision: number;
 	passwordHash: string | null;
 	/** Raising this voids every sign-in made so far. */
 	signInEra: number;

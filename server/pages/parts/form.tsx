@@ -3,7 +3,7 @@ import { useContext, useId } from "preact/hooks";
 import { type Typed, usePageContext, type PageContext } from "./page-context";
 
 /** Set inside the one form that was just refused. */
-const RefusedVisit = createContext<PageContext | null>(null);
+const RefusedForm = createContext<PageContext | null>(null);
 
 interface FormProps {
 	action: string;
@@ -29,9 +29,9 @@ export function Form(props: FormProps): VNode {
 			{Object.entries(hidden).map(
 				([name, value]) => value && <input type="hidden" name={name} value={value} />,
 			)}
-			<RefusedVisit.Provider value={ctx.problem && ctx.path === action ? ctx : null}>
+			<RefusedForm.Provider value={ctx.problem && ctx.path === action ? ctx : null}>
 				{children}
-			</RefusedVisit.Provider>
+			</RefusedForm.Provider>
 			<button class={look} aria-label={about && `${submit}: ${about}`}>
 				{submit}
 			</button>
@@ -44,7 +44,7 @@ interface FieldProps {
 	label: string;
 	value?: string | undefined;
 	hint?: string;
-	type?: "text" | "email" | "password" | "tel";
+	type?: "text" | "email" | "password" | "tel" | "date";
 	inputMode?: "numeric";
 	autocomplete?: string;
 	readOnly?: boolean;
@@ -56,7 +56,7 @@ interface FieldProps {
 export function Field(props: FieldProps): VNode {
 	const { label, value, hint, type = "text", choices, suggestions, ...attributes } = props;
 	const id = `${props.name}-${useId()}`;
-	const refused = useContext(RefusedVisit);
+	const refused = useContext(RefusedForm);
 	const errors = refused?.problem?.errors ?? [];
 	const error = errors.find(({ field }) => field === props.name)?.message;
 	const shown = refused && type !== "password" ? refused.typed[props.name] : value;
@@ -105,7 +105,7 @@ export function Field(props: FieldProps): VNode {
 }
 
 export function Toggle({ name, label, on }: { name: string; label: string; on: boolean }): VNode {
-	const refused = useContext(RefusedVisit);
+	const refused = useContext(RefusedForm);
 	const checked = refused ? name in refused.typed : on;
 	return (
 		<label class="toggle">

@@ -72,20 +72,22 @@ export function Frame({ title, section, children }: FrameProps): VNode {
 }
 
 interface ShellProps extends FrameProps {
+	/** Where it differs from the title. */
+	heading?: string;
 	narrow?: boolean;
 	/** Stands beside the heading. */
 	actions?: ComponentChildren;
 	notice?: string | undefined;
 }
 
-export function Shell({ narrow, actions, notice, children, ...frame }: ShellProps): VNode {
+export function Shell({ heading, narrow, actions, notice, children, ...frame }: ShellProps): VNode {
 	const { query, problem, typed } = usePageContext();
 	const isBesideFields = problem?.errors?.every(({ field }) => field in typed);
 	return (
 		<Frame {...frame}>
 			<main class={narrow ? "narrow" : undefined}>
 				<div class="heading">
-					<h1>{frame.title}</h1>
+					<h1>{heading ?? frame.title}</h1>
 					{actions && <div class="actions">{actions}</div>}
 				</div>
 				<p id="notice" class="notice" role="status">

@@ -16,7 +16,7 @@ export function sessionToken(context: Context, request: FastifyRequest): string 
 	return request.cookies[cookieName(context)];
 }
 
-/** Keeps a shift's token in the browser, or with `null` removes it. */
+/** Keeps a session's token in the browser, or with `null` removes it. */
 export function setSessionCookie(
 	context: Context,
 	reply: FastifyReply,

@@ -44,7 +44,7 @@ export async function guardStaffPages(scope: Api, context: Context): Promise<voi
 		if (access === "anyone") return;
 		const token = sessionToken(context, request);
 		request.caller = await authenticate(context, token, access);
-		// A page that refreshes itself is not in use, and must not keep a shift going for ever.
+		// A page that refreshes itself is not in use, and must not keep a session going for ever.
 		if (token && !request.headers["x-unattended"] && (await renewBrowserSession(context, token))) {
 			setSessionCookie(context, reply, token);
 		}

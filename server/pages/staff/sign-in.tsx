@@ -115,10 +115,10 @@ export function signInPages(site: Site, context: Context): void {
 
 	site.page(SET_PASSWORD_PATHS.staff, viewSetPassword);
 	site.form(SET_PASSWORD_PATHS.staff, viewSetPassword, async (ctx) => {
-		const wish = { ...parseFields(setPasswordSchema, ctx.typed), address: ctx.request.ip };
-		if (wish.password !== ctx.typed.confirmation) {
+		const choice = { ...parseFields(setPasswordSchema, ctx.typed), address: ctx.request.ip };
+		if (choice.password !== ctx.typed.confirmation) {
 			throw invalid([{ field: "confirmation", code: "password_mismatch" }]);
 		}
-		return beginSession(ctx, await setPassword(context, { ...wish, realm }, grantBrowserSession));
+		return beginSession(ctx, await setPassword(context, { ...choice, realm }, grantBrowserSession));
 	});
 }
