@@ -1,2 +1,2 @@
-import "./device/no-eval";
+import "./configure-zod";
 import "expo-router/entry";

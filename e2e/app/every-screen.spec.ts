@@ -1,5 +1,6 @@
-import { createRequire } from "node:module";
 import type { Page } from "@playwright/test";
+import { translation as en } from "../../rules/catalogs/en";
+import { translation as es } from "../../rules/catalogs/es";
 import type { TestCommunity } from "../../server/test/stand-in";
 import type { App } from "../support/app";
 import { brokenWords } from "../support/checks";
@@ -13,11 +14,6 @@ import {
 } from "../support/fixtures";
 import type { Household } from "../support/household";
 import { furnish } from "../support/sample";
-
-// The phone's package is CommonJS to Node.
-const load = createRequire(import.meta.url);
-const { en }: typeof import("../../phone/locales/en") = load("../../phone/locales/en.ts");
-const { es }: typeof import("../../phone/locales/es") = load("../../phone/locales/es.ts");
 
 const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausenberger de la Cruz-Ortega";
 

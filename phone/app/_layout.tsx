@@ -2,8 +2,9 @@ import { PALETTES } from "@guest-pass/rules";
 import { SplashScreen, Stack } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import { type ReactNode, useEffect } from "react";
-import { AppProviders } from "@/components/ui/AppProviders";
-import { Route, ScreenStack } from "@/device/navigators";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { WordingProvider } from "@/i18n/WordingProvider";
+import { ThemeProvider } from "@/theme/ThemeProvider";
 import { launch } from "@/stores/sync/launch";
 import { usePreferences } from "@/stores/session/preferences";
 import { useSignIn } from "@/stores/session/sign-in";
@@ -24,24 +25,34 @@ export default function RootLayout(): ReactNode {
 
 	if (phase === "loading") return null;
 	return (
-		<AppProviders>
-			<StatusBar style={theme === "dark" ? "light" : "dark"} />
-			<ScreenStack background={PALETTES[theme].page} likelyNext={["new-pass", "past-guests"]}>
-				<Stack.Protected guard={phase === "in"}>
-					<Route name="(tabs)" />
-					<Route name="new-pass" />
-					<Route name="past-guests" />
-					<Route name="earlier" />
-					<Route name="pass/[id]" />
-					<Route name="cancel/[id]" />
-					<Route name="request-deletion" />
-				</Stack.Protected>
-				<Stack.Protected guard={phase === "out"}>
-					<Route name="sign-in" />
-					<Route name="forgot-password" />
-				</Stack.Protected>
-				<Route name="set-password" />
-			</ScreenStack>
-		</AppProviders>
+		<GestureHandlerRootView>
+			<ThemeProvider>
+				<WordingProvider>
+					<StatusBar style={theme === "dark" ? "light" : "dark"} />
+					<Stack
+						screenOptions={{
+							headerShown: false,
+							animation: "none",
+							contentStyle: { backgroundColor: PALETTES[theme].page },
+						}}
+					>
+						<Stack.Protected guard={phase === "in"}>
+							<Stack.Screen name="(tabs)" />
+							<Stack.Screen name="new-pass" />
+							<Stack.Screen name="past-guests" />
+							<Stack.Screen name="earlier" />
+							<Stack.Screen name="pass/[id]" />
+							<Stack.Screen name="cancel/[id]" />
+							<Stack.Screen name="request-deletion" />
+						</Stack.Protected>
+						<Stack.Protected guard={phase === "out"}>
+							<Stack.Screen name="sign-in" />
+							<Stack.Screen name="forgot-password" />
+						</Stack.Protected>
+						<Stack.Screen name="set-password" />
+					</Stack>
+				</WordingProvider>
+			</ThemeProvider>
+		</GestureHandlerRootView>
 	);
 }

@@ -7,7 +7,6 @@ import {
 	formatDateRange,
 	formatWeekday,
 	type Locale,
-	translator,
 } from "@guest-pass/rules";
 import { format } from "date-fns/format";
 import type { TFunction } from "i18next";
@@ -43,9 +42,7 @@ export function dotted(...parts: (string | false | null | undefined)[]): string 
 	return parts.filter(Boolean).join(" · ");
 }
 
-export function createWording(locale: Locale, today: CalendarDate): Wording {
-	const t = translator(locale);
-
+export function createWording(t: TFunction, locale: Locale, today: CalendarDate): Wording {
 	function nameOfDay({ startDate, endDate }: DateRange): string | null {
 		if (startDate !== endDate) return null;
 		if (startDate === today) return t("common.today");

@@ -25,73 +25,6 @@
 			#root {
 				display: flex;
 			}
-			/* What React Native gives every view and text. A class of the app's own overrides it. */
-			:where(.view, .text) {
-				box-sizing: border-box;
-				min-width: 0;
-				margin: 0;
-				border: 0 solid;
-				padding: 0;
-				background: none;
-				font: inherit;
-			}
-			:where(.view) {
-				display: flex;
-				flex-direction: column;
-				flex-shrink: 0;
-				align-items: stretch;
-				align-content: flex-start;
-				min-height: 0;
-			}
-			.text {
-				white-space: pre-wrap;
-				overflow-wrap: break-word;
-			}
-			button:enabled {
-				cursor: pointer;
-				touch-action: manipulation;
-			}
-			/* Fades as opacity would, without laying the button out again. */
-			button:enabled:active {
-				-webkit-text-fill-color: color-mix(in srgb, currentColor 55%, transparent);
-				box-shadow: inset 0 0 0 100vmax color-mix(in srgb, Canvas 30%, transparent);
-			}
-			/* Unlike React Native's, a view is positioned only where it must be, which paints faster. */
-			[aria-busy="true"],
-			.picked {
-				position: relative;
-			}
-			.icon {
-				flex: none;
-				width: 1em;
-				height: 1em;
-				font-family: icons;
-				line-height: 1;
-			}
-			.icon::before {
-				content: attr(data-glyph);
-			}
-			.layers {
-				position: relative;
-				flex: 1;
-			}
-			.layer {
-				position: absolute;
-				inset: 0;
-				z-index: 1;
-				display: flex;
-				flex-direction: column;
-				contain: strict;
-			}
-			.layer[aria-hidden="true"] {
-				z-index: 0;
-				content-visibility: hidden;
-			}
-			@supports not (content-visibility: hidden) {
-				.layer[aria-hidden="true"] {
-					visibility: hidden;
-				}
-			}
 			:focus-visible {
 				outline: 2px solid CanvasText;
 				outline-offset: 2px;
@@ -105,6 +38,9 @@
 				field-sizing: content;
 			}
 			/* The browser's own picker lies unseen over the field that the app draws. */
+			.picked {
+				position: relative;
+			}
 			.picker {
 				position: absolute;
 				inset: 0;

@@ -1,7 +1,14 @@
+import { Tabs } from "expo-router/js-tabs";
 import type { ReactNode } from "react";
 import { TabBar } from "@/components/home/TabBar";
-import { ScreenTabs } from "@/device/navigators";
 
 export default function TabsLayout(): ReactNode {
-	return <ScreenTabs bar={(controls) => <TabBar {...controls} />} />;
+	return (
+		<Tabs
+			screenOptions={{ headerShown: false }}
+			tabBar={({ state, navigation }) => (
+				<TabBar current={state.routeNames[state.index]} show={navigation.navigate} />
+			)}
+		/>
+	);
 }

@@ -6,7 +6,6 @@ import { Icon, type IconName } from "@/components/ui/Icon";
 import { Touchable, type TouchableProps } from "@/components/ui/Touchable";
 import { COLUMN_WIDTH, MARGIN } from "@/theme/tokens";
 import { AppText } from "@/components/ui/AppText";
-import type { TabControls } from "@/device/navigators";
 import { useColors, useTheme } from "@/theme/context";
 import { useWording } from "@/i18n/wording";
 import { dropCarriedOver } from "@/stores/draft/draft";
@@ -39,11 +38,16 @@ function startPass(): void {
 	router.navigate("/new-pass");
 }
 
-export function TabBar({ current, show }: TabControls): ReactNode {
+interface Props {
+	current: string | undefined;
+	show(tab: string): void;
+}
+
+export function TabBar({ current, show }: Props): ReactNode {
 	const { t } = useWording();
 	const { page } = useColors();
 	const { bottom } = useSafeAreaInsets();
-	const online = useAppState((presence) => presence.online);
+	const online = useAppState((app) => app.online);
 	const { cramped } = useTheme();
 
 	return (

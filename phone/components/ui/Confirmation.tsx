@@ -21,7 +21,7 @@ interface Props {
 /** A screen that asks before something that cannot be undone. */
 export function Confirmation(props: Props): ReactNode {
 	const { busy, problem, run } = useAction();
-	const online = useAppState((presence) => presence.online);
+	const online = useAppState((app) => app.online);
 
 	return (
 		<Screen title={props.title} back>

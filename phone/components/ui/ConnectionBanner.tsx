@@ -13,8 +13,8 @@ import { AppText } from "./AppText";
 export function ConnectionBanner(): ReactNode {
 	const { t, locale, moment } = useWording();
 	const { text } = useColors();
-	const online = useAppState((presence) => presence.online);
-	const stale = useSyncStatus((live) => live.unreachable) || !online;
+	const online = useAppState((app) => app.online);
+	const stale = useSyncStatus((sync) => sync.unreachable) || !online;
 	const updatedAtMs = useLastUpdate(({ atMs }) => (stale ? atMs : null));
 	if (!stale) return null;
 

@@ -1,7 +1,6 @@
+import { useMotify } from "moti/author";
 import { type ReactNode, useState } from "react";
-import { Motion } from "@/device/Motion";
-
-const DURATION_MS = 150;
+import Animated, { ReduceMotion } from "react-native-reanimated";
 
 // Nothing fades, so the content is there to read even if an animation never runs.
 const STARTS = {
@@ -15,13 +14,17 @@ interface Props {
 	children: ReactNode;
 }
 
-/** Eases its content in, if `when` is true as it first appears. Otherwise it costs nothing. */
+function Moving({ as, children }: Omit<Props, "when">): ReactNode {
+	const { style } = useMotify({
+		from: STARTS[as],
+		animate: { scale: 1, translateY: 0 },
+		transition: { type: "timing", duration: 150, reduceMotion: ReduceMotion.System },
+	});
+	return <Animated.View style={style}>{children}</Animated.View>;
+}
+
+/** Eases its content in, if `when` is true as it first appears. */
 export function Entrance({ as, when, children }: Props): ReactNode {
 	const [moves] = useState(when);
-	if (!moves) return children;
-	return (
-		<Motion from={STARTS[as]} durationMs={DURATION_MS}>
-			{children}
-		</Motion>
-	);
+	return moves ? <Moving as={as}>{children}</Moving> : children;
 }

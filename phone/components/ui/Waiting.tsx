@@ -33,7 +33,7 @@ export function Waiting({ failure, onRetry }: Props): ReactNode {
 
 /** For what the app fetches by itself after signing in. */
 export function WaitingForSync(): ReactNode {
-	const online = useAppState((presence) => presence.online);
-	const unreachable = useSyncStatus((live) => live.unreachable);
+	const online = useAppState((app) => app.online);
+	const unreachable = useSyncStatus((sync) => sync.unreachable);
 	return <Waiting failure={online && !unreachable ? null : "unavailable"} onRetry={refreshNow} />;
 }

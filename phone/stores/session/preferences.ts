@@ -1,6 +1,6 @@
 import { type Locale, LOCALES } from "@guest-pass/rules";
+import { getLocales, useLocales } from "expo-localization";
 import * as z from "zod";
-import { preferredLanguages } from "@/device/languages";
 import { savedStore } from "@/stores/persistence/saved-store";
 
 const schema = z.object({
@@ -15,9 +15,18 @@ export const usePreferences = savedStore({
 	initial: { theme: "dark", locale: null },
 });
 
-export function currentLocale(): Locale {
-	const spoken = preferredLanguages().flatMap((language) =>
-		LOCALES.filter((locale) => locale === language),
+function firstSupported(wanted: { languageCode: string | null }[]): Locale {
+	const supported = wanted.flatMap(({ languageCode }) =>
+		LOCALES.filter((locale) => locale === languageCode),
 	);
-	return usePreferences.getState().locale ?? spoken[0] ?? "en";
+	return supported[0] ?? "en";
+}
+
+export function currentLocale(): Locale {
+	return usePreferences.getState().locale ?? firstSupported(getLocales());
+}
+
+export function useLocale(): Locale {
+	const ofDevice = firstSupported(useLocales());
+	return usePreferences(({ locale }) => locale ?? ofDevice);
 }

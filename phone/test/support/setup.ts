@@ -32,9 +32,10 @@ jest.mock("expo-secure-store", () => {
 		deleteItemAsync: async (key: string) => void keychain().delete(key),
 	};
 });
-jest.mock("expo-localization", () => ({
-	getLocales: () => [{ languageCode: require("./phone").phone.language }],
-}));
+jest.mock("expo-localization", () => {
+	const getLocales = () => [{ languageCode: require("./phone").phone.language }];
+	return { getLocales, useLocales: getLocales };
+});
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-haptics", () => ({
 	...jest.requireActual("expo-haptics"),
