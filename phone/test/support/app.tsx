@@ -31,7 +31,8 @@ export async function openApp(location = "/") {
 	render(
 		<ExpoRoot context={getMockContext(path.join(__dirname, "../../app"))} location={location} />,
 	);
-	await screen.findAllByRole("heading");
+	// With a cold cache, the first screen waits for Babel to compile most of React Native.
+	await screen.findAllByRole("heading", {}, { timeout: 120_000 });
 }
 
 export async function savedState() {
@@ -142,6 +143,20 @@ export function announcements(): string[] {
 	return jest
 		.mocked(AccessibilityInfo.announceForAccessibilityWithOptions)
 		.mock.calls.map(([text]) => text);
+}
+
+/** Waits for `check` to hold while the phone's time runs fast, through any wait between retries. */
+export function inTime<Result>(check: () => Result | Promise<Result>): Promise<Result> {
+	return waitFor(async () => {
+		try {
+			return await check();
+		} catch (error) {
+			// A request under way is left its real time, or it would time out.
+			if (network.requests.every(({ open, headers }) => !open || headers.Prefer))
+				phone.elapse(1000);
+			throw error;
+		}
+	});
 }
 
 /** Time passes for the phone and the server alike. */

@@ -6,7 +6,7 @@ let rules: { pattern: RegExp; handler: Handler; once: boolean }[] = [];
 
 /** What lies between the app and the server. A request is named like "POST /passes". */
 export const network = {
-	requests: [] as { name: string; headers: Record<string, string>; open: boolean }[],
+	requests: [] as { name: string; headers: Record<string, string>; open: boolean; atMs: number }[],
 
 	reset() {
 		network.restore();
@@ -45,7 +45,7 @@ export const network = {
 
 export async function appFetch(url: string, init: any): Promise<Response> {
 	const name = `${init.method ?? "GET"} ${url.replace(/^http:\/\/[^/]+/, "")}`;
-	const request = { name, headers: init.headers ?? {}, open: true };
+	const request = { name, headers: init.headers ?? {}, open: true, atMs: Date.now() };
 	network.requests.push(request);
 	const rule = rules.find(({ pattern }) => pattern.test(name));
 	if (rule?.once) rules = rules.filter((other) => other !== rule);

@@ -47,6 +47,7 @@ jest.mock("expo-brightness", () => ({
 	setBrightnessAsync: jest.fn(async () => {}),
 	restoreSystemBrightnessAsync: jest.fn(async () => {}),
 }));
+jest.mock("expo-clipboard", () => ({ setStringAsync: jest.fn(async () => true) }));
 jest.mock("expo-keep-awake", () => ({
 	activateKeepAwakeAsync: jest.fn(async () => {}),
 	deactivateKeepAwake: jest.fn(async () => {}),
@@ -57,8 +58,7 @@ jest.mock("@/device/server-address", () => ({
 	},
 }));
 
-// With a cold cache, the first screen waits for Babel to compile most of React Native.
-configure({ asyncUtilTimeout: 120_000 });
+configure({ asyncUtilTimeout: 40_000 });
 installPhone();
 Object.defineProperty(globalThis, "fetch", { value: appFetch });
 AccessibilityInfo.announceForAccessibilityWithOptions = jest.fn();
