@@ -8,7 +8,6 @@ import { COLUMN_WIDTH, MARGIN } from "@/theme/tokens";
 import { AppText } from "@/components/ui/AppText";
 import { useColors, useTheme } from "@/theme/context";
 import { useWording } from "@/i18n/wording";
-import { dropCarriedOver } from "@/stores/draft/draft";
 import { useAppState } from "@/stores/session/app-state";
 
 interface ItemProps extends TouchableProps {
@@ -31,11 +30,6 @@ function Item({ icon, label, ...rest }: ItemProps): ReactNode {
 			</AppText>
 		</Touchable>
 	);
-}
-
-function startPass(): void {
-	dropCarriedOver();
-	router.navigate("/new-pass");
 }
 
 interface Props {
@@ -63,7 +57,7 @@ export function TabBar({ current, show }: Props): ReactNode {
 					icon="add-circle-outline"
 					label={t("tabs.newPass")}
 					disabled={!online}
-					onPress={startPass}
+					onPress={() => router.navigate("/new-pass")}
 					style={styles.middle}
 				/>
 				<Item

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { goBack } from "@/hooks/navigation";
 import { useAction } from "@/hooks/useAction";
 import { useAppState } from "@/stores/session/app-state";
+import { TOUCH } from "@/theme/tokens";
 import { Alert, ProblemAlert } from "./Alert";
 import { Button } from "./Button";
 import { Screen } from "./Screen";
@@ -15,12 +16,15 @@ interface Props {
 	confirmLabel: string;
 	keepLabel: string;
 	offlineReason: string;
+	/** The work was begun elsewhere, or earlier. */
+	busy?: boolean;
 	onConfirm(): Promise<void>;
 }
 
 /** A screen that asks before something that cannot be undone. */
 export function Confirmation(props: Props): ReactNode {
-	const { busy, problem, run } = useAction();
+	const { problem, run, ...action } = useAction();
+	const busy = action.busy || props.busy;
 	const online = useAppState((app) => app.online);
 
 	return (
@@ -41,7 +45,10 @@ export function Confirmation(props: Props): ReactNode {
 					disabled={!online}
 					onPress={() => run(props.onConfirm)}
 				/>
-				<Button label={props.keepLabel} onPress={goBack} style={styles.keep} />
+				{/* What has been sent cannot be called back, so nothing offers to. */}
+				<View style={styles.keepRoom}>
+					{!busy && <Button label={props.keepLabel} onPress={goBack} style={styles.keep} />}
+				</View>
 			</View>
 		</Screen>
 	);
@@ -50,5 +57,6 @@ export function Confirmation(props: Props): ReactNode {
 const styles = StyleSheet.create({
 	question: { flexGrow: 1, gap: 12, paddingTop: 24 },
 	choices: { gap: 12 },
+	keepRoom: { minHeight: TOUCH },
 	keep: { alignItems: "center" },
 });

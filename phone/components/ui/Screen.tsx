@@ -1,5 +1,5 @@
 import { useFocusEffect } from "expo-router";
-import { type ReactNode, useCallback } from "react";
+import { type ReactNode, type Ref, useCallback } from "react";
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { setWindowTitle } from "@/device/system-ui";
@@ -14,11 +14,12 @@ interface Props extends TitleBarProps {
 	tab?: boolean;
 	/** Stays in reach, above the keyboard. */
 	footer?: ReactNode;
+	scrollRef?: Ref<ScrollView>;
 	children: ReactNode;
 }
 
 /** The shell of every screen: the title bar, one centred column, and the safe area. */
-export function Screen({ list, tab, footer, children, ...bar }: Props): ReactNode {
+export function Screen({ list, tab, footer, scrollRef, children, ...bar }: Props): ReactNode {
 	const { page } = useColors();
 	const { bottom, left, right } = useSafeAreaInsets();
 	// With very large text a title can fill the screen, so it scrolls away with the rest.
@@ -44,7 +45,11 @@ export function Screen({ list, tab, footer, children, ...bar }: Props): ReactNod
 				{list ? (
 					<View style={[styles.fill, styles.column]}>{children}</View>
 				) : (
-					<ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.grows}>
+					<ScrollView
+						ref={scrollRef}
+						keyboardShouldPersistTaps="handled"
+						contentContainerStyle={styles.grows}
+					>
 						{titleScrolls && <TitleBar {...bar} />}
 						<View style={[styles.column, styles.grows, styles.content]}>{children}</View>
 					</ScrollView>

@@ -24,7 +24,7 @@ export const TextField = memo(function TextField(props: TextFieldProps): ReactNo
 	const control = useRef<TextInput>(null);
 	useImperativeHandle(ref, () => ({ focus: () => control.current?.focus() }));
 
-	const clearButton = input.value !== "" && (
+	const clearButton = input.value !== "" && input.editable !== false && (
 		<IconButton
 			icon="close"
 			label={t("common.clearField", { label })}
@@ -51,8 +51,14 @@ export const TextField = memo(function TextField(props: TextFieldProps): ReactNo
 						{...aria}
 						{...input}
 						onChange={forgetLastTap}
-						onFocus={() => setFocused(true)}
-						onBlur={() => setFocused(false)}
+						onFocus={(event) => {
+							setFocused(true);
+							input.onFocus?.(event);
+						}}
+						onBlur={(event) => {
+							setFocused(false);
+							input.onBlur?.(event);
+						}}
 						style={[sizes.action, styles.input, { color: text }]}
 					/>
 					{accessory ?? clearButton}

@@ -7,11 +7,12 @@ import { AppText } from "./AppText";
 interface Props {
 	label: string;
 	on: boolean;
+	disabled?: boolean;
 	onChange(on: boolean): void;
 }
 
 /** A line with a dot: hollow at the left for off, filled at the right for on. */
-export function Toggle({ label, on, onChange }: Props): ReactNode {
+export function Toggle({ label, on, disabled, onChange }: Props): ReactNode {
 	const { text, page } = useColors();
 	return (
 		<Touchable
@@ -19,7 +20,8 @@ export function Toggle({ label, on, onChange }: Props): ReactNode {
 			aria-label={label}
 			aria-checked={on}
 			onPress={() => onChange(!on)}
-			style={styles.row}
+			disabled={disabled}
+			style={[styles.row, disabled && styles.disabled]}
 		>
 			<View
 				style={[
@@ -36,6 +38,7 @@ export function Toggle({ label, on, onChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
 	row: { flexDirection: "row", alignItems: "center", justifyContent: "flex-start", gap: 16 },
+	disabled: { opacity: 0.4 },
 	track: { width: 32, height: 2, justifyContent: "center" },
 	dot: { width: 14, height: 14, borderRadius: 7, borderWidth: 2 },
 });

@@ -11,6 +11,7 @@ export function ChoicePicker(props: ChoicePickerProps): ReactNode {
 				<Picker
 					ref={ref as Ref<Picker<string>>}
 					aria-label={label}
+					enabled={!props.disabled}
 					aria-invalid={props["aria-invalid"]}
 					aria-describedby={props["aria-describedby"]}
 					selectedValue={value ?? ""}

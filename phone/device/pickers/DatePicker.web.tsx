@@ -16,6 +16,7 @@ export function DatePicker(props: DatePickerProps): ReactNode {
 				<input
 					ref={ref as Ref<HTMLInputElement>}
 					type="date"
+					disabled={props.disabled}
 					aria-label={label}
 					aria-invalid={props["aria-invalid"]}
 					aria-describedby={props["aria-describedby"]}

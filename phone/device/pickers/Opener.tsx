@@ -3,10 +3,12 @@ import { AccessibilityInfo, Keyboard, Pressable, type View } from "react-native"
 import { pressHaptic } from "../haptics";
 import type { PickerProps } from "./props";
 
-type Props = Pick<PickerProps, "ref" | "label" | "valueText" | "children"> & { onOpen(): void };
+type Props = Pick<PickerProps, "ref" | "label" | "valueText" | "disabled" | "children"> & {
+	onOpen(): void;
+};
 
 /** The row that opens a phone's picker. */
-export function Opener({ ref, label, valueText, children, onOpen }: Props): ReactNode {
+export function Opener({ ref, label, valueText, disabled, children, onOpen }: Props): ReactNode {
 	const row = useRef<View>(null);
 	useImperativeHandle(ref, () => ({
 		focus() {
@@ -19,6 +21,7 @@ export function Opener({ ref, label, valueText, children, onOpen }: Props): Reac
 		<Pressable
 			ref={row}
 			role="button"
+			disabled={disabled}
 			aria-label={label}
 			aria-valuetext={valueText}
 			style={({ pressed }) => pressed && { opacity: 0.6 }}

@@ -13,6 +13,7 @@ export interface PickerProps {
 	valueText: string;
 	doneLabel: string;
 	theme: keyof typeof PALETTES;
+	disabled?: boolean;
 	"aria-invalid"?: boolean;
 	"aria-describedby"?: string;
 	children: ReactNode;
