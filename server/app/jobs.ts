@@ -1,19 +1,29 @@
 import { Cron } from "croner";
-import { linkMailDelivery } from "../messages/link-mail";
 import type { Context } from "../core/context";
 import { sweep } from "../core/sweep";
+import type { MessageKind } from "../db/tables";
 import { Courier } from "../messages/courier";
+import type { Delivery } from "../messages/delivery";
+import { sweepPauses } from "../messages/pauses";
+import { textDelivery } from "../notifications/guest-text";
+import { linkMailDelivery } from "../notifications/link-mail";
 import { expirePasses } from "../passes/expiry";
-import { textDelivery } from "../passes/texts";
 
 // Each community has its own midnight, and a run that fails is soon made up for.
 const EVERY_MINUTE = "* * * * *";
+
+const DELIVERIES: Delivery<MessageKind>[] = [
+	textDelivery,
+	linkMailDelivery("link"),
+	linkMailDelivery("invitation"),
+];
 
 async function keepHouse(context: Context): Promise<void> {
 	try {
 		const expired = await expirePasses(context);
 		if (expired > 0) context.log.info({ expired }, "passes expired");
 		await sweep(context);
+		await sweepPauses(context);
 	} catch (err) {
 		context.log.error({ err }, "expiry failed, and will run again");
 	}
@@ -21,8 +31,7 @@ async function keepHouse(context: Context): Promise<void> {
 
 /** Starts sending, expiring and sweeping. Every instance may run these. Gives a way to stop. */
 export function startJobs(context: Context): () => Promise<void> {
-	const deliveries = [textDelivery, linkMailDelivery("link"), linkMailDelivery("invitation")];
-	const couriers = deliveries.map((delivery) => new Courier(context, delivery));
+	const couriers = DELIVERIES.map((delivery) => new Courier(context, delivery));
 
 	let housekeeping = keepHouse(context);
 	const schedule = new Cron(EVERY_MINUTE, { protect: true }, () => {
