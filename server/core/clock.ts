@@ -1,6 +1,8 @@
-import { type CalendarDate, type CommunityDay, DAY_MS } from "@guest-pass/rules";
+import { UTCDateMini } from "@date-fns/utc/date/mini";
+import { addCalendarDays, type CalendarDate, type CommunityDay, DAY_MS } from "@guest-pass/rules";
 import { format } from "date-fns/format";
-import { toZonedTime } from "date-fns-tz/toZonedTime";
+import { fromZonedTime } from "date-fns-tz/fromZonedTime";
+import moment from "moment-timezone";
 import type { Instant } from "../db/tables";
 
 /** Milliseconds since 1970. The server's only source of time. */
@@ -14,25 +16,26 @@ export function instant(ms: number): Instant {
 	return new Date(ms).toISOString();
 }
 
-// date-fns-tz's own formatInTimeZone imports all of date-fns, which slows every start.
+// Offsets come from moment-timezone, since Node's own rules are only as new as its release.
 export function formatIn(timezone: string, time: number | Instant, pattern: string): string {
-	return format(toZonedTime(time, timezone), pattern);
+	const zoned = moment.tz(time, timezone);
+	// A plain Date cannot hold a time of day that the server's own zone skips.
+	return format(new UTCDateMini(zoned.valueOf() + zoned.utcOffset() * MINUTE_MS), pattern);
 }
 
 function dateIn(timezone: string, ms: number): CalendarDate {
 	return formatIn(timezone, ms, "yyyy-MM-dd");
 }
 
-// Searched for, since a change of clocks can skip or repeat midnight itself.
-function endOfDay(timezone: string, today: CalendarDate, nowMs: number): number {
-	let within = nowMs;
-	let beyond = nowMs + 2 * DAY_MS;
-	while (beyond - within > 1) {
-		const middle = Math.floor((within + beyond) / 2);
-		if (dateIn(timezone, middle) > today) beyond = middle;
-		else within = middle;
-	}
-	return beyond;
+/** The first instant of a date in a time zone. */
+export function startOfDay(timezone: string, date: CalendarDate): Instant {
+	// A change of clocks can skip or repeat midnight, so the offsets on both sides are tried.
+	const midnights = [-DAY_MS, DAY_MS].map((shift) => {
+		const offset = moment.tz(Date.parse(date) + shift, timezone).format("Z");
+		return fromZonedTime(`${date}T00:00:00`, offset).getTime();
+	});
+	const earlier = Math.min(...midnights);
+	return instant(dateIn(timezone, earlier) === date ? earlier : Math.max(...midnights));
 }
 
 const knownDays = new Map<string, { fromMs: number; untilMs: number; day: CommunityDay }>();
@@ -43,8 +46,7 @@ export function dayIn(timezone: string, nowMs: number): CommunityDay {
 	if (known && known.fromMs <= nowMs && nowMs < known.untilMs) return known.day;
 
 	const today = dateIn(timezone, nowMs);
-	const untilMs = endOfDay(timezone, today, nowMs);
-	const day = { today, dayEndsAt: instant(untilMs) };
-	knownDays.set(timezone, { fromMs: nowMs, untilMs, day });
+	const day = { today, dayEndsAt: startOfDay(timezone, addCalendarDays(today, 1)) };
+	knownDays.set(timezone, { fromMs: nowMs, untilMs: Date.parse(day.dayEndsAt), day });
 	return day;
 }
