@@ -14,7 +14,15 @@ export function fieldMessage({ code, limit }: Omit<FieldError, "field">, locale:
 	return translator(locale)(`field.${code}`, { limit });
 }
 
-export function problemMessage(code: ProblemCode, locale: Locale): string {
+export function problemMessage(
+	code: ProblemCode,
+	locale: Locale,
+	retryAfterSeconds?: number,
+): string {
+	if (code === "rate_limited" && retryAfterSeconds) {
+		const minutes = Math.ceil(retryAfterSeconds / 60);
+		return translator(locale)("problem.rate_limited_minutes", { minutes });
+	}
 	return translator(locale)(`problem.${code}`);
 }
 

@@ -35,6 +35,15 @@ function isBareOrigin(text: string): boolean {
 	return new URL(text).href === `${new URL(text).origin}/`;
 }
 
+// The lengths are those that Standard Webhooks asks for.
+function isSigningSecret(text: string): boolean {
+	const key = text.slice("whsec_".length);
+	const bytes = Buffer.byteLength(key, "base64");
+	return (
+		text.startsWith("whsec_") && z.base64().safeParse(key).success && bytes >= 24 && bytes <= 64
+	);
+}
+
 const PORT_ERROR = "must be a number from 0 to 65535";
 
 const environmentSchema = z.object({
@@ -63,9 +72,8 @@ const environmentSchema = z.object({
 	TEXT_CHANNEL_SECRET: z
 		.string()
 		.refine(
-			(text) =>
-				text.length > 6 && text.startsWith("whsec_") && z.base64().safeParse(text.slice(6)).success,
-			"must be whsec_ followed by base64",
+			isSigningSecret,
+			"must be whsec_ followed by 24 to 64 bytes in base64, as from `openssl rand -base64 32`",
 		)
 		.optional(),
 	TRUST_PROXY: z

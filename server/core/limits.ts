@@ -15,6 +15,7 @@ const SIGN_IN = { windowMs: 15 * MINUTE_MS, refusal: "rate_limited" } as const;
 
 const LIMITS = {
 	signInsForEmailFromAddress: { most: 10, ...SIGN_IN },
+	signInsFromDevice: { most: 10, ...SIGN_IN },
 	signInsFromAddress: { most: 100, ...SIGN_IN },
 	signInsForEmail: { most: 50, ...SIGN_IN },
 	resetMails: { most: 5, windowMs: HOUR_MS, refusal: "rate_limited" },
@@ -112,14 +113,10 @@ export async function countEach(
 	return refusals.reverse();
 }
 
-/** Gives a refusal for each usage that, taken alone, would go past its limit. Counts nothing. */
-export async function checkEach(
-	sql: Sql,
-	usages: Usage[],
-	nowMs: number,
-): Promise<(Problem | null)[]> {
+/** The counter of each usage as it stands. */
+async function readCounters(sql: Sql, usages: Usage[], nowMs: number): Promise<CounterRow[]> {
 	const keys = usages.map(counterOf);
-	const counters = await sql
+	const live = await sql
 		.selectFrom("counters")
 		.selectAll()
 		.where("subject", "in", [...new Set(keys.map(({ subject }) => subject))])
@@ -127,15 +124,33 @@ export async function checkEach(
 		.where("expiresAt", ">", instant(nowMs))
 		.execute()
 		.then(byId);
-	return usages.map((usage) => {
-		const { count, expiresAt } =
-			counters.get(idOf(counterOf(usage))) ?? unusedCounter(usage, nowMs);
+	return usages.map((usage) => live.get(idOf(counterOf(usage))) ?? unusedCounter(usage, nowMs));
+}
+
+/** How much more this subject may use before its window ends. */
+export async function remaining(sql: Sql, usage: Usage, nowMs: number): Promise<number> {
+	const [counter] = await readCounters(sql, [usage], nowMs);
+	return Math.max(0, LIMITS[usage.limit].most - counter!.count);
+}
+
+/** Gives a refusal for each usage that, taken alone, would go past its limit. Counts nothing. */
+export async function checkEach(
+	sql: Sql,
+	usages: Usage[],
+	nowMs: number,
+): Promise<(Problem | null)[]> {
+	const counters = await readCounters(sql, usages, nowMs);
+	return usages.map((usage, index) => {
+		const { count, expiresAt } = counters[index]!;
 		return refusalAt(usage, count + (usage.amount ?? 1), expiresAt, nowMs);
 	});
 }
 
+/** Throws the refusal with the longest wait, since an earlier try would only meet that one. */
 export function throwAnyRefusal(outcomes: (Problem | null)[]): void {
-	for (const refusal of outcomes) if (refusal) throw refusal;
+	const waitOf = (refusal: Problem): number => refusal.particulars.retryAfterSeconds ?? 0;
+	const refusals = outcomes.filter((outcome) => outcome !== null);
+	if (refusals.length > 0) throw refusals.sort((one, other) => waitOf(other) - waitOf(one))[0];
 }
 
 /** Takes back what `countEach` added. */

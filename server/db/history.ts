@@ -21,7 +21,7 @@ const AFTER_ALL = "~";
 
 // A community's passes are indexed by status and then time. An index by time alone would slow the
 // making of passes by a sixth.
-type History = { communityId: string } & (
+type History = { communityId: string; from?: Instant; before?: Instant } & (
 	{ table: "passes"; statuses: readonly PassStatus[] } | { table: "entries"; statuses?: never }
 );
 
@@ -65,7 +65,7 @@ export async function readHistory<
 	{ search, ...history }: History & { search: Expression<SqlBool> | null },
 	page: PageRequest,
 ): Promise<Page<Row>> {
-	const { table, communityId, statuses } = history;
+	const { table, communityId, statuses, from = BEFORE_ALL, before = AFTER_ALL } = history;
 	let matches = rows.where(sql.ref(`${table}.communityId`), "=", communityId);
 	if (statuses) matches = matches.where(sql.ref("passes.status"), "in", statuses.map(sql.lit));
 	if (search) matches = matches.where(search);
@@ -75,14 +75,15 @@ export async function readHistory<
 	const createdAt = sql.ref(`${table}.createdAt`);
 	const length = search ? ROWS_IN_A_STRETCH : roundedUp(limit);
 	const found: Row[] = [];
-	let after = page.after || cursorAt({ id: BEFORE_ALL, key: AFTER_ALL });
+	const resumes = page.after && readCursor(page.after).key < before;
+	let after = resumes ? page.after! : cursorAt({ id: BEFORE_ALL, key: before });
 	for (;;) {
 		const end = readCursor(after).key;
-		const start = await stretchStart(db, history, length, end);
+		const start = [from, await stretchStart(db, history, length, end)].sort()[1]!;
 		// Told both ends, PostgreSQL expects few rows, and does not read every account to join them.
 		const stretch = matches.where(createdAt, ">=", start).where(createdAt, "<=", end);
 		found.push(...(await readRows(stretch, order, { after, limit })));
-		if (start === BEFORE_ALL || found.length > limit) return toPage(found, order.by, limit);
+		if (start === from || found.length > limit) return toPage(found, order.by, limit);
 
 		await nextTurn();
 		after = cursorAt({ id: BEFORE_ALL, key: start });

@@ -35,8 +35,8 @@ export type Api = FastifyInstance<
 	ZodTypeProvider
 >;
 
-/** Text from an address, cleared of what a database cannot hold. */
-export const addressText = z.string().overwrite(cleanName);
+/** Text from an address, cleared of what a database cannot hold. Cleaning is costly, so it is second. */
+export const addressText = z.string().max(255, { abort: true }).overwrite(cleanName);
 
 export const idParams = z.object({ id: addressText });
 

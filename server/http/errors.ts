@@ -46,7 +46,8 @@ export function wordProblem({ status, code, particulars }: Problem, locale: Loca
 		message: fieldMessage(error, locale),
 	}));
 	const onlyFault = errors?.length === 1 ? errors[0]?.message : undefined;
-	const detail = particulars.detail ?? onlyFault ?? problemMessage(code, locale);
+	const detail =
+		particulars.detail ?? onlyFault ?? problemMessage(code, locale, particulars.retryAfterSeconds);
 	return {
 		title: STATUS_CODES[status] ?? "",
 		status,

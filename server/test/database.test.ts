@@ -5,7 +5,7 @@ import BetterSqlite from "better-sqlite3";
 import fc from "fast-check";
 import { describe, expect, onTestFinished, test } from "vitest";
 import { HOUR_MS } from "../core/clock";
-import { checkEach, countEach, uncountEach } from "../core/limits";
+import { checkEach, countEach, remaining, uncountEach } from "../core/limits";
 import { openDatabase } from "../db/database";
 import { createTestDatabase } from "./databases";
 
@@ -84,6 +84,7 @@ describe("a limit of five", () => {
 		expect(statuses(await countEach(sql, usages, 0))).toEqual([...Array(4).fill("fits"), 429]);
 
 		await uncountEach(sql, [usage, { ...usage, amount: 2 }]);
+		expect(await remaining(sql, usage, 0)).toBe(2);
 		const wanted = [2, 3].map((amount) => ({ ...usage, amount }));
 		expect(statuses(await checkEach(sql, wanted, 0))).toEqual(["fits", 429]);
 	});

@@ -16,8 +16,11 @@ export const generalErrors = {
 		too_large: "That is too much to send at once.",
 		unsupported_type: "That kind of content isn't accepted here.",
 		rate_limited: "Too many tries. Try again later.",
+		rate_limited_minutes: "Too many tries. Try again in {{minutes}} min.",
 		unavailable: "Couldn't reach the server. Try again.",
 		storage_full: "The server is out of space, so nothing was saved.",
+		phone_storage:
+			"This device has no room to keep track of it, or does not allow saving. Free some space and try again.",
 		internal: "Something went wrong on our side. Try again.",
 	},
 };

@@ -18,8 +18,11 @@ export const generalErrors: typeof en = {
 		too_large: "Es demasiado para enviarlo de una vez.",
 		unsupported_type: "Aquí no se acepta ese tipo de contenido.",
 		rate_limited: "Demasiados intentos. Inténtalo más tarde.",
+		rate_limited_minutes: "Demasiados intentos. Vuelve a intentarlo en {{minutes}} min.",
 		unavailable: "No se pudo conectar con el servidor. Inténtalo de nuevo.",
 		storage_full: "El servidor no tiene espacio, así que no se guardó nada.",
+		phone_storage:
+			"Este dispositivo no tiene espacio para registrarlo, o no permite guardar. Libera espacio e inténtalo de nuevo.",
 		internal: "Algo falló de nuestro lado. Inténtalo de nuevo.",
 	},
 };

@@ -36,7 +36,7 @@ async function fillEveryTable(env: Env) {
 	for (const statement of [
 		`insert into counters select "residentId", id, 1, ${never} from passes`,
 		`insert into outbox select id, 'text', id, 0, null, ${never} from passes limit 1`,
-		`insert into entries select id, "communityId", id, "residentId", null, null, "createdAt" from passes limit 1`,
+		`insert into entries (id, "communityId", "passId", "staffId", "idempotencyKey", "requestHash", "createdAt") select id, "communityId", id, "residentId", null, null, "createdAt" from passes limit 1`,
 	]) {
 		await query(env, statement);
 	}

@@ -88,7 +88,7 @@ export async function textChannel() {
 	await once(server, "listening");
 	onTestFinished(() => void server.close());
 	const TEXT_CHANNEL_URL = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-	return { received, env: { TEXT_CHANNEL_URL, TEXT_CHANNEL_SECRET: "whsec_c2VjcmV0IGtleQ==" } };
+	return { received, env: { TEXT_CHANNEL_URL, TEXT_CHANNEL_SECRET: `whsec_${"a".repeat(32)}` } };
 }
 
 /** Returns once the server has read the request's head. `finish` sends the body. */
