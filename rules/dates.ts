@@ -46,12 +46,25 @@ export function covers({ startDate, endDate }: DateRange, date: CalendarDate): b
 	return startDate <= date && date <= endDate;
 }
 
-/** Counts whole days on from a reported one. Phones need no time zone data for this. */
-export function advanceDay(reported: CommunityDay, nowMs: number): CommunityDay {
+function countDays(reported: CommunityDay, nowMs: number): CommunityDay {
 	const endsAtMs = Date.parse(reported.dayEndsAt);
 	const days = nowMs < endsAtMs ? 0 : Math.floor((nowMs - endsAtMs) / DAY_MS) + 1;
 	return {
 		today: addCalendarDays(reported.today, days),
 		dayEndsAt: new Date(endsAtMs + days * DAY_MS).toISOString(),
 	};
+}
+
+/**
+ * Counts days on from a reported one, so that phones need no time zone data. `clockChanges` are the
+ * coming days that do not have 24 hours, in order.
+ */
+export function advanceDay(
+	{ clockChanges = [], ...reported }: CommunityDay & { clockChanges?: readonly CommunityDay[] },
+	nowMs: number,
+): CommunityDay {
+	const isOver = (day: CommunityDay): boolean => Date.parse(day.dayEndsAt) <= nowMs;
+	const counted = countDays(clockChanges.filter(isOver).pop() ?? reported, nowMs);
+	const next = clockChanges.find((day) => !isOver(day));
+	return next && next.today <= counted.today ? next : counted;
 }

@@ -11,12 +11,14 @@ export function matchGuest<Saved extends Candidate>(
 	saved: readonly Saved[],
 	{ name, mobile }: Candidate,
 ): Saved | undefined {
-	const sameMobile = mobile === null ? undefined : saved.find((guest) => guest.mobile === mobile);
-	if (sameMobile) return sameMobile;
-
 	const key = nameKey(name);
+	const isNamesake = (guest: Saved): boolean => nameKey(guest.name) === key;
+
+	const onMobile = mobile === null ? [] : saved.filter((guest) => guest.mobile === mobile);
+	if (onMobile.length > 0) return onMobile.find(isNamesake) ?? onMobile[0];
+
 	const namesakes = saved.filter(
-		(guest) => (mobile === null || guest.mobile === null) && nameKey(guest.name) === key,
+		(guest) => (mobile === null || guest.mobile === null) && isNamesake(guest),
 	);
 	return namesakes.find((guest) => guest.mobile === null) ?? namesakes[0];
 }

@@ -1,15 +1,27 @@
 import * as z from "zod";
-import { type CalendarDate, type DateRange, isCalendarDate, spanInDays } from "./dates";
-import type { FieldError } from "./errors";
-import { type Checked, lengthError } from "./fields";
-import { cleanName, cleanNote } from "./names";
-import { readPhoneNumber } from "./phone-numbers";
+import type { Checked } from "./fields";
+import {
+	type AskedDays,
+	endFault,
+	type Fault,
+	fieldErrors,
+	mobileField,
+	nameField,
+	noteField,
+	type PassPolicy,
+	passTypeField,
+	scheduleFields,
+	startFault,
+} from "./pass-fields";
 import type { PassType } from "./schemas";
+import type { Schedule } from "./weekdays";
 
-const GUEST_NAME_LENGTH = { min: 2, max: 60 } as const;
-const NOTE_LENGTH = { min: 0, max: 200 } as const;
+export { GUEST_NAME_LENGTH, NOTE_LENGTH, type PassPolicy } from "./pass-fields";
 
-/** The shape of a request for a pass, as typed. `checkPassRequest` applies the rules. */
+/**
+ * The shape of a request for a pass, as typed. `checkPassRequest` applies the rules. Stored
+ * idempotency keys hold a hash of the parsed request, so fields keep their order and get no defaults.
+ */
 export const passRequestSchema = z.object({
 	guestName: z.string(),
 	passTypeId: z.string(),
@@ -18,88 +30,80 @@ export const passRequestSchema = z.object({
 	guestMobile: z.string().nullish(),
 	textRequested: z.boolean().nullish(),
 	note: z.string().nullish(),
+	weekdays: z.array(z.number()).nullish().describe("From 1 (Monday) to 7 (Sunday)"),
+	guestId: z.string().nullish().describe("The saved guest whom the pass is for"),
 });
 export type PassRequest = z.infer<typeof passRequestSchema>;
 
-/** What a community allows today. */
-export interface PassPolicy {
-	today: CalendarDate;
-	maxPassDays: number;
-	country: string;
-	passTypes: readonly PassType[];
-}
-
-export interface PassDetails extends DateRange {
+/** All that a resident chooses about a pass, other than its type. */
+export interface PassTerms extends Schedule {
 	guestName: string;
-	passType: PassType;
 	guestMobile: string | null;
 	textRequested: boolean;
 	note: string | null;
 }
 
-type Fault = Omit<FieldError, "field"> | null;
-
-function startFault(startDate: string, today: CalendarDate): Fault {
-	if (!isCalendarDate(startDate)) return { code: "date_invalid" };
-	return startDate < today ? { code: "start_in_past" } : null;
+export interface PassDetails extends PassTerms {
+	passType: PassType;
+	guestId: string | null;
 }
 
-function endFault(
-	{ startDate, endDate }: PassRequest,
-	multiDay: boolean,
-	maxPassDays: number,
-): Fault {
-	if (!endDate) return multiDay ? { code: "end_required" } : null;
-	if (!isCalendarDate(endDate)) return { code: "date_invalid" };
-	if (!isCalendarDate(startDate) || endDate === startDate) return null;
-	if (!multiDay) return { code: "single_day" };
-	if (endDate < startDate) return { code: "end_before_start" };
-	if (spanInDays({ startDate, endDate }) <= maxPassDays) return null;
-	return { code: maxPassDays === 1 ? "span_over_one_day" : "span_too_long", limit: maxPassDays };
+interface TypeAndDays {
+	passType: PassType | undefined;
+	schedule: Schedule;
+	faults: Record<string, Fault>;
 }
 
-function typeFault(passType: PassType | undefined): Fault {
-	if (!passType) return { code: "pass_type_unknown" };
-	return passType.active ? null : { code: "pass_type_inactive" };
+/** The type and days of a new pass or party. */
+export function typeAndDaysFields(
+	request: AskedDays & { passTypeId: string },
+	policy: PassPolicy,
+): TypeAndDays {
+	const { value: passType, fault } = passTypeField(request.passTypeId, policy);
+	const days = scheduleFields(request, passType?.multiDay ?? true, policy.today, {
+		startDate: startFault(request.startDate, policy),
+		endDate: passType ? endFault(request, passType.multiDay, policy) : fault,
+	});
+	const dayFaults = passType ? days.faults : { startDate: days.faults.startDate };
+	return { passType, schedule: days.value, faults: { passTypeId: fault, ...dayFaults } };
 }
 
-/** The one check of a new pass, run by the form and by the server. Errors come in form order. */
-export function checkPassRequest(request: PassRequest, policy: PassPolicy): Checked<PassDetails> {
-	const guestName = cleanName(request.guestName);
-	const passType = policy.passTypes.find(({ id }) => id === request.passTypeId);
-	const typedMobile = cleanName(request.guestMobile ?? "");
-	const guestMobile = typedMobile ? readPhoneNumber(typedMobile, policy.country) : null;
+/**
+ * The one check of a new pass, run by the form and by the server. Errors come in form order.
+ * `savedMobile` is that of the saved guest whom it is for.
+ */
+export function checkPassRequest(
+	request: PassRequest,
+	policy: PassPolicy,
+	savedMobile?: string | null,
+): Checked<PassDetails> {
 	const textRequested = request.textRequested ?? false;
-	const note = cleanNote(request.note ?? "");
+	const name = nameField(request.guestName);
+	const { passType, schedule, faults } = typeAndDaysFields(request, policy);
+	const mobile = mobileField(request.guestMobile, {
+		country: policy.country,
+		textRequested,
+		stored: savedMobile,
+	});
+	const note = noteField(request.note);
 
-	const errors: FieldError[] = [];
-	const report = (field: keyof PassRequest, fault: Fault): void => {
-		if (fault) errors.push({ field, ...fault });
-	};
-	report(
-		"guestName",
-		guestName ? lengthError(guestName, GUEST_NAME_LENGTH) : { code: "name_required" },
-	);
-	report("passTypeId", typeFault(passType));
-	report("startDate", startFault(request.startDate, policy.today));
-	if (passType) report("endDate", endFault(request, passType.multiDay, policy.maxPassDays));
-	if (typedMobile && !guestMobile) report("guestMobile", { code: "phone_invalid" });
-	if (!typedMobile && textRequested) report("guestMobile", { code: "mobile_required" });
-	report("note", lengthError(note, NOTE_LENGTH));
+	const errors = fieldErrors({
+		guestName: name.fault,
+		...faults,
+		guestMobile: mobile.fault,
+		note: note.fault,
+	});
 	if (!passType || errors.length > 0) return { ok: false, errors };
-
-	const { startDate } = request;
-	const endDate = request.endDate || startDate;
 	return {
 		ok: true,
 		value: {
-			guestName,
+			guestId: request.guestId ?? null,
+			guestName: name.value,
 			passType,
-			startDate,
-			endDate,
-			guestMobile,
+			...schedule,
+			guestMobile: mobile.value,
 			textRequested,
-			note: note || null,
+			note: note.value,
 		},
 	};
 }

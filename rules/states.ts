@@ -1,4 +1,5 @@
 import type { CalendarDate, DateRange } from "./dates";
+import { includesDay, type Schedule } from "./weekdays";
 
 export const PASS_STATUSES = [
 	"pending",
@@ -16,6 +17,16 @@ export type TextStatus = (typeof TEXT_STATUSES)[number];
 /** The ways a pass can end without the resident's doing, which the resident must hear of. */
 export const ENDINGS = ["denied", "cancelled_by_office", "unanswered"] as const;
 export type Ending = (typeof ENDINGS)[number];
+
+/** What else can befall a pass without the resident's doing, short of ending it. */
+export const UPDATES = [
+	"approved",
+	"text_failed",
+	"change_approved",
+	"change_denied",
+	"change_unanswered",
+] as const;
+export type Update = (typeof UPDATES)[number];
 
 export const OPEN_STATUSES = ["pending", "ready"] as const satisfies readonly PassStatus[];
 
@@ -35,23 +46,27 @@ export const TRANSITIONS = {
 } as const satisfies Record<string, Transition>;
 export type PassAction = keyof typeof TRANSITIONS;
 
-type Dated = DateRange & { status: PassStatus };
+// The app may hold a status from a later server, so these take any.
+type Dated<Status extends string = PassStatus> = DateRange & { status: Status };
 
-export function isOpen(status: PassStatus): boolean {
+export function isOpen(status: string): boolean {
 	return status === "pending" || status === "ready";
 }
 
-export function isUpcoming(pass: Dated, today: CalendarDate): boolean {
+export function isUpcoming(pass: Dated<string>, today: CalendarDate): boolean {
 	return isOpen(pass.status) && pass.endDate >= today;
 }
 
 /** The status by the calendar, whether or not expiry has run yet. */
-export function statusOn(pass: Dated, today: CalendarDate): PassStatus {
+export function statusOn<Status extends string>(
+	pass: Dated<Status>,
+	today: CalendarDate,
+): Status | "expired" {
 	return isOpen(pass.status) && pass.endDate < today ? "expired" : pass.status;
 }
 
 /** What an action does to a pass: moves it, finds it there already, or is refused. */
-export function judgeAction(
+export function effectOfAction(
 	pass: Dated,
 	action: PassAction,
 	today: CalendarDate,
@@ -75,9 +90,9 @@ export const VERDICTS = [
 ] as const;
 export type Verdict = (typeof VERDICTS)[number];
 
-/** What the gate should do with a pass today. */
-export function verdictOn(pass: Dated, today: CalendarDate): Verdict {
+/** What the gate should do with a pass today. With `not_yet`, `nextDateOf` says when it works. */
+export function verdictOn(pass: Dated & Schedule, today: CalendarDate): Verdict {
 	const status = statusOn(pass, today);
 	if (status !== "ready") return status;
-	return pass.startDate > today ? "not_yet" : "valid";
+	return includesDay(pass, today) ? "valid" : "not_yet";
 }

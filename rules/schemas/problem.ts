@@ -16,6 +16,8 @@ export const problemSchema = z.object({
 			}),
 		)
 		.optional(),
-	pass: passSchema.optional().describe("With key_reused: the pass that the key made"),
+	pass: passSchema
+		.optional()
+		.describe("With key_reused, the pass that the key made. With pass_changed, the pass now."),
 });
 export type ProblemBody = z.infer<typeof problemSchema>;

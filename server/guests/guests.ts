@@ -24,7 +24,12 @@ export async function listGuests({ db, clock }: Context, { account }: Caller): P
 		.groupBy("guestId")
 		.execute();
 	const counts = new Map(invites.map(({ guestId, count }) => [guestId, count]));
-	return guests.map((guest) => ({ ...guest, recentInvites: counts.get(guest.id) ?? 0 }));
+	return guests.map((guest) => ({
+		...guest,
+		recentVisits: 0,
+		suggested: true,
+		recentInvites: counts.get(guest.id) ?? 0,
+	}));
 }
 
 export function deleteGuest({ db }: Context, { account }: Caller, id: string): Promise<void> {

@@ -72,6 +72,8 @@ function afterInvitation(
 		lastPassTypeId: details.passType.id,
 		lastTextRequested: details.textRequested,
 		lastInvitedAt: now,
+		note: null,
+		hadOwnPass: true,
 		lastVisitAt: null,
 		createdAt: now,
 	};

@@ -9,6 +9,7 @@ import type { Transaction } from "../db/database";
 import { prepared } from "../db/prepared";
 import type { GuestRow, Instant, PassRow } from "../db/tables";
 import { matchGuests, saveGuests } from "../guests/saving";
+import { NOT_TEXTED } from "../messages/texts";
 import { idempotencyColumns } from "./idempotency";
 import { type Accepted, judge, lockAndRead, type Order, type SendAgain } from "./orders";
 import { passView } from "./store";
@@ -25,7 +26,7 @@ function newPass(
 	guestId: string,
 	now: Instant,
 ): PassRow {
-	const { passType, ...typed } = details;
+	const { passType, guestId: _chosen, weekdays, ...typed } = details;
 	return {
 		id: newId(),
 		communityId: passType.communityId,
@@ -40,7 +41,18 @@ function newPass(
 		denyReason: null,
 		endedAs: null,
 		decidedBy: null,
-		textStatus: "none",
+		...NOT_TEXTED,
+		weekdays: weekdays?.join("") ?? null,
+		partyId: null,
+		partyName: null,
+		update: null,
+		pendingChange: null,
+		changeRequestedAt: null,
+		changeDenyReason: null,
+		decision: null,
+		decidedAt: null,
+		noticeVersion: 0,
+		renewalDismissed: false,
 		entryCount: 0,
 		lastEntryAt: null,
 		usedAt: null,

@@ -1,4 +1,4 @@
-import { type CalendarDate, isOpen, type Pass } from "@guest-pass/rules";
+import { type CalendarDate, isOpen } from "@guest-pass/rules";
 import type { SelectQueryBuilder } from "kysely";
 import { instant } from "../core/clock";
 import type { Account, Context } from "../core/context";
@@ -6,10 +6,11 @@ import { notFound } from "../core/problem";
 import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
 import type { PassRow, Tables } from "../db/tables";
+import type { LabelledPass } from "./view";
+
+export { guestLink, type LabelledPass, passView } from "./view";
 
 const UNTIL_DISMISSED = "9999-12-31";
-
-export type LabelledPass = PassRow & { passTypeLabel: string };
 
 export function selectPasses(
 	sql: Sql,
@@ -19,44 +20,6 @@ export function selectPasses(
 		.innerJoin("passTypes", "passTypes.id", "passes.passTypeId")
 		.selectAll("passes")
 		.select("passTypes.label as passTypeLabel");
-}
-
-export function guestLink(publicUrl: string, linkToken: string): string {
-	return `${publicUrl}/p/${linkToken}`;
-}
-
-/** A pass as it leaves the server. The code and link go with it only while it is ready. */
-export function passView({ publicUrl }: Context, row: LabelledPass): Pass {
-	const ready = row.status === "ready";
-	return {
-		id: row.id,
-		communityId: row.communityId,
-		residentId: row.residentId,
-		guestId: row.guestId,
-		guestName: row.guestName,
-		guestMobile: row.guestMobile,
-		passTypeId: row.passTypeId,
-		passTypeLabel: row.passTypeLabel,
-		multiDay: row.multiDay,
-		startDate: row.startDate,
-		endDate: row.endDate,
-		note: row.note,
-		code: ready ? row.code : null,
-		link: ready && row.linkToken ? guestLink(publicUrl, row.linkToken) : null,
-		status: row.status,
-		denyReason: row.denyReason,
-		endedAs: row.endedAs,
-		textRequested: row.textRequested,
-		textStatus: row.textStatus,
-		entryCount: row.entryCount,
-		lastEntryAt: row.lastEntryAt,
-		usedAt: row.usedAt,
-		gateDate: row.gateDate,
-		dismissed: row.dismissed,
-		version: row.version,
-		createdAt: row.createdAt,
-		updatedAt: row.updatedAt,
-	};
 }
 
 /** A resident reaches their own passes, and staff their community's. */

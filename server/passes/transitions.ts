@@ -1,7 +1,7 @@
 import {
 	type CalendarDate,
 	isOpen,
-	judgeAction,
+	effectOfAction,
 	type PassAction,
 	statusOn,
 	TRANSITIONS,
@@ -45,7 +45,7 @@ export async function movePass(
 	pass: LabelledPass,
 	{ action, today, changes }: Move,
 ): Promise<LabelledPass> {
-	const judgement = judgeAction(pass, action, today);
+	const judgement = effectOfAction(pass, action, today);
 	if (judgement === "repeat") return pass;
 	if (judgement === "refuse") throw new Problem(409, statusOn(pass, today));
 	return savePass(context, tx, pass, {
