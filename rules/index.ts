@@ -4,6 +4,7 @@ export * from "./dates";
 export * from "./errors";
 export * from "./fields";
 export * from "./guest-edit";
+export * from "./guest-list";
 export * from "./guest-matching";
 export * from "./guest-text";
 export * from "./locales";
