@@ -100,7 +100,9 @@ test("the gate's pages", async ({ staff, page, community, resident, household })
 	await inspect(page, "Scan or type a code");
 
 	for (const [code, landmark] of [
-		[MARKUP, `has the code ${MARKUP}`],
+		["ZZZZZZZZ", "has the code ZZZZZZZZ"],
+		[`${MARKUP} Ltd`, `Nothing matches “${MARKUP} Ltd”`],
+		[MARKUP, `3 matching “${MARKUP}”`],
 		[early.code, "Not valid yet"],
 		[cancelled.code, "Cancelled"],
 		[valid.code, "Mark used"],
@@ -110,6 +112,15 @@ test("the gate's pages", async ({ staff, page, community, resident, household })
 	}
 	await staff.admit();
 	await inspect(page, "Ready for the next code.");
+
+	await staff.scan(valid.code);
+	await expect(staff.verdict).toHaveText("Valid");
+	await page.route("**/gate/**", (route) => route.abort());
+	await staff.button("Admit").click();
+	await inspect(page, "Not confirmed");
+	await staff.link("Today's passes").click();
+	await inspect(page, "Not checked");
+	await page.unrouteAll();
 	await visit(page, "/gate/today", `Host ${MARKUP}`);
 	await visit(page, "/office", "Your account can't do this.");
 });

@@ -29,7 +29,12 @@ class Staff {
 	}
 
 	get verdict() {
-		return this.page.getByRole("heading", { level: 2 });
+		return this.page.locator("#verdict").getByRole("heading");
+	}
+
+	/** What became of an Admit whose car has gone on. */
+	outcome(guestName: string) {
+		return this.page.locator("#outcomes > *").filter({ hasText: guestName });
 	}
 
 	async signIn(email: string, path: string) {

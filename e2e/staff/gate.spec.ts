@@ -5,7 +5,7 @@ test.use({ viewport: { width: 1024, height: 768 } });
 
 test.beforeEach(async ({ staff, community }) => {
 	await staff.signIn((await community.addStaff("gate")).email, "/gate");
-	await expect(staff.field("Pass code")).toBeFocused();
+	await expect(staff.field("Code or name")).toBeFocused();
 });
 
 test("the next scan never admits the previous car", async ({ staff, page, household }) => {
@@ -21,7 +21,7 @@ test("the next scan never admits the previous car", async ({ staff, page, househ
 	await expect(page.getByText("Lee Park")).toBeVisible();
 	await staff.admit();
 
-	await expect(staff.field("Pass code")).toBeFocused();
+	await expect(staff.field("Code or name")).toBeFocused();
 	expect(await household.passes()).toMatchObject([
 		{ guestName: "Lee Park", status: "used" },
 		{ guestName: "Dana Ruiz", status: "ready", entryCount: 0 },
@@ -65,8 +65,9 @@ test("pressing Admit again after a lost reply logs one entry", async ({
 	await staff.scan((await household.invite("Priya Nair", { type: "houseGuest" })).code);
 	await page.route("**/admit", (route) => route.fetch().then(() => route.abort()), { times: 1 });
 	await staff.button("Admit").click();
-	await expect(page.getByRole("alert")).toHaveText("Couldn't reach the server. Try again.");
-	await staff.admit();
+	await expect(staff.verdict).toHaveText("Not confirmed");
+	await staff.button("Try again").click();
+	await expect(staff.verdict).toHaveText("Admitted");
 	expect(await household.passes()).toMatchObject([{ entryCount: 1 }]);
 });
 
@@ -76,10 +77,8 @@ test("a guest without a code is found by unit, and the pass marked used", async 
 	household,
 }) => {
 	await household.invite("Priya Nair", { type: "houseGuest" });
-	await staff.link("Find a guest by name").click();
-	await staff.field("Guest, host or unit").fill("12b");
-	await staff.button("Search").click();
-	await expect(staff.link("Show all")).toBeVisible();
+	await staff.scan("12b");
+	await expect(page.getByText("1 matching “12b”")).toBeVisible();
 	await staff.link("Priya Nair").click();
 	await page.getByText("Mark used", { exact: true }).click();
 	await staff.button("Yes, mark used").click();

@@ -113,7 +113,7 @@ test.describe("without scripts", () => {
 		await staff.button("Approve: Bay Pools").click();
 		await expect(page.getByRole("status")).toContainText("Approved");
 		await staff.link("Gate").click();
-		await staff.field("Pass code").fill((await household.passes())[0].code);
+		await staff.field("Code or name").fill((await household.passes())[0].code);
 		await staff.button("Check").click();
 		await staff.admit();
 	});

@@ -77,7 +77,7 @@ test("from a roster to a contractor's second day, through the screens alone", as
 		const code = await readQr(app.page);
 		standIn.clock.set("2027-03-11T16:05:00Z");
 		await staff.signIn(officeEmail, "/gate");
-		await expect(staff.field("Pass code")).toBeFocused();
+		await expect(staff.field("Code or name")).toBeFocused();
 		await staff.scan(code!);
 		await expect(page.getByText("Last admitted Mar 10, 2027")).toBeVisible();
 		await staff.admit();

@@ -6,13 +6,16 @@ import { Problem } from "../core/problem";
 import type { Transaction } from "../db/database";
 import type { EntryRow, PassRow } from "../db/tables";
 import { recordVisit } from "../guests/guests";
+import { mailArrival } from "../messages/mail";
 import { answerRepeat, idempotencyColumns } from "../passes/idempotency";
 import { readStaffPass, type StaffPass } from "../passes/staff-view";
 import { lockPass, requireReach, savePass } from "../passes/store";
 import { movePass } from "../passes/transitions";
+import { withWeekdays } from "../passes/view";
+import { namesForEntry } from "./entries";
 
 function requireValid(pass: PassRow, today: CalendarDate): void {
-	const verdict = verdictOn(pass, today);
+	const verdict = verdictOn(withWeekdays(pass), today);
 	if (verdict !== "valid") throw new Problem(409, verdict);
 }
 
@@ -64,10 +67,12 @@ export function admit(
 				passId: id,
 				staffId: account.id,
 				createdAt: now,
+				...(await namesForEntry(tx, pass)),
 				...idempotency,
 			})
 			.execute();
 		await recordVisit(tx, pass.guestId, now);
+		await mailArrival(context, tx, pass, today);
 		const arrival = {
 			entryCount: pass.entryCount + 1,
 			lastEntryAt: now,

@@ -1,40 +1,26 @@
-import { readCode, VERDICTS, verdictOn } from "@guest-pass/rules";
-import * as z from "zod";
+import { CODE_ALPHABET, CODE_LENGTH, readCode } from "@guest-pass/rules";
 import { batched } from "../core/batching";
 import { type Caller, type Context, todayIn } from "../core/context";
-import { checkEach, countEach, type Tally, throwAnyRefusal } from "../core/limits";
+import { checkEach, countEach, throwAnyRefusal, type Usage } from "../core/limits";
 import { notFound, type Problem } from "../core/problem";
-import {
-	type HostedPass,
-	hostSchema,
-	matchesSearch,
-	selectHostedPasses,
-	type StaffPass,
-	staffPassSchema,
-	staffPassView,
-} from "../passes/staff-view";
+import { StorageFull } from "../db/engine";
+import { type HostedPass, selectHostedPasses, staffPassView } from "../passes/staff-view";
+import { listCurrentPasses } from "./expected";
+import { type CheckedPass, checkPass } from "./verdict";
 
-export const gateAnswerSchema = z.object({
-	verdict: z.enum(VERDICTS),
-	pass: staffPassSchema,
-	host: hostSchema,
-});
-export type GateAnswer = z.infer<typeof gateAnswerSchema>;
+const CODE = new RegExp(`^[${CODE_ALPHABET}]{${CODE_LENGTH}}$`);
 
-function missesOf({ account }: Caller): Tally {
+function missesOf({ account }: Caller): Usage {
 	return { limit: "missedCodes", subject: account.id };
 }
 
 // Past the limit a right code is refused too, or guessing could simply go on.
-const findCode = batched<{ caller: Caller; code: string }, HostedPass | undefined>(
+const findRow = batched<{ caller: Caller; code: string }, HostedPass | undefined>(
 	async ({ db, clock }, lookUps) => {
 		const codes = lookUps.map(({ code }) => code);
+		const misses = lookUps.map(({ caller }) => missesOf(caller));
 		const [refusals, rows] = await Promise.all([
-			checkEach(
-				db.sql,
-				lookUps.map(({ caller }) => missesOf(caller)),
-				clock(),
-			),
+			checkEach(db.sql, misses, clock()),
 			selectHostedPasses(db.sql).where("passes.code", "in", codes).execute(),
 		]);
 		return lookUps.map(
@@ -45,34 +31,50 @@ const findCode = batched<{ caller: Caller; code: string }, HostedPass | undefine
 	},
 );
 
-export function gateAnswer({ clock }: Context, { community }: Caller, pass: StaffPass): GateAnswer {
-	return { verdict: verdictOn(pass, todayIn(community, clock())), pass, host: pass.host };
+async function findByCode(
+	context: Context,
+	caller: Caller,
+	typed: string,
+): Promise<CheckedPass | undefined> {
+	const row = await findRow(context, { caller, code: readCode(typed) });
+	return row && checkPass(staffPassView(context, row), todayIn(caller.community, context.clock()));
+}
+
+async function countMiss({ db, clock }: Context, caller: Caller): Promise<void> {
+	try {
+		throwAnyRefusal(await countEach(db.sql, [missesOf(caller)], clock()));
+	} catch (error) {
+		// The gate goes on reading while the disk is full.
+		if (!(error instanceof StorageFull)) throw error;
+	}
 }
 
 export async function lookUpCode(
 	context: Context,
 	caller: Caller,
 	typed: string,
-): Promise<GateAnswer> {
-	const pass = await findCode(context, { caller, code: readCode(typed) });
-	if (pass) return gateAnswer(context, caller, staffPassView(context, pass));
-	throwAnyRefusal(await countEach(context.db.sql, [missesOf(caller)], context.clock()));
+): Promise<CheckedPass> {
+	const pass = await findByCode(context, caller, typed);
+	if (pass) return pass;
+	await countMiss(context, caller);
 	throw notFound();
 }
 
-/** The passes that would be admitted today, by the guest's name. */
-export async function listExpected(
+/** Some names could be one too, such as "Jeanette". */
+export function couldBeCode(typed: string): boolean {
+	return CODE.test(readCode(typed));
+}
+
+/** The pass whose code this is, or else the passes that it finds as a guest, a host or a unit. */
+export async function lookUpCodeOrName(
 	context: Context,
-	{ community }: Caller,
-	q?: string,
-): Promise<StaffPass[]> {
-	const today = todayIn(community, context.clock());
-	let query = selectHostedPasses(context.db.sql)
-		.where("passes.communityId", "=", community.id)
-		.where("passes.status", "=", "ready")
-		.where("passes.startDate", "<=", today)
-		.where("passes.endDate", ">=", today);
-	if (q) query = query.where(matchesSearch(q));
-	const rows = await query.orderBy("passes.searchKey").orderBy("passes.id").execute();
-	return rows.map((pass) => staffPassView(context, pass));
+	caller: Caller,
+	typed: string,
+): Promise<CheckedPass | CheckedPass[]> {
+	if (!couldBeCode(typed)) return listCurrentPasses(context, caller, typed);
+	const pass = await findByCode(context, caller, typed);
+	if (pass) return pass;
+	const matches = await listCurrentPasses(context, caller, typed);
+	if (matches.length === 0) await countMiss(context, caller);
+	return matches;
 }

@@ -2,16 +2,23 @@ import * as z from "zod";
 import type { Context } from "../core/context";
 import {
 	type Api,
+	flag,
 	idempotencyHeader,
 	idParams,
 	linkNext,
 	pageQuery,
 	searchQuery,
 } from "../http/api";
-import { staffPassSchema } from "../passes/staff-view";
+import { hostSchema, staffPassSchema } from "../passes/staff-view";
 import { admit, markUsed } from "./admit";
-import { entrySchema, listEntries } from "./entries";
-import { gateAnswerSchema, listExpected, lookUpCode } from "./look-up";
+import { entryFilters, entrySchema, listEntries } from "./entries";
+import { listCurrentPasses, listExpected } from "./expected";
+import { lookUpCode } from "./look-up";
+import { checkedPassSchema, verdictSchema } from "./verdict";
+
+const expectedQuery = searchQuery.extend({
+	all: flag.describe("Adds the passes for yesterday or later that would be refused today"),
+});
 
 export function gateRoutes(api: Api, context: Context): void {
 	const config = { access: "gate" } as const;
@@ -24,10 +31,13 @@ export function gateRoutes(api: Api, context: Context): void {
 			schema: {
 				summary: "Look up a code",
 				params: z.object({ code: z.string() }),
-				response: { 200: gateAnswerSchema },
+				response: { 200: verdictSchema.extend({ pass: staffPassSchema, host: hostSchema }) },
 			},
 		},
-		({ caller, params }) => lookUpCode(context, caller, params.code),
+		async ({ caller, params }) => {
+			const pass = await lookUpCode(context, caller, params.code);
+			return { verdict: pass.verdict, nextDate: pass.nextDate, pass, host: pass.host };
+		},
 	);
 
 	api.get(
@@ -36,11 +46,11 @@ export function gateRoutes(api: Api, context: Context): void {
 			config,
 			schema: {
 				summary: "Search today's ready passes",
-				querystring: searchQuery,
-				response: { 200: z.array(staffPassSchema) },
+				querystring: expectedQuery,
+				response: { 200: z.array(checkedPassSchema) },
 			},
 		},
-		({ caller, query }) => listExpected(context, caller, query.q),
+		({ caller, query }) => (query.all ? listCurrentPasses : listExpected)(context, caller, query.q),
 	);
 
 	api.post(
@@ -61,7 +71,7 @@ export function gateRoutes(api: Api, context: Context): void {
 			config: { access: "office" },
 			schema: {
 				summary: "Search the gate log, newest first",
-				querystring: pageQuery.extend(searchQuery.shape),
+				querystring: pageQuery.extend(entryFilters.shape),
 				response: { 200: z.array(entrySchema) },
 			},
 		},

@@ -2,12 +2,12 @@ import helmet from "@fastify/helmet";
 import type { Context } from "../core/context";
 import type { Api } from "../http/api";
 import { assets } from "./assets";
-import { gatePages } from "./gate/check";
-import { todayPage } from "./gate/today";
+import { gatePages } from "./gate/routes";
 import { guestPage } from "./guest";
 import { notFoundPage } from "./not-found";
 import { approvalPages } from "./office/approvals";
 import { deletionPages } from "./office/deletions";
+import { logPages } from "./office/log";
 import { memberPages } from "./office/members";
 import { passPages } from "./office/passes";
 import { residentPages } from "./office/resident";
@@ -22,7 +22,8 @@ import { webApp, type WebAppOptions } from "./web-app";
 async function staffPages(scope: Api, context: Context): Promise<void> {
 	await guardStaffPages(scope, context);
 	signInPages(siteFor(scope, "anyone"), context);
-	for (const add of [gatePages, todayPage]) add(siteFor(scope, "gate"), context);
+	gatePages(siteFor(scope, "gate"), context);
+	logPages(scope, context);
 	for (const add of [
 		approvalPages,
 		residentListPages,

@@ -1,6 +1,17 @@
 import type { IdempotencyColumns, Instant, PrimaryKeys } from "./common";
 
-export interface EntryRow extends IdempotencyColumns {
+/** Whom an entry names, as they were at that moment. Each key is its neighbour as it is searched. */
+export interface EntryNames {
+	guestName: string;
+	guestKey: string;
+	hostName: string;
+	/** Holds the unit too, as an account's search key does. */
+	hostKey: string;
+	unit: string;
+	unitKey: string;
+}
+
+export interface EntryRow extends EntryNames, IdempotencyColumns {
 	id: string;
 	communityId: string;
 	passId: string;

@@ -11,10 +11,12 @@
 .desk > .notice {
 	margin-inline: var(--margin);
 }
+#sign-in {
+	font-size: 1.25rem;
+}
 #code {
 	font-size: clamp(1.25rem, 5vw, 1.75rem);
-	letter-spacing: 0.08em;
-	text-transform: uppercase;
+	letter-spacing: 0.04em;
 }
 .desk .search .field {
 	flex-basis: 9rem;
@@ -30,6 +32,27 @@
 #verdict {
 	display: grid;
 	flex: 1;
+}
+#verdict:has(+ #passes:not(:empty)) {
+	flex: none;
+}
+.desk > :is(#outcomes, #verdict, #passes):empty {
+	position: absolute;
+}
+#passes section {
+	display: grid;
+	grid-template-columns: minmax(0, 1fr);
+	gap: 0.75rem;
+	padding: 0.5rem var(--margin) 3rem;
+}
+#passes h2 {
+	margin: 0;
+	font-size: 1.75rem;
+}
+@media (scripting: none) {
+	.print {
+		display: none;
+	}
 }
 
 .panel {
@@ -103,7 +126,57 @@
 	font-size: 1.75rem;
 }
 
-/* Once the next code is being typed, the last car can no longer be admitted. */
-.desk:has(#code:not(:placeholder-shown)) .admission {
+/* Once the next code is being typed, the last car's verdict says nothing about the one in front. */
+.desk:has(#code:not(:placeholder-shown)) .checked,
+.desk:has(#code:not(:placeholder-shown)) #verdict .admission {
 	visibility: hidden;
+}
+/* The script replaces a stale verdict. Without it, the verdict at least loses its colour. */
+.checked {
+	animation: go-stale 0s 50s forwards;
+}
+@keyframes go-stale {
+	to {
+		filter: grayscale(1);
+	}
+}
+
+/* What became of earlier presses of Admit */
+#outcomes {
+	display: grid;
+	gap: 0.25rem;
+}
+#outcomes .panel {
+	flex-flow: row wrap;
+	align-items: center;
+	gap: 0.25rem 1rem;
+	padding-block: 0.5rem;
+}
+#outcomes :is(h2, .who) {
+	font-size: 1.25rem;
+}
+#outcomes .lead {
+	flex: 1 1 12rem;
+	font-size: 1rem;
+}
+#outcomes .admission {
+	width: auto;
+	margin: 0;
+	padding: 0;
+}
+#outcomes .primary {
+	min-height: 48px;
+	font-size: 1rem;
+}
+#outcomes :is(dl, .flag, .next),
+#verdict .seen,
+[data-outcome="sending"] :is(.admission, .seen) {
+	display: none;
+}
+
+@media print {
+	.desk > :not(#passes),
+	.print {
+		display: none !important;
+	}
 }

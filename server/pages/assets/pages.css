@@ -395,6 +395,87 @@ ul.error li + li {
 	stroke-width: 2.25;
 }
 
+/* Approvals, where nothing that arrives by itself may move a button */
+html:has(#approvals) {
+	scrollbar-gutter: stable;
+}
+main:has(#approvals) {
+	padding-bottom: 7rem;
+}
+main:has(#approvals) #problem:not(:empty) {
+	position: fixed;
+	inset: auto 0 0;
+	z-index: 1;
+	max-width: none;
+	padding: 0.75rem var(--margin);
+	border-top: 2px solid;
+	border-left: 0;
+	background: var(--page);
+}
+#approvals:not(:has(> :not(.settled))) + .empty {
+	display: block;
+}
+.decision {
+	position: relative;
+	display: flex;
+	flex: 0 1 20rem;
+	flex-wrap: wrap;
+	align-content: flex-start;
+	align-items: flex-start;
+	align-self: stretch;
+	gap: 0.375rem 1rem;
+	min-width: 0;
+}
+.starts {
+	flex-basis: 100%;
+	min-height: 1.4em;
+}
+.outcome {
+	position: absolute;
+	inset: 0;
+	overflow: auto;
+	pointer-events: none;
+}
+details[open] + .outcome {
+	max-height: calc(48px + 1.75rem);
+}
+[aria-busy] > .decision button {
+	opacity: 0.6;
+}
+.settled > .about {
+	color: var(--dim);
+}
+.settled > .decision :is(.starts, button, summary, .field p) {
+	visibility: hidden;
+}
+.settled > .decision .outcome {
+	pointer-events: auto;
+}
+.guests {
+	flex-basis: 100%;
+	min-width: 0;
+}
+.guests .rows {
+	margin-top: 0.5rem;
+	padding-left: 1rem;
+	border-left: 1px solid var(--dim);
+}
+.guests .name {
+	font-size: 1.25rem;
+}
+.change {
+	width: 100%;
+	max-width: 30rem;
+	margin-block: 0.375rem;
+	border-spacing: 0;
+	table-layout: fixed;
+}
+.change :is(th, td) {
+	padding: 0 0.75rem 0 0;
+	text-align: start;
+	vertical-align: top;
+}
+
 /* The guest's page */
 .guest {
 	align-items: center;

@@ -1,4 +1,4 @@
-import { byId, fetchPage, postForm, say, UNREACHABLE } from "./page";
+import { fetchPage, find, postForm, say, ShiftEnded } from "./page";
 
 const REFRESH_MS = 2000;
 const AIMING_MS = 1000;
@@ -6,7 +6,7 @@ const OUT_OF_DATE = "Couldn't reach the server, so this list may be out of date.
 
 /** Adds and removes rows, and leaves the others untouched with whatever is typed in them. */
 function merge(list: HTMLElement, page: Document): void {
-	const rows = [...byId("approvals", page).children];
+	const rows = [...find("#approvals", page).children];
 	const wanted = new Set(rows.map(({ id }) => id));
 	for (const row of [...list.children]) if (!wanted.has(row.id)) row.remove();
 	let previous: Element | undefined;
@@ -33,8 +33,9 @@ export function keepApprovalsCurrent(list: HTMLElement): void {
 			const page = await fetchPage("/office", { headers: { "x-unattended": "1" } });
 			// Rows must not move under a pointer that is on its way to Approve.
 			if (before === decisions && performance.now() - aimedAt > AIMING_MS) merge(list, page);
-			if (byId("problem").textContent === OUT_OF_DATE) say("problem", "");
-		} catch {
+			if (find("#problem").textContent === OUT_OF_DATE) say("problem", "");
+		} catch (error) {
+			if (error instanceof ShiftEnded) location.assign(error.signInUrl);
 			say("problem", OUT_OF_DATE);
 		}
 		setTimeout(refresh, REFRESH_MS);
@@ -49,9 +50,10 @@ export function keepApprovalsCurrent(list: HTMLElement): void {
 			merge(list, page);
 			if (refused) row.replaceWith(refused);
 			refused?.querySelector<HTMLElement>("[aria-invalid]")?.focus();
-			for (const id of ["notice", "problem"] as const) say(id, byId(id, page).textContent);
-		} catch {
-			say("problem", UNREACHABLE);
+			for (const id of ["notice", "problem"] as const) say(id, find(`#${id}`, page).textContent);
+		} catch (error) {
+			if (error instanceof ShiftEnded) location.assign(error.signInUrl);
+			say("problem", "Couldn't reach the server. Try again.");
 		}
 		decisions++;
 	}

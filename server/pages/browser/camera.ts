@@ -1,5 +1,5 @@
 import type jsQR from "jsqr";
-import { byId, say } from "./page";
+import { find, say } from "./page";
 
 const BETWEEN_FRAMES_MS = 150;
 const FORGET_AFTER_MS = 5000;
@@ -37,8 +37,8 @@ function watch(video: HTMLVideoElement, decode: Decoder, onCode: (code: string) 
 }
 
 export function offerCamera(field: HTMLInputElement, onCode: (code: string) => void): void {
-	const button = byId<HTMLButtonElement>("camera");
-	const video = byId<HTMLVideoElement>("viewfinder");
+	const button = find<HTMLButtonElement>("#camera");
+	const video = find<HTMLVideoElement>("#viewfinder");
 	let timer: number | undefined;
 
 	function showAs(on: boolean): void {

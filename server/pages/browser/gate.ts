@@ -1,60 +1,105 @@
+import { restoreOutcomes, sendAdmission, setOutcomeAside } from "./admissions";
 import { offerCamera } from "./camera";
-import { byId, fetchPage, postForm, say, UNREACHABLE } from "./page";
+import { copyTemplate, fetchPage, find, findAll, say, ShiftEnded } from "./page";
+import { keepTodaysList, savedPassesFor, saveListFrom } from "./todays-list";
 
-/** Swaps the verdict in place, so that no keystroke is lost to a page load and the camera stays on. */
+const STALE_AFTER_MS = 45_000;
+const SLOW_AFTER_MS = 2000;
+
+/** Draws every answer in place, so that no keystroke, camera or list is lost to a page load. */
 export function runGate(field: HTMLInputElement): void {
-	const verdict = byId("verdict");
+	const verdict = find("#verdict");
+	const passes = find("#passes");
 	let latest = 0;
+	let askedAt = Date.now();
 
-	function showTemplate(id: string): void {
-		verdict.replaceChildren(byId<HTMLTemplateElement>(id).content.cloneNode(true));
+	function show(panels: Iterable<Element>, lists: Iterable<Element>): void {
+		setOutcomeAside();
+		verdict.replaceChildren(...panels);
+		passes.replaceChildren(...lists);
 	}
 
-	/** Shows the answer, unless a later request has been made: that one is about the car in front. */
-	async function show(
-		request: Promise<Document>,
-		failed: (isLatest: boolean) => void,
-	): Promise<void> {
+	/** Shows what the server has at a gate address, or else what the saved list says. */
+	async function open(address: string): Promise<void> {
 		const mine = ++latest;
-		say("problem", "");
+		// A later request is about the car in front.
+		const ifLatest = (draw: () => void): void => (mine === latest ? draw() : undefined);
+		const saved = (): Element[] => savedPassesFor(new URL(address, location.href));
+		askedAt = Date.now();
+		field.value = "";
 		field.focus();
-		history.replaceState(null, "", "/gate");
+		say("problem", "");
+		show([copyTemplate("#checking")], []);
+		const slow = setTimeout(ifLatest, SLOW_AFTER_MS, () => passes.replaceChildren(...saved()));
 		try {
-			const answer = byId("verdict", await request);
-			if (mine === latest) verdict.replaceChildren(...answer.children);
-		} catch {
-			failed(mine === latest);
+			const page = await fetchPage(address);
+			saveListFrom(page);
+			ifLatest(() => show(find("#verdict", page).children, find("#passes", page).children));
+		} catch (error) {
+			if (error instanceof ShiftEnded) location.assign(error.signInUrl);
+			else ifLatest(() => show([copyTemplate("#unreachable")], saved()));
 		}
+		clearTimeout(slow);
+	}
+
+	function markSection(): void {
+		for (const link of findAll<HTMLAnchorElement>("nav a"))
+			link.ariaCurrent = link.pathname === location.pathname ? "page" : null;
+	}
+
+	/** The address names only the section, so that a reload repeats no look-up. */
+	function goTo(address: string): void {
+		const section = address === "/gate/today" ? address : "/gate";
+		history[section === location.pathname ? "replaceState" : "pushState"](null, "", section);
+		markSection();
+		void open(address);
 	}
 
 	function lookUp(code: string): void {
-		field.value = "";
-		showTemplate("waiting");
-		void show(fetchPage(`/gate?${new URLSearchParams({ code })}`), (isLatest) => {
-			if (isLatest) showTemplate("unreachable");
-		});
+		goTo(`/gate?${new URLSearchParams({ code })}`);
 	}
 
-	field.form?.addEventListener("submit", (event) => {
-		event.preventDefault();
-		// Some scanners end with two Enters.
-		if (field.value.trim()) lookUp(field.value);
-	});
+	// By the clock and not by a timer, which stands still while a tablet sleeps.
+	function retireStaleVerdict(): void {
+		const panel = verdict.querySelector(".checked");
+		if (panel && Math.abs(Date.now() - askedAt) > STALE_AFTER_MS)
+			panel.replaceWith(copyTemplate("template", panel));
+	}
+	setInterval(retireStaleVerdict, 1000);
+	document.addEventListener("visibilitychange", retireStaleVerdict);
 
-	// After a failure the form stays, with its key, so that trying again cannot admit twice.
-	verdict.addEventListener("submit", (event) => {
+	find("main").addEventListener("submit", (event) => {
 		event.preventDefault();
-		void show(postForm(event.target as HTMLFormElement), (isLatest) =>
-			say("problem", isLatest ? UNREACHABLE : "The last guest's entry may not have been logged."),
-		);
+		if (event.target !== field.form) void sendAdmission(event.target as HTMLFormElement);
+		// Some scanners end with two Enters.
+		else if (field.value) lookUp(field.value);
+		field.focus();
+	});
+	// A stray space would hide the verdict, as the start of the next code does.
+	field.addEventListener("input", () => {
+		if (!field.value.trim()) field.value = "";
 	});
 
 	// A scanner types wherever the focus is, and its Enter must never land on Admit.
 	document.addEventListener("keydown", ({ key, ctrlKey, metaKey }) => {
 		if (/^\S$/u.test(key) && !ctrlKey && !metaKey) field.focus();
 	});
-	document.addEventListener("click", ({ detail }) => {
-		if (detail > 0 && !getSelection()?.toString()) field.focus({ preventScroll: true });
+	document.addEventListener("click", (event) => {
+		const target = event.target as Element;
+		const link = target.closest("a[href^='/gate']");
+		if (link && !event.ctrlKey && !event.metaKey) {
+			event.preventDefault();
+			goTo(link.getAttribute("href")!);
+		}
+		if (target.closest(".print")) print();
+		if (event.detail > 0 && !getSelection()?.toString()) field.focus({ preventScroll: true });
 	});
+	addEventListener("popstate", () => {
+		markSection();
+		void open(location.pathname + location.search);
+	});
+
+	restoreOutcomes();
+	keepTodaysList();
 	offerCamera(field, lookUp);
 }

@@ -1,22 +1,16 @@
 import { keepApprovalsCurrent } from "./approvals";
 import { keepDraftAcrossSignIn } from "./drafts";
 import { runGate } from "./gate";
-import { byId } from "./page";
+import { find } from "./page";
 
 // The pages work without this script. It adds what only a script can do.
 
-function offer(id: string, action: (button: HTMLElement) => void): void {
-	const button = document.getElementById(id);
-	if (!button) return;
-	button.hidden = false;
-	button.addEventListener("click", () => action(button));
-}
-
-offer("print", () => print());
-offer("copy", (button) => {
-	byId<HTMLInputElement>("link").select();
+const copy = document.getElementById("copy");
+if (copy) copy.hidden = false;
+copy?.addEventListener("click", () => {
+	find<HTMLInputElement>("#link").select();
 	// Unlike the clipboard API, this also works on a network without HTTPS.
-	if (document.execCommand("copy")) button.textContent = "Copied";
+	if (document.execCommand("copy")) copy.textContent = "Copied";
 });
 
 // The second half of a double click would land on whatever has taken the button's place.

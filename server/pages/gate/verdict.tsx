@@ -1,15 +1,22 @@
-import { formatDateRange, formatWeekday, type Verdict } from "@guest-pass/rules";
+import { formatWeekday, type Verdict } from "@guest-pass/rules";
 import type { ComponentChildren, VNode } from "preact";
+import { formatIn } from "../../core/clock";
 import type { Caller } from "../../core/context";
 import { newId } from "../../core/ids";
-import type { GateAnswer } from "../../gate/look-up";
-import type { StaffPass } from "../../passes/staff-view";
-import { Icon, type Tone, TONE_ICONS } from "../parts/chip";
+import { couldBeCode } from "../../gate/look-up";
+import type { CheckedPass } from "../../gate/verdict";
+import type { Tone } from "../parts/chip";
 import { Disclosure, Form } from "../parts/form";
-import { formatMoment, nameOrErased } from "../parts/pass";
 import { usePageContext } from "../parts/page-context";
+import { formatMoment } from "../parts/pass";
+import { Guest, Panel, Particulars } from "./panel";
 
-const LOOKS = {
+interface Look {
+	tone: Tone;
+	words: string;
+}
+
+const LOOKS: Record<Verdict, Look> = {
 	valid: { tone: "ready", words: "Valid" },
 	not_yet: { tone: "pending", words: "Not valid yet" },
 	pending: { tone: "pending", words: "Awaiting approval" },
@@ -17,62 +24,65 @@ const LOOKS = {
 	used: { tone: "error", words: "Already used" },
 	cancelled: { tone: "error", words: "Cancelled" },
 	denied: { tone: "error", words: "Denied" },
-} as const satisfies Record<Verdict, { tone: Tone; words: string }>;
+};
 
-interface PanelProps {
-	/** Without one, the panel stays black: only a verdict is in colour. */
-	tone?: Tone;
-	words: string;
-	children?: ComponentChildren;
+/** When the server made this answer, and the community's date then. */
+export interface CheckTime {
+	nowMs: number;
+	today: string;
 }
 
-export function Panel({ tone, words, children }: PanelProps): VNode {
-	return (
-		<div class={`panel ${tone ? `filled on-${tone}` : ""}`}>
-			<h2>
-				{tone && <Icon name={TONE_ICONS[tone]} />}
-				{words}
-			</h2>
-			{children}
-		</div>
-	);
+function isDayOff(pass: CheckedPass, today: string): boolean {
+	return pass.verdict === "not_yet" && pass.startDate <= today;
 }
 
-function explain({ verdict, pass }: GateAnswer, caller: Caller, today: string): string | null {
-	if (verdict === "not_yet") return `Starts ${formatWeekday(pass.startDate, "en", today)}`;
-	if (verdict === "expired") return `Ended ${formatWeekday(pass.endDate, "en", today)}`;
+export function lookOf(pass: CheckedPass, today: string): Look {
+	return isDayOff(pass, today)
+		? { ...LOOKS.not_yet, words: "Not valid today" }
+		: LOOKS[pass.verdict];
+}
+
+export function explain(pass: CheckedPass, caller: Caller, today: string): string | null {
+	if (pass.nextDate) {
+		const when = formatWeekday(pass.nextDate, "en", today);
+		return isDayOff(pass, today) ? `Next works ${when}` : `Starts ${when}`;
+	}
+	if (pass.verdict === "expired") return `Ended ${formatWeekday(pass.endDate, "en", today)}`;
 	if (pass.usedAt) return `Used ${formatMoment(pass.usedAt, caller)}`;
 	return pass.lastEntryAt && `Last admitted ${formatMoment(pass.lastEntryAt, caller)}`;
 }
 
-function Particulars({ pass, today }: { pass: StaffPass; today: string }): VNode {
-	const facts = {
-		Host: pass.host.displayName,
-		Unit: pass.host.unit,
-		Type: pass.passTypeLabel,
-		Dates: formatDateRange(pass, "en", today),
-		Note: pass.note,
-	};
+interface CheckedProps extends Look {
+	nowMs: number;
+	/** What was checked, and the address that checks it again. */
+	subject: string;
+	again: string;
+	children: ComponentChildren;
+	actions?: ComponentChildren;
+}
+
+/** A verdict with its time, and the panel that the script puts in its place once it is stale. */
+function Checked({ nowMs, subject, again, children, actions, ...look }: CheckedProps): VNode {
+	const { caller } = usePageContext();
 	return (
-		<>
-			<p class="who">{nameOrErased(pass.guestName)}</p>
-			{pass.host.status === "deactivated" && <p class="flag">The host's account is deactivated.</p>}
-			<dl>
-				{Object.entries(facts).map(
-					([term, value]) =>
-						value && (
-							<div class={term === "Note" ? "note" : undefined}>
-								<dt>{term}</dt>
-								<dd>{value}</dd>
-							</div>
-						),
-				)}
-			</dl>
-		</>
+		<Panel {...look} class="checked">
+			{children}
+			<p>Checked at {formatIn(caller.community.timezone, nowMs, "h:mm:ss a")}</p>
+			{actions}
+			<template>
+				<Panel words="Out of date">
+					<Guest name={subject} />
+					<p class="dim">Checked {formatMoment(nowMs, caller)}</p>
+					<a class="button" href={again}>
+						Check again
+					</a>
+				</Panel>
+			</template>
+		</Panel>
 	);
 }
 
-function Admission({ pass }: { pass: StaffPass }): VNode {
+function Admission({ pass }: { pass: CheckedPass }): VNode {
 	const use = `/gate/passes/${pass.id}/use`;
 	return (
 		<div class="admission">
@@ -88,26 +98,39 @@ function Admission({ pass }: { pass: StaffPass }): VNode {
 	);
 }
 
-export function VerdictPanel({ answer, today }: { answer: GateAnswer; today: string }): VNode {
-	const { caller, query, problem } = usePageContext();
-	const { verdict, pass } = answer;
-	const particulars = <Particulars pass={pass} today={today} />;
-	const doneAt = query.done === "admit" ? pass.lastEntryAt : query.done === "use" && pass.usedAt;
-	if (doneAt) {
-		return (
-			<Panel words={query.done === "admit" ? "Admitted" : "Marked used"}>
-				<p class="lead">{formatMoment(doneAt, caller)}. Ready for the next code.</p>
-				{particulars}
-			</Panel>
-		);
-	}
-	const explanation = explain(answer, caller, today);
+export function VerdictPanel({ pass, nowMs, today }: CheckTime & { pass: CheckedPass }): VNode {
+	const explanation = explain(pass, usePageContext().caller, today);
 	return (
-		<Panel {...LOOKS[verdict]}>
-			{problem && <p class="flag">Nothing was logged. {problem.detail}</p>}
+		<Checked
+			{...lookOf(pass, today)}
+			nowMs={nowMs}
+			subject={pass.guestName}
+			again={`/gate/passes/${pass.id}`}
+			actions={pass.verdict === "valid" && <Admission pass={pass} />}
+		>
 			{explanation && <p class="lead">{explanation}</p>}
-			{particulars}
-			{verdict === "valid" && <Admission pass={pass} />}
-		</Panel>
+			{pass.pendingChange && pass.verdict !== "valid" && (
+				<p class="lead">A change to it is awaiting approval.</p>
+			)}
+			<Guest name={pass.guestName} />
+			<Particulars pass={pass} today={today} />
+		</Checked>
+	);
+}
+
+export function NothingFound({ typed, nowMs }: { typed: string; nowMs: number }): VNode {
+	const isCode = couldBeCode(typed);
+	return (
+		<Checked
+			tone="error"
+			words={isCode ? "Unknown code" : "No pass found"}
+			nowMs={nowMs}
+			subject={typed}
+			again={`/gate?${new URLSearchParams({ code: typed })}`}
+		>
+			<p class="lead">
+				{isCode ? `No pass here has the code ${typed}.` : `Nothing matches “${typed}”.`}
+			</p>
+		</Checked>
 	);
 }

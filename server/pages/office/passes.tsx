@@ -2,20 +2,18 @@ import { formatCode, isUpcoming, PASS_STATUSES, statusOn, translator } from "@gu
 import type { VNode } from "preact";
 import { type Context, todayIn } from "../../core/context";
 import { parseFields } from "../../core/problem";
-import { listEntries } from "../../gate/entries";
 import { decide, searchPasses } from "../../passes/office";
 import { passSearchQuery } from "../../passes/office-routes";
 import { readStaffPass, type StaffPass } from "../../passes/staff-view";
 import { PassChip } from "../parts/chip";
 import { Field, Form, Search } from "../parts/form";
 import { Facts, List, Row } from "../parts/list";
-import { formatMoment, hostFacts, nameOrErased, PassFacts } from "../parts/pass";
+import { formatMoment, nameOrErased, PassFacts } from "../parts/pass";
 import { Shell } from "../parts/shell";
 import { usePageContext, type PageContext } from "../parts/page-context";
 import type { Site } from "../staff/site";
 
 const PASSES = "/office/passes";
-const SEARCH_LABEL = "Guest, host, unit or code";
 const STATUS_CHOICES = {
 	"": "Any",
 	...Object.fromEntries(
@@ -78,7 +76,7 @@ export function passPages(site: Site, context: Context): void {
 		const today = todayIn(caller.community, context.clock());
 		return (
 			<Shell title="Passes" section="Passes">
-				<Search label={SEARCH_LABEL}>
+				<Search label="Guest, host, unit or code">
 					<Field name="status" label="Status" choices={STATUS_CHOICES} value={query.status} />
 				</Search>
 				<List {...page} empty="The passes that residents send will appear here.">
@@ -116,22 +114,5 @@ export function passPages(site: Site, context: Context): void {
 	site.form(`${PASSES}/:id/cancel`, viewCancel, async (ctx) => {
 		await decide(context, ctx.caller, ctx.id, { action: "cancel" });
 		return `${wayBack(ctx)}?done=cancelled`;
-	});
-
-	site.page("/office/log", async ({ caller, query }) => {
-		const page = await listEntries(context, caller, parseFields(passSearchQuery, query));
-		return (
-			<Shell title="Gate log" section="Gate log">
-				<Search label={SEARCH_LABEL} />
-				<List {...page} empty="Each guest whom the gate admits will appear here.">
-					{({ guestName, host, createdAt, admittedBy }) => (
-						<Row title={nameOrErased(guestName)}>
-							<Facts of={[formatMoment(createdAt, caller), `Admitted by ${admittedBy}`]} />
-							<Facts of={hostFacts(host)} />
-						</Row>
-					)}
-				</List>
-			</Shell>
-		);
 	});
 }

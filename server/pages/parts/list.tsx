@@ -2,6 +2,8 @@ import type { ComponentChildren, VNode } from "preact";
 import { nextPagePath } from "../../http/api";
 import { usePageContext } from "./page-context";
 
+const SEARCH_FIELDS = ["q", "status", "unit", "from", "to"];
+
 interface ListProps<Item> {
 	items: Item[];
 	next?: string | null;
@@ -13,7 +15,8 @@ interface ListProps<Item> {
 export function List<Item>({ items, next, empty, children }: ListProps<Item>): VNode {
 	const { request, query } = usePageContext();
 	if (items.length === 0) {
-		return <p class="empty">{query.q || query.status ? "Nothing matches that search." : empty}</p>;
+		const searched = SEARCH_FIELDS.some((name) => query[name]);
+		return <p class="empty">{searched ? "Nothing matches that search." : empty}</p>;
 	}
 	return (
 		<>
@@ -33,12 +36,15 @@ interface RowProps {
 	href?: string;
 	/** Stands at the row's end: a chip, or buttons. */
 	aside?: ComponentChildren;
+	/** For the script, as `data-` attributes. */
+	data?: Record<string, string | null>;
 	children?: ComponentChildren;
 }
 
-export function Row({ id, title, href, aside, children }: RowProps): VNode {
+export function Row({ id, title, href, aside, data = {}, children }: RowProps): VNode {
+	const attributes = Object.entries(data).map(([name, value]) => [`data-${name}`, value]);
 	return (
-		<li id={id}>
+		<li id={id} {...Object.fromEntries(attributes)}>
 			<div class="about">
 				<p class="name">{href ? <a href={href}>{title}</a> : title}</p>
 				{children}

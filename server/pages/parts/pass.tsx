@@ -20,10 +20,15 @@ export function formatMoment(moment: string | number, { community }: Caller): st
 	return formatIn(community.timezone, moment, "MMM d, yyyy 'at' h:mm a");
 }
 
+/** "Priya's 40th", or "Ana Peña's party" for one that has no name. */
+export function partyTitle({ partyId, partyName, host }: StaffPass): string | null {
+	return partyId && (partyName || `${nameOrErased(host.displayName)}'s party`);
+}
+
 export function PassFacts({ pass, today }: { pass: StaffPass; today: string }): VNode {
 	return (
 		<>
-			<Facts of={[pass.passTypeLabel, formatDateRange(pass, "en", today)]} />
+			<Facts of={[pass.passTypeLabel, formatDateRange(pass, "en", today), partyTitle(pass)]} />
 			<Facts of={hostFacts(pass.host)} />
 			{pass.note && <p class="note">{pass.note}</p>}
 		</>

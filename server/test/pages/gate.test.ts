@@ -8,7 +8,9 @@ test("a code is read in any case, with spaces or hyphens", async () => {
 	site.server.nextCodes.push("K7M2Q9XA");
 	await site.sendPass("Dana Ruiz", "dayVisitor", { note: "Blue van" });
 	const { text } = await check(" k7m2-q9 xa ");
-	expect(text).toMatch(/ValidDana RuizHostAna PeñaUnit12B.*DatesMar 10NoteBlue vanAdmit$/);
+	expect(text).toMatch(
+		/ValidDana RuizHostAna PeñaUnit12B.*DatesMar 10NoteBlue vanChecked at 9:38:\d\d AMAdmit$/,
+	);
 });
 
 test("only a valid pass offers Admit, and each refusal says why", async () => {
@@ -57,7 +59,7 @@ test("a pass that is cancelled while its verdict shows is not admitted", async (
 	await site.resident.post(`/passes/${id}/cancel`);
 	const page = await site.office.post(`/gate/passes/${id}/admit`, { key: "first" });
 	expect(page.status).toBe(409);
-	expect(page.text).toContain("CancelledNothing was logged.");
+	expect(page.text).toContain("Not admittedDana RuizThis pass was cancelled.");
 });
 
 test("Mark used ends a multi-day pass with no entry", async () => {
@@ -67,14 +69,88 @@ test("Mark used ends a multi-day pass with no entry", async () => {
 	expect(await site.resident.get(`/passes/${id}`)).toMatchObject({ status: "used", entryCount: 0 });
 });
 
-test("today's passes are found by guest, host or unit", async () => {
+test("today's list holds the passes that are valid today, and nothing else", async () => {
 	await site.sendPass("José Ruiz", "dayVisitor");
 	await site.sendPass("Bay Pools", "contractor");
 	await site.sendPass("Priya Nair", "houseGuest", { startDate: "2027-03-14" });
+	const { text } = await site.office.get("/gate/today");
+	expect(text).toMatch(/1 ready · As of Mar 10, 2027 at 9:38 AMJosé Ruiz/);
+	expect(text).not.toMatch(/Bay Pools|Priya Nair/);
 	for (const q of ["", "jose", "pena", "12b"]) {
-		const { text } = await site.office.get(`/gate/today?q=${q}`);
-		expect(text).toContain("José Ruiz");
-		expect(text).not.toMatch(/Bay Pools|Priya Nair/);
+		expect(await site.community.office.get(`/staff/expected?q=${q}`)).toMatchObject([
+			{ guestName: "José Ruiz", verdict: "valid" },
+		]);
 	}
-	expect((await site.office.get("/gate/today?q=%25")).text).toContain("Nothing matches");
+});
+
+test("one box takes a code, a scan, a guest, a host or a unit, on either page", async () => {
+	const path = `/staff/residents/${site.resident.id}`;
+	await site.community.office.patch(path, { unit: "007" });
+	const { code } = await site.sendPass("Dana Ruiz", "dayVisitor");
+	await site.sendPass("Jeanette", "dayVisitor");
+	for (const address of ["/gate?code=", "/gate/today?q="]) {
+		const ask = async (typed) => (await site.office.get(address + encodeURIComponent(typed))).text;
+		for (const typed of [code, `]Q1${code}`]) expect(await ask(typed)).toContain("ValidDana Ruiz");
+		for (const typed of ["Ruiz Dana", "Ruiz, Dana", "Dana M Ruiz", "pena ana", "Unit 007"])
+			expect(await ask(typed), typed).toMatch(/matching.*Dana Ruiz/);
+		expect(await ask("Jeanette")).toContain("1 matching “Jeanette”");
+		expect(await ask("%")).toContain("Nothing matches “%”");
+	}
+});
+
+test("a search says why a guest cannot enter, and gives only a valid pass's code", async () => {
+	await site.sendPass("Waiting Ruiz", "contractor");
+	const early = await site.sendPass("Early Ruiz", "houseGuest", { startDate: "2027-03-11" });
+	const used = await site.sendPass("Used Ruiz", "dayVisitor");
+	const cancelled = await site.sendPass("Gone Ruiz", "dayVisitor");
+	const denied = await site.sendPass("No Ruiz", "contractor");
+	const valid = await site.sendPass("Zoe Ruiz", "dayVisitor");
+	await site.office.post(`/gate/passes/${used.id}/admit`);
+	await site.resident.post(`/passes/${cancelled.id}/cancel`);
+	await site.community.office.post(`/staff/passes/${denied.id}/deny`, { reason: "No permit" });
+
+	const { text, html } = await check("ruiz");
+	expect(text).toMatch(
+		/Zoe Ruiz.*Early Ruiz.*Starts Thu, Mar 11Not valid yet.*Waiting Ruiz.*Awaiting approval/,
+	);
+	expect(text).toMatch(/Gone Ruiz.*Cancelled.*No Ruiz.*Denied.*Used Ruiz.*Already used/);
+	expect(html).toContain(valid.code);
+	for (const { code } of [early, used, cancelled]) expect(html).not.toContain(code);
+
+	const all = await site.community.office.get("/staff/expected?q=ruiz&all=true");
+	expect(all.map(({ verdict, code }) => [verdict, code])).toEqual([
+		["valid", valid.code],
+		...["not_yet", "pending", "cancelled", "denied", "used"].map((verdict) => [verdict, null]),
+	]);
+});
+
+test("a search reaches yesterday's passes and no older ones", async () => {
+	await site.sendPass("Dana Ruiz", "dayVisitor");
+	const found = async (now: string) => {
+		site.server.clock.set(now);
+		await site.server.expire();
+		return site.community.office.get("/staff/expected?q=dana&all=true");
+	};
+	expect(await found("2027-03-11T18:00:00Z")).toMatchObject([{ verdict: "expired" }]);
+	expect(await found("2027-03-12T18:00:00Z")).toEqual([]);
+});
+
+test("a whole unit puts its own home first", async () => {
+	for (const [unit, guestName] of [
+		["112", "Abe Cole"],
+		["12", "Zoe Young"],
+	]) {
+		const host = await site.community.addResident({ unit });
+		const passTypeId = site.community.types.dayVisitor.id;
+		await host.post("/passes", { guestName, passTypeId, startDate: "2027-03-10" });
+	}
+	for (const q of ["12", "Unit 12"]) expect((await check(q)).text).toMatch(/Zoe Young.*Abe Cole/);
+});
+
+test("names that find nothing do not count as guesses at a code", async () => {
+	const { code } = await site.sendPass("Dana Ruiz", "dayVisitor");
+	await Promise.all(Array.from({ length: 61 }, () => check("Nobody Here")));
+	expect((await check(code)).text).toContain("ValidDana Ruiz");
+	await Promise.all(Array.from({ length: 61 }, () => check("ZZZZZZZZ")));
+	expect((await check(code)).text).toContain("Not checkedToo many tries.");
 });
