@@ -1,4 +1,5 @@
-import { cleanName, searchKey } from "./names";
+import { cleanName } from "./names";
+import { searchKey } from "./search";
 
 /** One line of a list, as it was written. The rules of a pass judge it afterwards. */
 export interface ListedGuest {
