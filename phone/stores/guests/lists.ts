@@ -1,31 +1,35 @@
 import {
 	type CalendarDate,
-	covers,
 	formatPhoneNumber,
 	type Guest,
+	includesDay,
 	isOpen,
 	maskPhoneNumber,
-	nameKey,
-	type Pass,
+	matchesWords,
 	searchKey,
+	searchWords,
 } from "@guest-pass/rules";
+import type { Pass } from "@/api/replies";
+import { groupBy } from "@/stores/passes/grouping";
 
-// Worked out once for each guest, so that a keystroke costs one substring test a row.
 const searchKeys = new WeakMap<Guest, string>();
 
+/** Worked out once for each guest, so that a keystroke costs a substring test a word. */
 function searchKeyOf(guest: Guest): string {
 	const key = searchKeys.get(guest) ?? searchKey(guest.name);
 	searchKeys.set(guest, key);
 	return key;
 }
 
-/** By any part of the name, whatever its case and accents, or by digits of the mobile. */
+/** By the words of the name, in any order, or by digits of the mobile however they are spaced. */
 export function searchGuests(guests: readonly Guest[], typed: string): readonly Guest[] {
-	const wanted = searchKey(typed);
-	if (!wanted) return guests;
-	const digits = wanted.replace(/[ ().-]/g, "");
+	const words = searchWords(typed);
+	if (words.length === 0) return guests;
+	const digits = typed.replace(/[\s().-]/g, "");
 	return guests.filter(
-		(guest) => searchKeyOf(guest).includes(wanted) || (digits && guest.mobile?.includes(digits)),
+		(guest) =>
+			matchesWords(words, searchKeyOf(guest), guest.mobile ?? "") ||
+			(digits && guest.mobile?.includes(digits)),
 	);
 }
 
@@ -37,40 +41,50 @@ export function suggestGuests(guests: readonly Guest[], typed: string): Guest[] 
 	return [...found.filter(begins), ...found.filter((guest) => !begins(guest))];
 }
 
-// Worked out once for each list, so that a row need not compare itself with every guest.
-const endingIndexes = new WeakMap<readonly Guest[], Map<string | undefined, Guest[]>>();
+const nameIndexes = new WeakMap<readonly Guest[], Map<string, Guest[]>>();
 
-function guestsEndingIn(ending: string, guests: readonly Guest[]): Guest[] {
-	let index = endingIndexes.get(guests);
-	if (!index) {
-		endingIndexes.set(guests, (index = new Map()));
-		for (const guest of guests) {
-			const key = guest.mobile?.slice(-4);
-			if (!index.has(key)) index.set(key, []);
-			index.get(key)?.push(guest);
-		}
-	}
-	return index.get(ending) ?? [];
+/** Indexed once for each list, so that a row need not compare itself with every guest. */
+function namesakesOf(guest: Guest, guests: readonly Guest[]): Guest[] {
+	const index = nameIndexes.get(guests) ?? groupBy(guests, searchKeyOf);
+	nameIndexes.set(guests, index);
+	return index.get(searchKeyOf(guest))?.filter(({ id }) => id !== guest.id) ?? [];
 }
 
 /** Masked, unless that would make two guests look the same. */
-export function shownMobile({ id, name, mobile }: Guest, guests: readonly Guest[]): string | null {
+export function shownMobile(guest: Guest, guests: readonly Guest[]): string | null {
+	const { mobile } = guest;
 	if (!mobile) return null;
-	const hasDouble = guestsEndingIn(mobile.slice(-4), guests).some(
-		(other) => other.id !== id && nameKey(other.name) === nameKey(name),
+	const hasDouble = namesakesOf(guest, guests).some((other) =>
+		other.mobile?.endsWith(mobile.slice(-4)),
 	);
 	return hasDouble ? formatPhoneNumber(mobile) : maskPhoneNumber(mobile);
 }
 
-export function guestsWithPassOn(passes: readonly Pass[], date: CalendarDate): Set<string> {
-	const good = passes.filter((pass) => isOpen(pass.status) && covers(pass, date));
-	return new Set(good.map(({ guestId }) => guestId));
+/** The name, and the mobile too where another guest has that name. */
+export function distinctName(guest: Guest, guests: readonly Guest[]): string {
+	const mobile = namesakesOf(guest, guests).length > 0 && shownMobile(guest, guests);
+	return mobile ? `${guest.name}, ${mobile}` : guest.name;
 }
 
-/** Regulars first, so that a party does not push out the weekly cleaner. Then the latest. */
-export function likeliestGuests(guests: readonly Guest[], excluded: Set<string>): Guest[] {
-	// The sort is stable, and the list comes with the latest first.
+/** Each guest's open pass for the date, by guest id. A ready one comes before one that waits. */
+export function passesByGuest(passes: readonly Pass[], date: CalendarDate): Map<string, Pass> {
+	const found = new Map<string, Pass>();
+	for (const pass of passes) {
+		const isForDate = isOpen(pass.status) && includesDay(pass, date);
+		if (isForDate && found.get(pass.guestId)?.status !== "ready") found.set(pass.guestId, pass);
+	}
+	return found;
+}
+
+/** Those who came most often first, then those who ever came, then the most invited. */
+export function likeliestGuests(guests: readonly Guest[], withPass: Map<string, Pass>): Guest[] {
+	// The sort is stable, and the list comes with the last invited first.
 	return guests
-		.filter(({ id }) => !excluded.has(id))
-		.sort((one, other) => other.recentInvites - one.recentInvites);
+		.filter(({ id, suggested }) => suggested && !withPass.has(id))
+		.sort(
+			(one, other) =>
+				other.recentVisits - one.recentVisits ||
+				Number(other.lastVisitAt !== null) - Number(one.lastVisitAt !== null) ||
+				other.recentInvites - one.recentInvites,
+		);
 }

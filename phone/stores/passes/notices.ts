@@ -1,61 +1,54 @@
-import { type CalendarDate, type Notice, noticeOn, type Pass } from "@guest-pass/rules";
-import * as z from "zod";
-import * as api from "@/api/passes";
-import { currentDate } from "@/stores/session/day";
-import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
-import { usePassStore } from "./passes";
+import {
+	type CalendarDate,
+	isUpcoming,
+	type Notice as KnownNotice,
+	noticeOn,
+} from "@guest-pass/rules";
+import type { Pass } from "@/api/replies";
+import { groupBy } from "./grouping";
 
-export interface PassNotice {
-	pass: Pass;
-	notice: Notice;
+export type NoticeKind = KnownNotice | "unknown";
+
+/** One piece of news, about a pass or about several passes of a party. */
+export interface Notice {
+	id: string;
+	kind: NoticeKind;
+	passes: [Pass, ...Pass[]];
 }
 
-/** Notices dismissed here, which the server may not have heard of yet. */
-export const useDismissals = erasedOnSignOut(
-	savedStore({
-		name: "dismissals",
-		schema: z.object({ marks: z.array(z.string()) }),
-		initial: { marks: [] },
-	}),
-);
+/** News of a guest who is left without a way in. */
+const URGENT: NoticeKind[] = ["text_failed", "denied", "cancelled_by_office", "change_denied"];
 
-/** Names one notice, so that dismissing an arrival does not hide the next. */
-function markOf({ pass, notice }: PassNotice): string {
-	return `${pass.id} ${notice} ${pass.entryCount}`;
+/** The server's latest news of the pass, dismissed or not, while that still matters. */
+export function currentNews(pass: Pass, today: CalendarDate): NoticeKind | null {
+	const { endedAs } = pass;
+	const update = isUpcoming(pass, today) ? pass.update : null;
+	if (endedAs === "unknown" || update === "unknown") return "unknown";
+	return noticeOn({ ...pass, endedAs, update, dismissed: false }, today);
 }
 
-function noticesOn(passes: readonly Pass[], today: CalendarDate): PassNotice[] {
-	return passes.flatMap((pass) => {
-		const notice = noticeOn(pass, today);
-		return notice ? [{ pass, notice }] : [];
-	});
-}
-
-/** Newest first. */
+/**
+ * Urgent ones first, then the newest. `seenVersions` holds, for each pass, the version at which
+ * the resident dismissed its notice, until the server has heard of that.
+ */
 export function standingNotices(
 	passes: readonly Pass[],
-	marks: readonly string[],
+	seenVersions: ReadonlyMap<string, number>,
 	today: CalendarDate,
-): PassNotice[] {
-	return noticesOn(passes, today)
-		.filter((notice) => !marks.includes(markOf(notice)))
-		.sort((one, other) => Date.parse(other.pass.updatedAt) - Date.parse(one.pass.updatedAt));
-}
+): Notice[] {
+	const isDismissed = (pass: Pass): boolean =>
+		pass.dismissed || pass.noticeVersion <= (seenVersions.get(pass.id) ?? -1);
+	const withNews = passes
+		.filter((pass) => currentNews(pass, today))
+		.sort((one, other) => Date.parse(other.updatedAt) - Date.parse(one.updatedAt));
 
-/** Takes effect at once, also offline. */
-export function dismissNotice(notice: PassNotice): void {
-	const live = new Set(noticesOn(usePassStore.getState().passes, currentDate()).map(markOf));
-	useDismissals.setState(({ marks }) => ({
-		marks: [...marks.filter((mark) => live.has(mark)), markOf(notice)],
-	}));
-	api.dismissNotice(notice.pass.id).catch(() => {});
-}
-
-/** Tells the server again of the dismissals that its list does not show. */
-export async function repeatDismissals(listed: readonly Pass[]): Promise<void> {
-	const { marks } = useDismissals.getState();
-	const unheard = noticesOn(listed, currentDate()).filter((notice) =>
-		marks.includes(markOf(notice)),
-	);
-	await Promise.allSettled(unheard.map(({ pass }) => api.dismissNotice(pass.id)));
+	return [...groupBy(withNews, (pass) => `${pass.partyId ?? pass.id} ${currentNews(pass, today)}`)]
+		.flatMap(([id, group]): Notice[] => {
+			const kind = currentNews(group[0], today)!;
+			const [first, ...others] = group.filter((pass) => !isDismissed(pass));
+			// A party's arrivals are one notice, so the next guest does not bring it back.
+			if (!first || (kind === "arrived" && group.some(isDismissed))) return [];
+			return [{ id, kind, passes: [first, ...others] }];
+		})
+		.sort((one, other) => Number(URGENT.includes(other.kind)) - Number(URGENT.includes(one.kind)));
 }

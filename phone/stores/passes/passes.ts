@@ -1,80 +1,104 @@
-import { type CalendarDate, isUpcoming, noticeOn, type Pass, passSchema } from "@guest-pass/rules";
+import { type CalendarDate, statusOn } from "@guest-pass/rules";
 import * as z from "zod";
+import { shallow } from "zustand/shallow";
+import { unlessNotFound } from "@/api/missing";
 import * as api from "@/api/passes";
-import { toProblem } from "@/api/problem";
-import { useDay } from "@/stores/session/day";
+import { type Pass, passesReply } from "@/api/replies";
 import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
+import { useDay } from "@/stores/session/day";
+import { groupBy } from "./grouping";
+import { currentNews } from "./notices";
+import { isExpected } from "./schedule";
 
-function belongsOnHome(pass: Pass, today: CalendarDate): boolean {
-	return isUpcoming(pass, today) || noticeOn(pass, today) !== null;
+const schema = z.object({
+	passes: passesReply,
+	/** The passes that the server's latest list for Home held. */
+	listedIds: z.array(z.string()),
+});
+type Passes = z.infer<typeof schema>;
+
+/** The passes that Home shows or tells of, as far as this phone knows. */
+function passesOnHome({ passes, listedIds }: Passes): Pass[] {
+	const { today } = useDay.getState();
+	return passes.filter(
+		(pass) => isExpected(pass, today, listedIds) || (!pass.dismissed && currentNews(pass, today)),
+	);
 }
 
 /**
  * Every pass seen since launch, each at its highest version. Ended ones stay in memory, so that a
- * late reply cannot revive them. Only those on Home are saved.
+ * late reply cannot revive them. Only those for Home are saved.
  */
 export const usePassStore = erasedOnSignOut(
 	savedStore({
 		name: "passes",
-		schema: z.object({ passes: z.array(passSchema) }),
-		initial: { passes: [] },
-		select: ({ passes }) => ({
-			passes: passes.filter((pass) => belongsOnHome(pass, useDay.getState().today)),
-		}),
+		schema,
+		initial: { passes: [], listedIds: [] },
+		migrations: [(saved) => ({ ...saved, listedIds: [] })],
+		select(state) {
+			const ids = new Set([...state.listedIds, ...passesOnHome(state).map(({ id }) => id)]);
+			return { ...state, passes: state.passes.filter(({ id }) => ids.has(id)) };
+		},
 	}),
 );
 
-const FIELDS = passSchema.keyof().options;
-
-function differ(one: Pass, other: Pass): boolean {
-	return FIELDS.some((field) => one[field] !== other[field]);
+/** Renaming a pass type changes its passes, but not their versions. */
+function supersedes(pass: Pass, known: Pass | undefined): boolean {
+	if (pass.version !== known?.version) return !known || pass.version > known.version;
+	return pass !== known && JSON.stringify(pass) !== JSON.stringify(known);
 }
 
 export function keepPasses(incoming: readonly Pass[]): void {
 	const byId = new Map(usePassStore.getState().passes.map((pass) => [pass.id, pass]));
-	const changed = incoming.filter((pass) => {
-		const known = byId.get(pass.id);
-		return !known || (pass.version >= known.version && differ(pass, known));
-	});
+	const changed = incoming.filter((pass) => supersedes(pass, byId.get(pass.id)));
 	if (changed.length === 0) return;
 	for (const pass of changed) byId.set(pass.id, pass);
 	usePassStore.setState({ passes: [...byId.values()] });
+}
+
+function forgetPasses(isGone: (pass: Pass) => boolean): void {
+	const { passes } = usePassStore.getState();
+	if (passes.some(isGone))
+		usePassStore.setState({ passes: passes.filter((pass) => !isGone(pass)) });
 }
 
 export function usePass(id: string): Pass | undefined {
 	return usePassStore(({ passes }) => passes.find((pass) => pass.id === id));
 }
 
-/** Soonest first. */
-export function upcomingPasses(passes: readonly Pass[], today: CalendarDate): Pass[] {
-	const rank = (pass: Pass): string => pass.startDate + pass.createdAt + pass.id;
-	return passes
-		.filter((pass) => isUpcoming(pass, today))
-		.sort((one, other) => (rank(one) < rank(other) ? -1 : 1));
+/** Once a request's dates have passed, only the server knows whether the office answered in time. */
+export function shownStatus(pass: Pass, today: CalendarDate): Pass["status"] {
+	return pass.status === "pending" && pass.endDate < today ? "unknown" : statusOn(pass, today);
 }
 
 export async function refreshPass(id: string): Promise<void> {
-	try {
-		keepPasses([await api.fetchPass(id)]);
-	} catch (error) {
-		if (toProblem(error).code !== "not_found") throw error;
-		usePassStore.setState(({ passes }) => ({ passes: passes.filter((pass) => pass.id !== id) }));
-	}
+	const pass = await unlessNotFound(api.fetchPass(id));
+	if (pass) keepPasses([pass]);
+	else forgetPasses((known) => known.id === id);
+}
+
+export async function refreshParty(id: string): Promise<void> {
+	const party = await unlessNotFound(api.fetchParty(id));
+	if (party) keepPasses(party.passes);
+	else forgetPasses((known) => known.partyId === id);
 }
 
 /**
  * Takes in the server's list for Home. A pass that is missing from it may have ended, or may be
- * newer than the list, so the server is asked which.
+ * newer than the list, so the server is asked which: once for a party, however large.
  */
 export async function keepHomeList(listed: readonly Pass[]): Promise<void> {
 	keepPasses(listed);
 	const listedIds = new Set(listed.map(({ id }) => id));
-	const missing = usePassStore
-		.getState()
-		.passes.filter(
-			(pass) => !listedIds.has(pass.id) && belongsOnHome(pass, useDay.getState().today),
-		);
-	await Promise.all(missing.map(({ id }) => refreshPass(id)));
+	const state = usePassStore.getState();
+	const missing = passesOnHome(state).filter(({ id }) => !listedIds.has(id));
+	if (!shallow(state.listedIds, [...listedIds]))
+		usePassStore.setState({ listedIds: [...listedIds] });
+
+	const groups = [...groupBy(missing, (pass) => pass.partyId ?? pass.id).values()];
+	await Promise.all(
+		groups.map(([{ id, partyId }]) => (partyId ? refreshParty(partyId) : refreshPass(id))),
+	);
 }
 
 export async function cancelPass(id: string): Promise<void> {
@@ -85,9 +109,8 @@ export async function textPass(id: string): Promise<void> {
 	keepPasses([await api.textPass(id)]);
 }
 
-/** Loads one page of all passes, newest first, and gives their ids. */
-export async function loadPassPage(query: string): Promise<{ ids: string[]; next: string | null }> {
-	const { items, next } = await api.fetchPassPage(query);
-	keepPasses(items);
-	return { ids: items.map(({ id }) => id), next };
+export async function loadPassPage(query: string): Promise<api.PassPage> {
+	const page = await api.fetchPassPage(query);
+	keepPasses(page.passes);
+	return page;
 }

@@ -1,4 +1,5 @@
 import { applySystemUi } from "@/device/system-ui";
+import { startFollowingUp } from "@/stores/actions/follow-up";
 import { syncAccount } from "@/stores/session/account";
 import { updateDay, useDay } from "@/stores/session/day";
 import { startSync, stopSync } from "./sync-loop";
@@ -14,44 +15,55 @@ function applyPreferences(): void {
 	applySystemUi(usePreferences.getState().theme, currentLocale());
 }
 
-/** What runs while a resident has the app in front. Returns the way to stop it. */
-function attend(online: boolean): () => void {
-	updateDay();
-	const clock = setInterval(updateDay, CLOCK_TICK_MS);
-	const resync = (): void => void (online && syncAccount().catch(() => {}));
-	const stops = [
-		() => clearInterval(clock),
-		stopSync,
-		announcePassChanges(),
-		// The phone counts days of 24 hours, and the server knows which ones are not.
-		useDay.subscribe((day, before) => day.today !== before.today && resync()),
-		usePreferences.subscribe((now, before) => now.locale !== before.locale && resync()),
-	];
-	if (online) startSync();
+type Stop = () => void;
+
+function stopAll(...stops: Stop[]): Stop {
 	return () => stops.forEach((stop) => stop());
 }
 
-/** Starts the app's life outside its screens. Returns the way to end it. */
-export function launch(): () => void {
-	let attending = { circumstances: "", stop: (): void => {} };
+function keepTime(): Stop {
+	updateDay();
+	const clock = setInterval(updateDay, CLOCK_TICK_MS);
+	return () => clearInterval(clock);
+}
 
+function followServer(): Stop {
+	const resync = (): void => void syncAccount().catch(() => {});
+	startSync();
+	return stopAll(
+		stopSync,
+		useDay.subscribe((day, before) => day.today !== before.today && resync()),
+		usePreferences.subscribe((now, before) => now.locale !== before.locale && resync()),
+	);
+}
+
+/** Keeps something running for as long as the app is in front and a condition holds. */
+function runWhile(holds: () => boolean, start: () => Stop): Stop {
+	let stop: Stop | null = null;
 	function adapt(): void {
-		const { online, inFront } = useAppState.getState();
-		const present = inFront && useSignIn.getState().phase === "in";
-		const circumstances = `${present} ${online}`;
-		if (circumstances === attending.circumstances) return;
-		attending.stop();
-		attending = { circumstances, stop: present ? attend(online) : () => {} };
+		const wanted = useAppState.getState().inFront && holds();
+		if (wanted === (stop !== null)) return;
+		stop?.();
+		stop = wanted ? start() : null;
 	}
+	return stopAll(useAppState.subscribe(adapt), useSignIn.subscribe(adapt), () => stop?.());
+}
+
+/** Starts the app's life outside its screens. Returns the way to end it. */
+export function launch(): Stop {
+	const phase = (): string => useSignIn.getState().phase;
+	const online = (): boolean => useAppState.getState().online;
 
 	applyPreferences();
-	const stops = [
+	const stop = stopAll(
 		watchAppState(),
-		useAppState.subscribe(adapt),
-		useSignIn.subscribe(adapt),
 		usePreferences.subscribe(applyPreferences),
-		() => attending.stop(),
-	];
+		runWhile(() => phase() === "in", keepTime),
+		runWhile(() => phase() === "in", announcePassChanges),
+		runWhile(() => phase() === "in" && online(), followServer),
+		// Signing out is itself an action that may still have to reach the server.
+		runWhile(() => phase() !== "loading" && online(), startFollowingUp),
+	);
 	void resume();
-	return () => stops.forEach((stop) => stop());
+	return stop;
 }

@@ -1,16 +1,17 @@
 import * as z from "zod";
 import { create } from "zustand";
 import { fetchHomeList, type HomeList } from "@/api/passes";
-import { serverNow, syncAccount } from "@/stores/session/account";
+import { followUpActions } from "@/stores/actions/follow-up";
 import { refreshGuests } from "@/stores/guests/guests";
-import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
-import { repeatDismissals } from "@/stores/passes/notices";
 import { keepHomeList } from "@/stores/passes/passes";
+import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
+import { serverNow, syncAccount } from "@/stores/session/account";
+import { useAppState } from "@/stores/session/app-state";
 
 const BACKOFF_MS = { first: 500, longest: 15_000 };
 const SHORTEST_HOLD_MS = 1000;
-/** The list does not tell of a new security number or pass type, so those are asked for. */
-const ACCOUNT_FRESH_MS = 300_000;
+/** How often settings and guests are fetched from a server that does not say when they change. */
+const FRESH_MS = 300_000;
 
 /** When the server last confirmed the list, by its clock. */
 export const useLastUpdate = erasedOnSignOut(
@@ -22,8 +23,20 @@ export const useLastUpdate = erasedOnSignOut(
 );
 
 export const useSyncStatus = erasedOnSignOut(
-	create(() => ({ unreachable: false, refreshing: false })),
+	create(() => ({
+		/** The server has been asked since launch, and has answered or failed to. */
+		tried: false,
+		unreachable: false,
+		refreshing: false,
+	})),
 );
+
+/** What the last round fetched. Each stamp changes when what it stands for may have changed. */
+interface Round {
+	list: HomeList;
+	accountStamp: string;
+	guestsStamp: string;
+}
 
 let loop: AbortController | null = null;
 
@@ -45,43 +58,51 @@ function backoffMs(failures: number): number {
 	return ceiling * (0.5 + Math.random() / 2);
 }
 
-async function updateList(known: HomeList | null, signal: AbortSignal): Promise<HomeList> {
-	const list = await fetchHomeList(known, signal);
-	await keepHomeList(list.passes);
-	return list;
+function stamp(list: HomeList): Round {
+	const accountStamp = list.revisions ?? String(Math.floor(Date.now() / FRESH_MS));
+	// Inviting, deciding and admitting change a saved guest too, and raise no revision.
+	const visits = list.passes.map((pass) => [
+		pass.id,
+		pass.guestId,
+		pass.guestName,
+		pass.guestMobile,
+		pass.status,
+		pass.entryCount,
+	]);
+	return { list, accountStamp, guestsStamp: JSON.stringify([accountStamp, visits]) };
 }
 
-async function updateAll(signal: AbortSignal): Promise<HomeList> {
-	const [list] = await Promise.all([updateList(null, signal), syncAccount(), refreshGuests()]);
-	void repeatDismissals(list.passes);
-	return list;
+/** The list comes first, so that whatever is fetched after it is at least as new as its revisions. */
+async function syncOnce(last: Round | null, signal: AbortSignal): Promise<Round> {
+	const round = stamp(await fetchHomeList(last?.list ?? null, signal));
+	await Promise.all([
+		keepHomeList(round.list.passes),
+		round.accountStamp !== last?.accountStamp && syncAccount(),
+		round.guestsStamp !== last?.guestsStamp && refreshGuests(),
+	]);
+	if (round.list !== last?.list) followUpActions();
+	return round;
 }
 
-async function follow(signal: AbortSignal): Promise<void> {
-	let list: HomeList | null = null;
+async function keepInSync(signal: AbortSignal): Promise<void> {
+	let round: Round | null = null;
 	let failures = 0;
-	let accountAtMs = Date.now();
 
 	while (!signal.aborted) {
-		const known: HomeList | null = list;
+		const last: Round | null = round;
 		const askedAtMs = Date.now();
-		list = await (known ? updateList(known, signal) : updateAll(signal)).catch(() => null);
+		round = await syncOnce(last, signal).catch(() => null);
 		if (signal.aborted) return;
 
-		useSyncStatus.setState({ unreachable: !list, refreshing: false });
-		if (!list) {
+		useSyncStatus.setState({ tried: true, unreachable: !round, refreshing: false });
+		if (!round) {
 			await pause(backoffMs(failures++), signal);
 			continue;
 		}
 		failures = 0;
 		useLastUpdate.setState({ atMs: serverNow() });
-		if (Date.now() - accountAtMs > ACCOUNT_FRESH_MS) {
-			accountAtMs = Date.now();
-			syncAccount().catch(() => {});
-		}
 		// Behind a proxy that drops the headers, nothing is held, and this must not spin.
-		const unchanged = known && (list.etag === null || list.etag === known.etag);
-		if (unchanged && Date.now() - askedAtMs < SHORTEST_HOLD_MS)
+		if (round.list.etag === last?.list.etag && Date.now() - askedAtMs < SHORTEST_HOLD_MS)
 			await pause(SHORTEST_HOLD_MS, signal);
 	}
 }
@@ -92,11 +113,11 @@ export function stopSync(): void {
 	useSyncStatus.setState({ refreshing: false });
 }
 
-/** Fetches everything afresh, then keeps one request waiting for the list to change. */
+/** Fetches everything afresh, then keeps one request waiting for the next change. */
 export function startSync(): void {
 	loop?.abort();
 	loop = new AbortController();
-	void follow(loop.signal);
+	void keepInSync(loop.signal);
 }
 
 /** Pull-to-refresh. Offline there is no loop, and nothing to ask. */
@@ -104,4 +125,10 @@ export function refreshNow(): void {
 	if (!loop) return;
 	useSyncStatus.setState({ refreshing: true });
 	startSync();
+}
+
+/** False while the phone is offline or the server is not answering. */
+export function useConnected(): boolean {
+	const online = useAppState((app) => app.online);
+	return useSyncStatus((sync) => !sync.unreachable) && online;
 }

@@ -1,0 +1,78 @@
+import { useMemo } from "react";
+import * as z from "zod";
+import * as api from "@/api/passes";
+import { unlessNotFound } from "@/api/missing";
+import type { Pass } from "@/api/replies";
+import { retriedAction } from "@/stores/actions/retried";
+import { retiredStore } from "@/stores/persistence/saved-store";
+import { currentDate } from "@/stores/session/day";
+import { currentNews } from "./notices";
+import { refreshParty, refreshPass, usePassStore } from "./passes";
+
+const seenSchema = z.object({ id: z.string(), version: z.int() });
+
+// Each of these fetches what it changed before it ends, so that nothing shows again in between.
+const noticeDismissal = retriedAction({
+	kind: "dismiss-notice",
+	input: z.object({ partyId: z.string().nullable(), seen: z.tuple([seenSchema], seenSchema) }),
+	subject: ({ seen: [first] }) => `${first.id} ${first.version}`,
+	async perform({ partyId, seen }) {
+		await unlessNotFound(
+			partyId ? api.dismissPartyNotices(partyId, seen) : api.dismissNotice(seen[0]),
+		);
+		await (partyId ? refreshParty(partyId) : refreshPass(seen[0].id));
+	},
+	describeFailure: (_input, t) => t("notice.notDismissed"),
+});
+
+const renewalDismissal = retriedAction({
+	kind: "dismiss-renewal",
+	input: z.string(),
+	subject: (id) => id,
+	async perform(id) {
+		await unlessNotFound(api.dismissRenewal(id));
+		await refreshPass(id);
+	},
+	describeFailure: (_id, t) => t("notice.notDismissed"),
+});
+
+/** Takes effect at once, also offline. It names the versions on screen, so later news still shows. */
+export function dismissNotice([first, ...others]: [Pass, ...Pass[]]): Promise<boolean> {
+	const seen = ({ id, version }: Pass): api.SeenPass => ({ id, version });
+	return noticeDismissal.start({
+		partyId: first.partyId,
+		seen: [seen(first), ...others.map(seen)],
+	});
+}
+
+export const dismissRenewal = renewalDismissal.start;
+
+/** For each pass whose dismissal the server has yet to confirm, the version that was seen. */
+export function useSeenVersions(): Map<string, number> {
+	const dismissals = noticeDismissal.useUnfinished();
+	return useMemo(
+		() =>
+			new Map(dismissals.flatMap(({ input }) => input.seen.map((seen) => [seen.id, seen.version]))),
+		[dismissals],
+	);
+}
+
+export function useDismissedRenewals(): string[] {
+	const dismissals = renewalDismissal.useUnfinished();
+	return useMemo(() => dismissals.map(({ input }) => input), [dismissals]);
+}
+
+// Release 0.1.0 saved a mark for each dismissal. One for news that it only guessed matches no pass.
+retiredStore({
+	name: "dismissals",
+	schema: z.object({ marks: z.array(z.string()) }),
+	async adopt({ marks }) {
+		const today = currentDate();
+		const marked = usePassStore
+			.getState()
+			.passes.filter((pass) =>
+				marks.includes(`${pass.id} ${currentNews(pass, today)} ${pass.entryCount}`),
+			);
+		return (await Promise.all(marked.map((pass) => dismissNotice([pass])))).every(Boolean);
+	},
+});

@@ -1,0 +1,53 @@
+import { type CalendarDate, isUpcoming, type Schedule } from "@guest-pass/rules";
+import { useMemo } from "react";
+import type { Pass } from "@/api/replies";
+import { ascendingBy } from "./grouping";
+import { usePassStore } from "./passes";
+
+export interface PartySummary {
+	name: string | null;
+	/** Those who are expected or came. Once there are none, all who were invited. */
+	guests: Pass[];
+	dates: Schedule;
+	ready: number;
+	pending: number;
+	arrived: number;
+}
+
+/** Ids ascend in the order in which the guests were listed. */
+const inListedOrder = ascendingBy<Pass>((pass) => pass.createdAt + pass.id);
+
+export function summariseParty(passes: readonly Pass[], today: CalendarDate): PartySummary {
+	const open = passes.filter((pass) => isUpcoming(pass, today));
+	const counted = passes.filter(
+		(pass) => isUpcoming(pass, today) || pass.entryCount > 0 || pass.status === "unknown",
+	);
+	const guests = [...(counted.length > 0 ? counted : passes)].sort(inListedOrder);
+	// Those who have been and gone keep their old date and name when the party's change.
+	const current = open.length > 0 ? open : guests;
+	const { partyName, weekdays } = current[0]!;
+	const shareWeekdays = current.every((pass) => String(pass.weekdays) === String(weekdays));
+	return {
+		name: partyName,
+		guests,
+		dates: {
+			startDate: current.map((pass) => pass.startDate).sort()[0]!,
+			endDate: current
+				.map((pass) => pass.endDate)
+				.sort()
+				.at(-1)!,
+			weekdays: shareWeekdays ? weekdays : null,
+		},
+		ready: open.filter((pass) => pass.status === "ready").length,
+		pending: open.filter((pass) => pass.status === "pending").length,
+		arrived: passes.filter((pass) => pass.entryCount > 0).length,
+	};
+}
+
+export function usePartyPasses(id: string): Pass[] {
+	const passes = usePassStore((store) => store.passes);
+	return useMemo(
+		() => passes.filter((pass) => pass.partyId === id).sort(inListedOrder),
+		[passes, id],
+	);
+}
