@@ -2,18 +2,22 @@ import type { ReactNode } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import { PassRow } from "@/components/pass/PassRow";
 import { Button } from "@/components/ui/Button";
+import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { Screen } from "@/components/ui/Screen";
 import { MARGIN } from "@/theme/tokens";
 import { Waiting } from "@/components/ui/Waiting";
 import { AppText } from "@/components/ui/AppText";
 import { useEarlierPasses } from "@/hooks/useEarlierPasses";
 import { useWording } from "@/i18n/wording";
+import { useConnected } from "@/stores/sync/sync-loop";
 
 export default function EarlierPasses(): ReactNode {
 	const { t } = useWording();
 	const { passes, complete, busy, failure, loadMore } = useEarlierPasses();
+	const connected = useConnected();
 
 	function footer(): ReactNode {
+		if (!connected && !complete) return null;
 		if (busy || failure) return <Waiting failure={failure} onRetry={loadMore} />;
 		if (!complete) return <Button look="link" label={t("earlier.more")} onPress={loadMore} />;
 		if (passes.length > 0) return null;
@@ -31,7 +35,8 @@ export default function EarlierPasses(): ReactNode {
 				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => <PassRow pass={item} />}
 				windowSize={5}
-				onEndReached={failure ? undefined : loadMore}
+				onEndReached={connected && !failure ? loadMore : undefined}
+				ListHeaderComponent={ConnectionBanner}
 				ListFooterComponent={<View style={styles.footer}>{footer()}</View>}
 			/>
 		</Screen>

@@ -1,8 +1,13 @@
-import { isUpcoming, type Pass, type ProblemCode } from "@guest-pass/rules";
-import { useCallback, useEffect, useMemo, useState } from "react";
-import { useToday } from "@/stores/session/day";
+import { isUpcoming, type ProblemCode } from "@guest-pass/rules";
+import { useCallback, useEffect, useEffectEvent, useMemo, useState } from "react";
+import type { Pass } from "@/api/replies";
 import { loadPassPage, usePassStore } from "@/stores/passes/passes";
+import { earlierPasses } from "@/stores/passes/schedule";
+import { currentDate, useToday } from "@/stores/session/day";
+import { useConnected } from "@/stores/sync/sync-loop";
 import { useAction } from "./useAction";
+
+const FIRST_PAGE = "?order=visit";
 
 interface EarlierPasses {
 	passes: Pass[];
@@ -12,34 +17,36 @@ interface EarlierPasses {
 	loadMore(): void;
 }
 
-/** Pages through the passes that are not upcoming, newest first. */
-export function useEarlierPasses(): EarlierPasses {
-	const [loaded, setLoaded] = useState({ ids: [] as string[], next: "" as string | null });
-	const { busy, problem, run } = useAction();
-	const book = usePassStore().passes;
-	const today = useToday();
+/** Reads on past pages that hold nothing but upcoming passes, and gives the query for the next. */
+async function loadEarlierPage(query: string): Promise<string | null> {
+	const { passes, next } = await loadPassPage(query);
+	const today = currentDate();
+	return next && passes.every((pass) => isUpcoming(pass, today)) ? loadEarlierPage(next) : next;
+}
 
-	const passes = useMemo(() => {
-		const byId = new Map(book.map((pass) => [pass.id, pass]));
-		return loaded.ids
-			.flatMap((id) => byId.get(id) ?? [])
-			.filter((pass) => !isUpcoming(pass, today));
-	}, [book, loaded, today]);
+/** Pages through the passes that have left Home. It carries on by itself after reconnecting. */
+export function useEarlierPasses(): EarlierPasses {
+	const { passes, listedIds } = usePassStore();
+	const today = useToday();
+	const connected = useConnected();
+	const { busy, problem, run } = useAction();
+	const [next, setNext] = useState<string | null>(FIRST_PAGE);
 
 	const loadMore = useCallback(() => {
-		const { ids, next } = loaded;
-		if (next === null) return;
-		run(async () => {
-			const page = await loadPassPage(next);
-			setLoaded({ ids: [...new Set([...ids, ...page.ids])], next: page.next });
-		});
-	}, [loaded, run]);
-
-	// A page can hold nothing but upcoming passes.
-	const starved = passes.length === 0 && !busy && !problem;
+		if (next !== null) run(() => loadEarlierPage(next).then(setNext));
+	}, [next, run]);
+	const catchUp = useEffectEvent(() => {
+		if (next === FIRST_PAGE || problem) loadMore();
+	});
 	useEffect(() => {
-		if (starved) loadMore();
-	}, [starved, loadMore]);
+		if (connected) catchUp();
+	}, [connected]);
 
-	return { passes, complete: loaded.next === null, busy, failure: problem?.code ?? null, loadMore };
+	return {
+		passes: useMemo(() => earlierPasses(passes, listedIds, today), [passes, listedIds, today]),
+		complete: next === null,
+		busy,
+		failure: problem?.code ?? null,
+		loadMore,
+	};
 }

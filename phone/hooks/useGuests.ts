@@ -1,25 +1,29 @@
 import type { Guest } from "@guest-pass/rules";
 import { useMemo } from "react";
-import { useToday } from "@/stores/session/day";
-import { useDeletions } from "@/stores/guests/deletion";
-import { guestsWithPassOn } from "@/stores/guests/lists";
+import type { Pass } from "@/api/replies";
+import { guestDeletion } from "@/stores/guests/deletion";
 import { useGuestStore } from "@/stores/guests/guests";
+import { passesByGuest } from "@/stores/guests/lists";
 import { usePassStore } from "@/stores/passes/passes";
+import { useToday } from "@/stores/session/day";
+
+const NONE: Guest[] = [];
 
 /** The saved guests, less those being deleted. */
 export function useGuests(): readonly Guest[] {
-	const { guests } = useGuestStore();
-	const { undoable, goneIds } = useDeletions();
+	const guests = useGuestStore((store) => store.guests) ?? NONE;
+	const deletions = guestDeletion.useUnfinished();
 	return useMemo(() => {
-		const hidden = new Set([...goneIds, ...undoable.map(({ id }) => id)]);
 		// The same array for every screen, so that they share what is worked out for it.
-		if (guests && hidden.size === 0) return guests;
-		return (guests ?? []).filter(({ id }) => !hidden.has(id));
-	}, [guests, undoable, goneIds]);
+		if (deletions.length === 0) return guests;
+		const hidden = new Set(deletions.map(({ input }) => input.id));
+		return guests.filter(({ id }) => !hidden.has(id));
+	}, [guests, deletions]);
 }
 
-export function useGuestIdsWithPassToday(): Set<string> {
-	const { passes } = usePassStore();
+/** By guest id. */
+export function useTodaysPasses(): Map<string, Pass> {
+	const passes = usePassStore((store) => store.passes);
 	const today = useToday();
-	return useMemo(() => guestsWithPassOn(passes, today), [passes, today]);
+	return useMemo(() => passesByGuest(passes, today), [passes, today]);
 }

@@ -1,37 +1,44 @@
 import type { Guest } from "@guest-pass/rules";
 import { useIsFocused } from "expo-router";
 import { useMemo, useState } from "react";
-import { useToday } from "@/stores/session/day";
 import { likeliestGuests } from "@/stores/guests/lists";
-import { useLastUpdate, useSyncStatus } from "@/stores/sync/sync-loop";
 import { useAppState } from "@/stores/session/app-state";
-import { useGuestIdsWithPassToday, useGuests } from "./useGuests";
+import { useToday } from "@/stores/session/day";
+import { useSyncStatus } from "@/stores/sync/sync-loop";
+import { useGuests, useTodaysPasses } from "./useGuests";
 
 const MOST = 3;
 
+export interface Offer {
+	guest: Guest;
+	/** The guest has since got a pass or been deleted, and only the row's place is left. */
+	withdrawn: boolean;
+}
+
 /**
- * The guests to offer on Home. Which they are, and their order, hold still while Home is in view,
- * so that no row moves under a finger. What each row says stays current.
+ * The guests to offer on Home. Their places hold while Home is in view, so that no row slides under
+ * a finger. After a launch they wait for the server, which may know of a pass that the phone does not.
  */
-export function useRecentGuests(): Guest[] {
+export function useRecentGuests(): Offer[] {
 	const guests = useGuests();
-	const withPass = useGuestIdsWithPassToday();
+	const withPass = useTodaysPasses();
 	const today = useToday();
-	const passesKnown = useLastUpdate(({ atMs }) => atMs !== null);
-	const refreshing = useSyncStatus((live) => live.refreshing);
-	const inFront = useAppState((presence) => presence.inFront);
+	const { online, inFront } = useAppState();
+	const { tried, refreshing } = useSyncStatus();
 	const inView = useIsFocused() && inFront && !refreshing;
 
-	const best = useMemo(
-		() => (passesKnown ? likeliestGuests(guests, withPass).slice(0, MOST) : []),
-		[passesKnown, guests, withPass],
+	const ready = tried || !online;
+	const likeliest = useMemo(
+		() => (ready ? likeliestGuests(guests, withPass) : []),
+		[ready, guests, withPass],
 	);
-	const [held, hold] = useState({ rows: best, today, inView });
-	const free = !held.inView || held.rows.length === 0 || held.today !== today;
-	if (held.inView !== inView || (free && held.rows !== best)) hold({ rows: best, today, inView });
+	const [held, hold] = useState({ likeliest, today, inView });
+	const free = !held.inView || held.likeliest.length === 0 || held.today !== today;
+	if (held.inView !== inView || (free && (held.likeliest !== likeliest || held.today !== today)))
+		hold({ likeliest, today, inView });
 
-	return useMemo(
-		() => held.rows.map((row) => guests.find(({ id }) => id === row.id) ?? row),
-		[held.rows, guests],
-	);
+	return held.likeliest.slice(0, MOST).map((guest) => {
+		const current = likeliest.find(({ id }) => id === guest.id);
+		return { guest: current ?? guest, withdrawn: !current };
+	});
 }

@@ -1,9 +1,7 @@
 import type { ReactNode } from "react";
 import { StyleSheet } from "react-native";
 import { HomeList } from "@/components/home/HomeList";
-import { RecentGuests, useRoomForGuests } from "@/components/home/RecentGuests";
 import { Alert } from "@/components/ui/Alert";
-import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { Icon } from "@/components/ui/Icon";
 import { Screen } from "@/components/ui/Screen";
 import { Touchable } from "@/components/ui/Touchable";
@@ -17,7 +15,6 @@ export default function Home(): ReactNode {
 	const { t } = useWording();
 	const communityName = useAccount(({ me }) => me?.community.name);
 	const security = useCallSecurity();
-	const room = useRoomForGuests();
 
 	const callSecurity = (
 		<Touchable aria-label={t("security.call")} onPress={security.call} style={styles.call}>
@@ -28,16 +25,7 @@ export default function Home(): ReactNode {
 	return (
 		<Screen title={communityName ?? t("tabs.passes")} leading action={callSecurity} list tab>
 			<Alert tone="pending" message={security.notice} style={styles.notice} />
-			{room > 0 ? (
-				<>
-					<ConnectionBanner />
-					<HomeList />
-					<RecentGuests most={room} />
-				</>
-			) : (
-				// With no room to keep them in view, these scroll with the passes.
-				<HomeList above={<ConnectionBanner />} below={<RecentGuests most={1} />} />
-			)}
+			<HomeList />
 		</Screen>
 	);
 }

@@ -1,23 +1,23 @@
 import type { Guest } from "@guest-pass/rules";
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewProps } from "react-native";
-import { Touchable } from "@/components/ui/Touchable";
+import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/Touchable";
 import { useTheme } from "@/theme/context";
 
-interface Props extends Pick<ViewProps, "style"> {
+interface Props {
 	guest: Guest;
 	details: string[];
 	onPress(): void;
-	/** The row's button. */
+	/** The row's buttons. */
 	children: ReactNode;
 }
 
-/** A guest's name and details, with one button beside them. */
-export function GuestLine({ guest, details, onPress, style, children }: Props): ReactNode {
+/** A guest's name and details, with buttons beside them. */
+export function GuestLine({ guest, details, onPress, children }: Props): ReactNode {
 	const { cramped } = useTheme();
 	return (
-		<View style={[cramped ? styles.stacked : styles.row, style]}>
+		<View style={cramped ? styles.stacked : styles.row}>
 			<Touchable
 				aria-label={[guest.name, ...details].join(", ")}
 				onPress={onPress}

@@ -1,25 +1,24 @@
 import { type ReactNode, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
-import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { Icon } from "@/components/ui/Icon";
 import { TextField } from "@/components/ui/TextField";
 import { MARGIN } from "@/theme/tokens";
 import { WaitingForSync } from "@/components/ui/Waiting";
 import { AppText } from "@/components/ui/AppText";
-import { useGuestIdsWithPassToday, useGuests } from "@/hooks/useGuests";
+import { useTodaysPasses, useGuests } from "@/hooks/useGuests";
 import { useSendAgain } from "@/hooks/useSendAgain";
 import { useWording } from "@/i18n/wording";
 import { searchGuests, shownMobile } from "@/stores/guests/lists";
 import { useGuestStore } from "@/stores/guests/guests";
-import { DeletionStatus } from "./DeletionStatus";
+import { UndoBars } from "./UndoBars";
 import { PastGuestRow } from "./PastGuestRow";
-import { SendAgainStatus } from "./SendAgain";
+import { SendAgainOffline } from "./SendAgain";
 
 export function GuestList({ editing }: { editing: boolean }): ReactNode {
 	const { t } = useWording();
 	const guests = useGuests();
-	const loaded = useGuestStore((book) => book.guests !== null);
-	const withPass = useGuestIdsWithPassToday();
+	const loaded = useGuestStore((store) => store.guests !== null);
+	const todaysPasses = useTodaysPasses();
 	const send = useSendAgain();
 	const [query, setQuery] = useState("");
 	const found = useMemo(() => searchGuests(guests, query), [guests, query]);
@@ -30,7 +29,7 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 		</AppText>
 	);
 	return (
-		<GestureHandlerRootView style={styles.fill}>
+		<>
 			{guests.length > 0 && (
 				<View style={styles.search}>
 					<TextField
@@ -60,20 +59,19 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 					<PastGuestRow
 						guest={item}
 						mobile={shownMobile(item, guests)}
-						hasPassToday={withPass.has(item.id)}
+						todaysPass={todaysPasses.get(item.id)}
 						editing={editing}
 						onSend={send}
 					/>
 				)}
 			/>
-			<SendAgainStatus style={styles.status} />
-			<DeletionStatus />
-		</GestureHandlerRootView>
+			<SendAgainOffline style={styles.status} />
+			<UndoBars />
+		</>
 	);
 }
 
 const styles = StyleSheet.create({
-	fill: { flex: 1 },
 	search: { paddingHorizontal: MARGIN, paddingBottom: 10 },
 	empty: { paddingHorizontal: MARGIN, paddingTop: 16 },
 	status: { flexShrink: 0, paddingHorizontal: MARGIN, paddingVertical: 8 },

@@ -1,90 +1,106 @@
-import { memo, type ReactNode, useRef, useState } from "react";
+import type { Guest } from "@guest-pass/rules";
+import { router } from "expo-router";
+import { memo, type ReactNode, useRef } from "react";
 import { StyleSheet, View } from "react-native";
-import { Button } from "@/components/ui/Button";
-import { MARGIN } from "@/theme/tokens";
+import type { Pass } from "@/api/replies";
+import { StatusChip } from "@/components/pass/StatusChip";
 import { AppText } from "@/components/ui/AppText";
-import Swipeable from "react-native-gesture-handler/ReanimatedSwipeable";
-import { useColors } from "@/theme/context";
+import { Button, IconButton } from "@/components/ui/Button";
+import { Touchable } from "@/components/ui/Touchable";
+import { openPass } from "@/hooks/navigation";
 import { inviteGuest } from "@/hooks/useSendAgain";
 import { dotted, useWording } from "@/i18n/wording";
-import { deleteGuestSoon } from "@/stores/guests/deletion";
+import { deleteGuest } from "@/stores/guests/deletion";
 import { useAppState } from "@/stores/session/app-state";
 import { GuestLine } from "./GuestLine";
 import { guestLabel, type GuestRowProps, SendAgainButton, useLastType } from "./SendAgain";
-
-const SWIPE_TO_DELETE = 96;
+import { SwipeToDelete } from "./SwipeToDelete";
 
 interface Props extends GuestRowProps {
-	hasPassToday: boolean;
-	/** Delete takes the place of Send again, for those who do not swipe. */
+	todaysPass: Pass | undefined;
+	/** Edit and Delete take the place of Send again. */
 	editing: boolean;
+}
+
+function openEditor({ id }: Guest): void {
+	router.navigate({ pathname: "/guest/[id]", params: { id } });
 }
 
 export const PastGuestRow = memo(function PastGuestRow({
 	editing,
-	hasPassToday,
+	todaysPass,
 	...row
 }: Props): ReactNode {
 	const { guest, mobile, onSend } = row;
 	const { t, dayOf } = useWording();
-	const colors = useColors();
-	const online = useAppState((presence) => presence.online);
-	const [swiping, setSwiping] = useState(false);
+	const online = useAppState((app) => app.online);
+	const label = guestLabel(row);
 	// With a mouse, the end of a swipe is also a click on whatever it began on.
 	const swiped = useRef(false);
-	const markSwipe = (underWay: boolean) => (): void => {
-		swiped.current = underWay;
-		setSwiping(underWay);
-	};
 
 	const visit = guest.lastVisitAt
 		? t("guests.lastVisit", { date: dayOf(guest.lastVisitAt) })
 		: t("guests.noVisits");
 	const texting = mobile && t(guest.lastTextRequested ? "guests.textsGuest" : "guests.noText");
-	const plan = dotted(useLastType(guest), texting, hasPassToday && t("guests.hasPass"));
+	const details = [dotted(mobile, visit), dotted(useLastType(guest), texting)];
+	if (guest.note) details.push(t("guests.note", { note: guest.note }));
 
 	return (
-		<Swipeable
-			testID={`swipe-${guest.id}`}
+		<SwipeToDelete
 			enabled={online}
-			rightThreshold={SWIPE_TO_DELETE}
-			onSwipeableOpenStartDrag={markSwipe(true)}
-			onSwipeableClose={markSwipe(false)}
-			onSwipeableOpen={() => deleteGuestSoon(guest)}
-			renderRightActions={() => (
-				<View aria-hidden style={[styles.behind, swiping && { backgroundColor: colors.error }]}>
-					{swiping && (
-						<AppText size="title" tone="page">
-							{t("guests.delete")}
-						</AppText>
-					)}
-				</View>
-			)}
+			onSwipe={(underWay) => (swiped.current = underWay)}
+			onDelete={() => deleteGuest(guest)}
 		>
 			<GuestLine
 				guest={guest}
-				details={[dotted(mobile, visit), plan]}
-				onPress={() => swiped.current || inviteGuest(guest)}
-				style={[styles.row, swiping && { backgroundColor: colors.page }]}
+				details={details}
+				onPress={() => swiped.current || (editing ? openEditor : inviteGuest)(guest)}
 			>
 				{editing ? (
-					<Button
-						look="outline"
-						tone="error"
-						label={t("guests.delete")}
-						aria-label={t("guests.deleteGuest", { guest: guestLabel(row) })}
-						disabled={!online}
-						onPress={() => swiped.current || deleteGuestSoon(guest)}
-					/>
+					<View style={styles.beside}>
+						<IconButton
+							icon="edit"
+							label={t("guests.editGuest", { guest: label })}
+							onPress={() => swiped.current || openEditor(guest)}
+							style={styles.centred}
+						/>
+						<Button
+							look="outline"
+							tone="error"
+							label={t("guests.delete")}
+							aria-label={t("guests.deleteGuest", { guest: label })}
+							disabled={!online}
+							onPress={() => swiped.current || deleteGuest(guest)}
+						/>
+					</View>
 				) : (
 					<SendAgainButton {...row} onSend={() => swiped.current || onSend(guest)} />
 				)}
 			</GuestLine>
-		</Swipeable>
+			{todaysPass && (
+				<Touchable
+					aria-label={t("guests.passToday", {
+						guest: label,
+						status: t(`status.${todaysPass.status}`),
+					})}
+					onPress={() => swiped.current || openPass(todaysPass.id)}
+					style={[styles.beside, styles.pass]}
+				>
+					<StatusChip status={todaysPass.status} />
+					<AppText>{t("guests.hasPass")}</AppText>
+				</Touchable>
+			)}
+		</SwipeToDelete>
 	);
 });
 
 const styles = StyleSheet.create({
-	row: { paddingHorizontal: MARGIN, paddingVertical: 12 },
-	behind: { flex: 1, alignItems: "flex-end", justifyContent: "center", paddingRight: MARGIN },
+	beside: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", columnGap: 8 },
+	centred: { alignItems: "center" },
+	pass: {
+		alignSelf: "flex-start",
+		alignContent: "center",
+		justifyContent: "flex-start",
+		marginBottom: -10,
+	},
 });

@@ -1,12 +1,12 @@
-import { type Guest, problemMessage } from "@guest-pass/rules";
+import { type Guest, localPassTypeLabel } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { Alert } from "@/components/ui/Alert";
-import { Button } from "@/components/ui/Button";
 import type { AppTextProps } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { useResending } from "@/stores/guests/send-again";
 import { dotted, useWording } from "@/i18n/wording";
 import { useAccount } from "@/stores/session/account";
 import { useAppState } from "@/stores/session/app-state";
-import { useResending } from "@/stores/guests/send-again";
 
 export interface GuestRowProps {
 	guest: Guest;
@@ -22,17 +22,20 @@ export function guestLabel({ guest, mobile }: Pick<GuestRowProps, "guest" | "mob
 
 /** What Send again would make: "Contractor · needs approval". */
 export function useLastType(guest: Guest): string {
-	const { t } = useWording();
+	const { t, locale } = useWording();
 	const type = useAccount(({ passTypes }) =>
 		passTypes.find(({ id }) => id === guest.lastPassTypeId),
 	);
 	if (!type) return t("guests.retiredType");
-	return dotted(type.label, type.requiresApproval && t("guests.needsApproval"));
+	return dotted(
+		localPassTypeLabel(type.label, locale),
+		type.requiresApproval && t("guests.needsApproval"),
+	);
 }
 
 export function SendAgainButton(row: GuestRowProps): ReactNode {
 	const { t } = useWording();
-	const online = useAppState((presence) => presence.online);
+	const online = useAppState((app) => app.online);
 	const busy = useResending(({ guestIds }) => guestIds.includes(row.guest.id));
 	return (
 		<Button
@@ -46,15 +49,9 @@ export function SendAgainButton(row: GuestRowProps): ReactNode {
 	);
 }
 
-/** Why Send again is off, or why it failed. It stands apart from the rows, so that none moves. */
-export function SendAgainStatus({ style }: Pick<AppTextProps, "style">): ReactNode {
-	const { t, locale } = useWording();
-	const online = useAppState((presence) => presence.online);
-	const failure = useResending((resending) => resending.failure);
-	if (!online) return <Alert tone="dim" message={t("guests.offline")} style={style} />;
-	if (!failure) return null;
-
-	const reason =
-		failure.code === "not_found" ? t("guests.gone") : problemMessage(failure.code, locale);
-	return <Alert message={`${failure.guest.name}: ${reason}`} style={style} />;
+/** Says why Send again is off. */
+export function SendAgainOffline({ style }: Pick<AppTextProps, "style">): ReactNode {
+	const { t } = useWording();
+	const online = useAppState((app) => app.online);
+	return <Alert tone="dim" message={online ? null : t("guests.offline")} style={style} />;
 }

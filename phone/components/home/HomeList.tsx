@@ -1,102 +1,138 @@
-import type { Pass } from "@guest-pass/rules";
+import { addCalendarDays, type CalendarDate } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { PartyRow } from "@/components/party/PartyRow";
 import { PassRow } from "@/components/pass/PassRow";
-import { Button } from "@/components/ui/Button";
-import { MARGIN } from "@/theme/tokens";
 import { AppText } from "@/components/ui/AppText";
+import { Button } from "@/components/ui/Button";
+import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
+import { Entrance } from "@/components/ui/Entrance";
 import { PullToRefresh } from "@/device/PullToRefresh";
-import { useColors } from "@/theme/context";
+import { type HomeRow, useNoticeRows, useScheduleRows } from "@/hooks/useHomeRows";
 import { useWording } from "@/i18n/wording";
-import { useToday } from "@/stores/session/day";
-import { refreshNow, useLastUpdate, useSyncStatus } from "@/stores/sync/sync-loop";
-import { type PassNotice, standingNotices, useDismissals } from "@/stores/passes/notices";
-import { upcomingPasses, usePassStore } from "@/stores/passes/passes";
 import { useAppState } from "@/stores/session/app-state";
-import { NoticeRow } from "./NoticeRow";
+import { refreshNow, useConnected, useLastUpdate, useSyncStatus } from "@/stores/sync/sync-loop";
+import { useColors } from "@/theme/context";
+import { MARGIN } from "@/theme/tokens";
+import { NoticeFold, NoticeRow } from "./NoticeRow";
+import { RecentGuests } from "./RecentGuests";
 
-type Row = PassNotice | { pass: Pass; notice: null };
-
-function keyOf({ pass, notice }: Row): string {
-	return `${pass.id} ${notice}`;
+function DayHeading({ day }: { day: CalendarDate }): ReactNode {
+	const { t, today, weekday } = useWording();
+	const names = { [today]: t("common.today"), [addCalendarDays(today, 1)]: t("common.tomorrow") };
+	return (
+		<AppText role="heading" aria-level={2} tone="dim" style={styles.day}>
+			{names[day] ?? weekday(day)}
+		</AppText>
+	);
 }
 
-/** Notices, then the upcoming passes. What is `above` and `below` scrolls along with them. */
-export function HomeList({ above, below }: { above?: ReactNode; below?: ReactNode }): ReactNode {
+function Links(): ReactNode {
+	const { t } = useWording();
+	const online = useAppState((app) => app.online);
+	const refreshing = useSyncStatus((sync) => sync.refreshing);
+	return (
+		<View style={styles.links}>
+			<Button
+				look="link"
+				tone="dim"
+				label={t("earlier.title")}
+				onPress={() => router.navigate("/earlier")}
+			/>
+			<Button
+				look="link"
+				tone="dim"
+				label={t("home.refresh")}
+				busy={refreshing}
+				disabled={!online}
+				onPress={refreshNow}
+			/>
+		</View>
+	);
+}
+
+/** Notices, the upcoming passes, and then the guests to send again, at the foot if there is room. */
+export function HomeList(): ReactNode {
 	const { t } = useWording();
 	const { dim } = useColors();
-	const { passes } = usePassStore();
-	const { marks } = useDismissals();
-	const today = useToday();
-	const online = useAppState((presence) => presence.online);
-	const refreshing = useSyncStatus((live) => live.refreshing);
-	const unreachable = useSyncStatus((live) => live.unreachable);
-	const known = useLastUpdate(({ atMs }) => atMs !== null);
+	const connected = useConnected();
+	const refreshing = useSyncStatus((sync) => sync.refreshing);
+	const fetched = useLastUpdate(({ atMs }) => atMs !== null);
+	const [unfolded, setUnfolded] = useState(false);
+	const notices = useNoticeRows(unfolded);
+	const schedule = useScheduleRows();
+	const rows = useMemo(() => [...notices, ...schedule], [notices, schedule]);
+	if (unfolded && notices.length < 2) setUnfolded(false);
 
-	const rows = useMemo<Row[]>(
-		() => [
-			...standingNotices(passes, marks, today),
-			...upcomingPasses(passes, today).map((pass) => ({ pass, notice: null })),
-		],
-		[passes, marks, today],
-	);
 	// The rows of the first list just appear. Those that join it later ease in.
-	const [firstKeys, setFirstKeys] = useState(() => (known ? new Set(rows.map(keyOf)) : null));
-	if (known && !firstKeys) setFirstKeys(new Set(rows.map(keyOf)));
-	const noneUpcoming = rows.at(-1)?.notice !== null;
+	const [firstKeys, setFirstKeys] = useState<Set<string>>();
+	if (fetched && !firstKeys) setFirstKeys(new Set(rows.map(({ key }) => key)));
+
+	function draw(row: HomeRow): ReactNode {
+		switch (row.kind) {
+			case "notice":
+				return <NoticeRow notice={row.notice} />;
+			case "fold":
+				return (
+					<NoticeFold
+						notices={row.notices}
+						unfolded={unfolded}
+						onToggle={() => setUnfolded(!unfolded)}
+					/>
+				);
+			case "day":
+				return <DayHeading day={row.day} />;
+			case "visit": {
+				const { id, passes } = row.visit;
+				return passes[0].partyId ? (
+					<PartyRow id={id} passes={passes} />
+				) : (
+					<PassRow pass={passes[0]} />
+				);
+			}
+			case "renewal":
+				return null;
+		}
+	}
 
 	const footer = (
 		<>
-			{noneUpcoming && (known || (online && !unreachable)) && (
-				<AppText size="title" tone="dim" style={styles.empty}>
-					{t(known ? "home.empty" : "common.loading")}
-				</AppText>
-			)}
-			<View style={styles.links}>
-				<Button
-					look="link"
-					tone="dim"
-					label={t("earlier.title")}
-					onPress={() => router.navigate("/earlier")}
-				/>
-				<Button
-					look="link"
-					tone="dim"
-					label={t("home.refresh")}
-					busy={refreshing}
-					disabled={!online}
-					onPress={refreshNow}
-				/>
+			<View style={styles.grows}>
+				{schedule.length === 0 && (fetched || connected) && (
+					<AppText size="title" tone="dim" style={styles.empty}>
+						{t(fetched ? "home.empty" : "common.loading")}
+					</AppText>
+				)}
+				<Links />
 			</View>
-			{below}
+			<RecentGuests />
 		</>
 	);
-
 	return (
 		<FlatList
 			data={rows}
-			keyExtractor={keyOf}
-			initialNumToRender={8}
+			initialNumToRender={10}
 			windowSize={5}
 			refreshControl={
 				<PullToRefresh refreshing={refreshing} onRefresh={refreshNow} tintColor={dim} />
 			}
-			ListHeaderComponent={<>{above}</>}
+			contentContainerStyle={styles.grows}
+			ListHeaderComponent={ConnectionBanner}
 			ListFooterComponent={footer}
-			renderItem={({ item }) => {
-				const fresh = firstKeys !== null && !firstKeys.has(keyOf(item));
-				return item.notice ? (
-					<NoticeRow {...item} fresh={fresh} />
-				) : (
-					<PassRow pass={item.pass} fresh={fresh} />
-				);
-			}}
+			ListFooterComponentStyle={styles.grows}
+			renderItem={({ item }) => (
+				<Entrance as="row" when={firstKeys?.has(item.key) === false}>
+					{draw(item)}
+				</Entrance>
+			)}
 		/>
 	);
 }
 
 const styles = StyleSheet.create({
+	grows: { flexGrow: 1 },
+	day: { marginHorizontal: MARGIN, marginBottom: -4, paddingTop: 12 },
 	empty: { marginHorizontal: MARGIN, paddingVertical: 16 },
 	links: {
 		flexDirection: "row",
@@ -104,6 +140,5 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		columnGap: 16,
 		marginHorizontal: MARGIN,
-		marginBottom: 8,
 	},
 });

@@ -1,53 +1,115 @@
-import { statusOn } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { endingOf } from "@/components/pass/PassFacts";
-import { IconButton } from "@/components/ui/Button";
-import { Entrance } from "@/components/ui/Entrance";
-import { Touchable } from "@/components/ui/Touchable";
-import { MARGIN } from "@/theme/tokens";
+import { openParty } from "@/components/party/PartyRow";
+import { describePass } from "@/components/pass/PassRow";
 import { AppText } from "@/components/ui/AppText";
+import { Button, IconButton } from "@/components/ui/Button";
+import { Touchable } from "@/components/ui/Touchable";
 import { openPass } from "@/hooks/navigation";
-import { useColors } from "@/theme/context";
-import { useWording } from "@/i18n/wording";
-import { dismissNotice, type PassNotice } from "@/stores/passes/notices";
+import { dotted, useWording, type Wording } from "@/i18n/wording";
+import { dismissNotice } from "@/stores/passes/dismissals";
+import type { Notice, NoticeKind } from "@/stores/passes/notices";
+import { type Tone, useColors } from "@/theme/context";
+import { MARGIN } from "@/theme/tokens";
 
-const TONES = {
+/** A longer reason is read on the pass, so that it cannot push the passes off Home. */
+const LONGEST_REASON = 60;
+
+const TONES: Record<NoticeKind, Tone> = {
 	denied: "error",
 	cancelled_by_office: "error",
+	change_denied: "error",
+	text_failed: "error",
 	unanswered: "pending",
+	change_unanswered: "pending",
+	approved: "ready",
+	change_approved: "ready",
 	arrived: "ready",
 	used: "dim",
-} as const;
+	unknown: "dim",
+};
 
-export function NoticeRow({ pass, notice, fresh }: PassNotice & { fresh: boolean }): ReactNode {
-	const { t, today, moment } = useWording();
-	const borderColor = useColors()[TONES[notice]];
-	const status = statusOn(pass, today);
-	const headline = t(`notice.${notice}`, { name: pass.guestName });
-	const reason =
-		notice === "arrived" && pass.lastEntryAt
-			? t("notice.entered", { when: moment(pass.lastEntryAt) })
-			: endingOf({ pass, status }, t);
+function shorten(reason: string): string {
+	const letters = Array.from(reason.replace(/\s+/g, " "));
+	return letters.slice(0, LONGEST_REASON).join("") + (letters.length > LONGEST_REASON ? "…" : "");
+}
+
+function explain({ kind, passes }: Notice, { t, moment }: Wording): string | null {
+	const [{ lastEntryAt }] = passes;
+	if (kind === "text_failed") return t("notice.share");
+	if (kind === "arrived" && passes.length === 1 && lastEntryAt)
+		return t("notice.entered", { when: moment(lastEntryAt) });
+	if (kind !== "denied" && kind !== "change_denied") return null;
+
+	const field = kind === "denied" ? "denyReason" : "changeDenyReason";
+	const reason = passes[0][field];
+	return reason && passes.every((pass) => pass[field] === reason) ? shorten(reason) : null;
+}
+
+function headlineOf({ kind, passes }: Notice, { t }: Wording): string {
+	const count = passes.length;
+	return count === 1
+		? t(`notice.${kind}`, { name: passes[0].guestName })
+		: t(`partyNotice.${kind}`, { count });
+}
+
+export function NoticeRow({ notice }: { notice: Notice }): ReactNode {
+	const wording = useWording();
+	const borderColor = useColors()[TONES[notice.kind]];
+	const [pass, another] = notice.passes;
+	const headline = headlineOf(notice, wording);
+	const details = [
+		dotted(pass.partyName, describePass(pass, wording)),
+		explain(notice, wording),
+	].filter((line) => line !== null);
 
 	return (
-		<Entrance as="row" when={fresh}>
-			<View style={[styles.notice, { borderColor }]}>
-				<Touchable
-					aria-label={`${headline}, ${reason}`}
-					onPress={() => openPass(pass.id)}
-					style={styles.text}
-				>
-					<AppText size="body">{headline}</AppText>
-					<AppText tone="dim">{reason}</AppText>
-				</Touchable>
-				<IconButton
-					icon="close"
-					label={t("notice.dismiss", { notice: headline })}
-					onPress={() => dismissNotice({ pass, notice })}
-				/>
-			</View>
-		</Entrance>
+		<View style={[styles.notice, { borderColor }]}>
+			<Touchable
+				aria-label={[headline, ...details].join(", ")}
+				onPress={() => (another && pass.partyId ? openParty(pass.partyId) : openPass(pass.id))}
+				style={styles.text}
+			>
+				<AppText size="body">{headline}</AppText>
+				{details.map((line) => (
+					<AppText key={line} tone="dim">
+						{line}
+					</AppText>
+				))}
+			</Touchable>
+			<IconButton
+				icon="close"
+				label={wording.t("notice.dismiss", { notice: headline })}
+				onPress={() => dismissNotice(notice.passes)}
+			/>
+		</View>
+	);
+}
+
+interface FoldProps {
+	notices: readonly Notice[];
+	unfolded: boolean;
+	onToggle(): void;
+}
+
+/** Stands under the notices that show, when there are several. */
+export function NoticeFold({ notices, unfolded, onToggle }: FoldProps): ReactNode {
+	const { t } = useWording();
+	return (
+		<View style={styles.fold}>
+			<Button
+				look="link"
+				label={unfolded ? t("notice.fewer") : t("notice.more", { count: notices.length - 1 })}
+				aria-expanded={unfolded}
+				onPress={onToggle}
+			/>
+			<Button
+				look="link"
+				tone="dim"
+				label={t("notice.dismissAll")}
+				onPress={() => notices.forEach(({ passes }) => dismissNotice(passes))}
+			/>
+		</View>
 	);
 }
 
@@ -61,4 +123,11 @@ const styles = StyleSheet.create({
 		paddingLeft: 12,
 	},
 	text: { flex: 1 },
+	fold: {
+		flexDirection: "row",
+		flexWrap: "wrap",
+		justifyContent: "space-between",
+		columnGap: 16,
+		marginHorizontal: MARGIN,
+	},
 });

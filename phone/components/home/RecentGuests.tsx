@@ -1,52 +1,55 @@
 import { router } from "expo-router";
-import { memo, type ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GuestLine } from "@/components/guests/GuestLine";
 import {
 	type GuestRowProps,
 	SendAgainButton,
-	SendAgainStatus,
+	SendAgainOffline,
 	useLastType,
 } from "@/components/guests/SendAgain";
-import { Button } from "@/components/ui/Button";
-import { MARGIN } from "@/theme/tokens";
 import { AppText } from "@/components/ui/AppText";
-import { useColors, useTheme } from "@/theme/context";
+import { Button } from "@/components/ui/Button";
 import { useGuests } from "@/hooks/useGuests";
-import { useRecentGuests } from "@/hooks/useRecentGuests";
+import { type Offer, useRecentGuests } from "@/hooks/useRecentGuests";
 import { inviteGuest, useSendAgain } from "@/hooks/useSendAgain";
+import { useResending } from "@/stores/guests/send-again";
 import { dotted, useWording } from "@/i18n/wording";
 import { shownMobile } from "@/stores/guests/lists";
+import { useColors, useTheme } from "@/theme/context";
+import { MARGIN } from "@/theme/tokens";
 
-/** The height, at the usual text size, that leaves the passes room beside one, two or three rows. */
-const HEIGHTS_FOR_ROWS = [520, 640, 780];
+/** The heights, at the usual text size, from which a second and a third guest are offered. */
+const HEIGHTS_FOR_MORE = [640, 780];
 
-export function useRoomForGuests(): number {
-	const height = useWindowDimensions().height / useTheme().textScale;
-	return HEIGHTS_FOR_ROWS.filter((needed) => height >= needed).length;
-}
-
-const RecentGuest = memo(function RecentGuest(row: GuestRowProps): ReactNode {
+function RecentGuest({ withdrawn, ...row }: GuestRowProps & Offer): ReactNode {
 	const { guest, mobile } = row;
 	const { t } = useWording();
+	const [height, setHeight] = useState(0);
+	const sending = useResending(({ guestIds }) => guestIds.includes(guest.id));
 	const texting =
 		mobile && t(guest.lastTextRequested ? "guests.texts" : "guests.noTextTo", { number: mobile });
 	const plan = dotted(useLastType(guest), texting);
 
+	if (withdrawn && !sending) return <View key="place" style={{ height }} />;
 	return (
-		<GuestLine guest={guest} details={[plan]} onPress={() => inviteGuest(guest)}>
-			<SendAgainButton {...row} />
-		</GuestLine>
+		<View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+			<GuestLine guest={guest} details={[plan]} onPress={() => inviteGuest(guest)}>
+				<SendAgainButton {...row} />
+			</GuestLine>
+		</View>
 	);
-});
+}
 
-export function RecentGuests({ most }: { most: number }): ReactNode {
+export function RecentGuests(): ReactNode {
 	const { t } = useWording();
 	const { headerTop } = useColors();
+	const height = useWindowDimensions().height / useTheme().textScale;
+	const most = 1 + HEIGHTS_FOR_MORE.filter((needed) => height >= needed).length;
 	const guests = useGuests();
-	const recent = useRecentGuests().slice(0, most);
+	const offers = useRecentGuests().slice(0, most);
 	const send = useSendAgain();
-	if (guests.length === 0 && recent.length === 0) return null;
+	if (guests.length === 0) return null;
 
 	return (
 		<View style={[styles.panel, { borderColor: headerTop }]}>
@@ -61,16 +64,12 @@ export function RecentGuests({ most }: { most: number }): ReactNode {
 				/>
 			</View>
 			<View style={styles.rows}>
-				{recent.length > 0 ? (
-					<SendAgainStatus />
-				) : (
-					<AppText tone="dim">{t("home.allInvited")}</AppText>
-				)}
-				{recent.map((guest) => (
+				{offers.length > 0 && <SendAgainOffline />}
+				{offers.map((offer) => (
 					<RecentGuest
-						key={guest.id}
-						guest={guest}
-						mobile={shownMobile(guest, guests)}
+						key={offer.guest.id}
+						{...offer}
+						mobile={shownMobile(offer.guest, guests)}
 						onSend={send}
 					/>
 				))}
@@ -80,7 +79,7 @@ export function RecentGuests({ most }: { most: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	panel: { marginHorizontal: MARGIN, borderTopWidth: 1, paddingBottom: 10 },
+	panel: { marginHorizontal: MARGIN, marginTop: 8, borderTopWidth: 1, paddingBottom: 10 },
 	heading: {
 		flexDirection: "row",
 		flexWrap: "wrap",

@@ -1,50 +1,44 @@
-import { type Pass, statusOn } from "@guest-pass/rules";
+import { isUpcoming, localPassTypeLabel } from "@guest-pass/rules";
 import { memo, type ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
-import { Entrance } from "@/components/ui/Entrance";
-import { Touchable } from "@/components/ui/Touchable";
-import { MARGIN } from "@/theme/tokens";
-import { AppText } from "@/components/ui/AppText";
+import type { Pass } from "@/api/replies";
 import { openPass } from "@/hooks/navigation";
-import { dotted, useWording } from "@/i18n/wording";
-import { StatusChip } from "./StatusChip";
+import { dotted, useWording, type Wording } from "@/i18n/wording";
+import { shownStatus } from "@/stores/passes/passes";
+import { type Remark, StatusRow } from "./StatusRow";
 
-interface Props {
-	pass: Pass;
-	/** It joined a list that was already showing. */
-	fresh?: boolean;
+/** "Contractor · Mar 12–19". */
+export function describePass(pass: Pass, { locale, dates }: Wording): string {
+	return dotted(localPassTypeLabel(pass.passTypeLabel, locale), dates(pass));
 }
 
-export const PassRow = memo(function PassRow({ pass, fresh = false }: Props): ReactNode {
-	const { t, dates, today } = useWording();
-	const status = statusOn(pass, today);
-	const detail = dotted(pass.passTypeLabel, dates(pass));
+/** What a status alone would leave out, of one pass or of a party's. */
+export function remarksOn(passes: readonly Pass[], { t, today }: Wording): Remark[] {
+	const open = passes.filter((pass) => isUpcoming(pass, today));
+	const remarks: Remark[] = [];
+	if (open.some((pass) => pass.pendingChange))
+		remarks.push({ text: t("home.changeWaits"), tone: "pending" });
+	if (open.some((pass) => pass.textStatus === "failed"))
+		remarks.push({ text: t("home.textFailed"), tone: "error" });
+	return remarks;
+}
+
+export const PassRow = memo(function PassRow({ pass }: { pass: Pass }): ReactNode {
+	const wording = useWording();
+	const { t, today } = wording;
+	// "Used" already says that the guest of a one-entry pass came.
+	const came = pass.multiDay && pass.entryCount > 0;
+	const isOver = !isUpcoming(pass, today);
 
 	return (
-		<Entrance as="row" when={fresh}>
-			<Touchable
-				aria-label={`${pass.guestName}, ${detail}, ${t(`status.${status}`)}`}
-				onPress={() => openPass(pass.id)}
-				style={styles.row}
-			>
-				<AppText size="name">{pass.guestName}</AppText>
-				<View style={styles.details}>
-					<AppText tone="dim">{detail}</AppText>
-					<StatusChip status={status} />
-				</View>
-			</Touchable>
-		</Entrance>
+		<StatusRow
+			name={pass.guestName}
+			detail={dotted(
+				describePass(pass, wording),
+				came && (isOver || pass.partyId) && t("earlier.came", { count: pass.entryCount }),
+			)}
+			chips={[{ status: shownStatus(pass, today) }]}
+			remarks={remarksOn([pass], wording)}
+			onPress={() => openPass(pass.id)}
+		/>
 	);
-});
-
-const styles = StyleSheet.create({
-	row: { marginHorizontal: MARGIN, paddingVertical: 12, gap: 2 },
-	details: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		justifyContent: "space-between",
-		columnGap: 8,
-		rowGap: 4,
-	},
 });

@@ -1,22 +1,29 @@
-import type { PassStatus } from "@guest-pass/rules";
 import { type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { Icon, type IconName } from "@/components/ui/Icon";
-import { Entrance } from "@/components/ui/Entrance";
+import type { Pass } from "@/api/replies";
 import { AppText } from "@/components/ui/AppText";
-import { type Tone, useColors } from "@/theme/context";
+import { Entrance } from "@/components/ui/Entrance";
+import { Icon, type IconName } from "@/components/ui/Icon";
 import { useWording } from "@/i18n/wording";
+import { type Tone, useColors } from "@/theme/context";
 
-const LOOKS: Record<PassStatus, { icon: IconName; tone: Tone }> = {
+const LOOKS: Record<Pass["status"], { icon: IconName; tone: Tone }> = {
 	ready: { icon: "check", tone: "ready" },
 	pending: { icon: "schedule", tone: "pending" },
 	denied: { icon: "block", tone: "error" },
 	cancelled: { icon: "close", tone: "dim" },
 	used: { icon: "done-all", tone: "dim" },
 	expired: { icon: "history", tone: "dim" },
+	unknown: { icon: "help-outline", tone: "dim" },
 };
 
-export function StatusChip({ status }: { status: PassStatus }): ReactNode {
+export interface StatusChipProps {
+	status: Pass["status"];
+	/** Takes the place of the status's own words, as in "3 awaiting approval". */
+	label?: string;
+}
+
+export function StatusChip({ status, label }: StatusChipProps): ReactNode {
 	const { t } = useWording();
 	const { icon, tone } = LOOKS[status];
 	const borderColor = useColors()[tone];
@@ -27,7 +34,7 @@ export function StatusChip({ status }: { status: PassStatus }): ReactNode {
 			<View style={[styles.chip, { borderColor }]}>
 				<Icon name={icon} size={16} tone={tone} />
 				<AppText size="small" tone={tone}>
-					{t(`status.${status}`)}
+					{label ?? t(`status.${status}`)}
 				</AppText>
 			</View>
 		</Entrance>
