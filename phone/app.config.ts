@@ -1,11 +1,24 @@
 import type { ExpoConfig } from "expo/config";
 
-// The build settings. docs/phone-builds.md describes them.
-const server = new URL(process.env.GUEST_PASS_URL ?? "http://127.0.0.1:8080");
-const appId = process.env.GUEST_PASS_APP_ID ?? "org.example.guestpass";
+// The build settings, which docs/phone-builds.md describes. They belong in .env: Xcode and Gradle
+// run this file again, with that file's variables and without the shell's.
+const server = new URL(process.env.GUEST_PASS_URL || "http://127.0.0.1:8080");
+const appId = process.env.GUEST_PASS_APP_ID || "org.example.guestpass";
+const buildNumber = process.env.GUEST_PASS_BUILD_NUMBER || "1";
+const privacyPolicy = process.env.GUEST_PASS_PRIVACY_URL || undefined;
+
+// Expo sets NODE_ENV as it bundles a release. The web build talks to the server that serves it.
+const phoneRelease = process.env.NODE_ENV === "production" && !process.env.GUEST_PASS_WEB_BUILD;
+if (phoneRelease && server.protocol !== "https:")
+	throw new Error("A release needs GUEST_PASS_URL=https://… in phone/.env.");
+if (!/^[1-9]\d{0,8}$/.test(buildNumber))
+	throw new Error("GUEST_PASS_BUILD_NUMBER must be a whole number, from 1.");
+if (privacyPolicy && !privacyPolicy.startsWith("https://"))
+	throw new Error("GUEST_PASS_PRIVACY_URL must be an https address.");
 
 const BLACK = "#000000";
 const TYPEFACE = "@expo-google-fonts/public-sans/400Regular/PublicSans_400Regular.ttf";
+const MAILED_PATHS = ["/app/set-password", "/app/pass/", "/app/party/"];
 // Both systems verify a link's owner over https only.
 const linkHosts = server.protocol === "https:" ? [server.hostname] : [];
 
@@ -19,12 +32,15 @@ const config: ExpoConfig = {
 	userInterfaceStyle: "automatic",
 	ios: {
 		bundleIdentifier: appId,
+		buildNumber,
 		supportsTablet: true,
 		associatedDomains: linkHosts.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
+		infoPlist: { LSApplicationQueriesSchemes: ["tel"] },
 		config: { usesNonExemptEncryption: false },
 	},
 	android: {
 		package: appId,
+		versionCode: Number(buildNumber),
 		adaptiveIcon: {
 			foregroundImage: "./assets/mark.png",
 			monochromeImage: "./assets/mark.png",
@@ -45,12 +61,14 @@ const config: ExpoConfig = {
 			action: "VIEW",
 			autoVerify: true,
 			category: ["BROWSABLE", "DEFAULT"],
-			data: [{ scheme: "https", host, path: "/app/set-password" }],
+			data: MAILED_PATHS.map((pathPrefix) => ({ scheme: "https", host, pathPrefix })),
 		})),
 	},
 	web: { output: "single", favicon: "./assets/icon.png" },
 	plugins: [
 		["expo-router", { sitemap: false }],
+		// The iOS 27 SDK requires the scene life cycle.
+		["expo-build-properties", { ios: { enableSceneSupport: true } }],
 		["expo-secure-store", { faceIDPermission: false }],
 		["expo-localization", { supportedLocales: ["en", "es"] }],
 		["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: BLACK }],
@@ -70,7 +88,7 @@ const config: ExpoConfig = {
 		],
 	],
 	experiments: { typedRoutes: true, baseUrl: "/app" },
-	extra: { serverAddress: server.origin },
+	extra: { serverAddress: server.origin, privacyPolicy },
 };
 
 export default config;

@@ -36,6 +36,8 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
 	now: [NOW, { option: true }],
+	// `page.route` misses requests that pass through a service worker, so tests of one allow it.
+	serviceWorkers: "block",
 	async standIn({ now }, use) {
 		const standIn = await startServer({ now });
 		await use(standIn);

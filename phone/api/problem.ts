@@ -14,23 +14,31 @@ export class Problem extends Error {
 		readonly fieldErrors: FieldError[] = [],
 		/** With `key_reused`: the pass that the key made. */
 		readonly pass?: Pass,
+		readonly retryAfterSeconds?: number,
 	) {
 		super(code);
 	}
 }
 
+// A pass that this release cannot read must not hide the refusal that carries it.
+const refusalSchema = problemSchema.extend({ pass: problemSchema.shape.pass.catch(undefined) });
+
 /** A refusal in any other form is a proxy's or a captive portal's, so the server was not reached. */
-export function readProblem(body: unknown): Problem {
-	const { data } = problemSchema.safeParse(body);
+export function readProblem(body: unknown, headers: Headers): Problem {
+	const { data } = refusalSchema.safeParse(body);
 	if (!data) return new Problem("unavailable");
 	const fieldErrors = (data.errors ?? []).map(({ field, code, limit }) => ({
 		field,
 		code: isFieldErrorCode(code) ? code : "invalid",
 		limit,
 	}));
-	return new Problem(isProblemCode(data.code) ? data.code : "internal", fieldErrors, data.pass);
+	const code = isProblemCode(data.code) ? data.code : "internal";
+	return new Problem(code, fieldErrors, data.pass, Number(headers.get("Retry-After")) || undefined);
 }
 
+/** Any other error is a bug of ours. It is logged, and never blamed on the connection. */
 export function toProblem(error: unknown): Problem {
-	return error instanceof Problem ? error : new Problem("internal");
+	if (error instanceof Problem) return error;
+	console.error(error);
+	return new Problem("internal");
 }

@@ -5,6 +5,9 @@ import { deleteSecret, readSecret, writeSecret } from "@/device/secure-storage";
 import { type Call, exchange, readBody, type Reply } from "./http";
 import { toProblem } from "./problem";
 
+const SIGN_IN = "sign-in";
+const closedName = (id: string): string => `signed-out.${id}`;
+
 const savedSchema = z.object({ version: z.literal(1), id: z.string(), tokens: tokensSchema });
 
 interface Session {
@@ -17,9 +20,9 @@ interface Session {
 let current: Session | null = null;
 let reportRefusal: (reason: ProblemCode) => void = () => {};
 
-/** Null where the vault is empty or damaged. It throws where the vault cannot be opened. */
+/** Null where secure storage is empty or damaged. It throws where that cannot be opened. */
 async function readSession(): Promise<Session | null> {
-	const saved = await readSecret();
+	const saved = await readSecret(SIGN_IN);
 	try {
 		return savedSchema.parse(JSON.parse(saved ?? ""));
 	} catch {
@@ -27,9 +30,9 @@ async function readSession(): Promise<Session | null> {
 	}
 }
 
-/** Where the vault refuses, the sign-in still lasts until the app closes. */
+/** Where secure storage refuses, the sign-in still lasts until the app closes. */
 function saveSession({ id, tokens }: Session): Promise<void> {
-	return writeSecret(JSON.stringify({ version: 1, id, tokens })).catch(() => {});
+	return writeSecret(SIGN_IN, JSON.stringify({ version: 1, id, tokens })).catch(() => {});
 }
 
 /** Takes up the saved sign-in, if any. `onRefused` hears when the server ends a sign-in. */
@@ -51,13 +54,32 @@ export async function beginSession(tokens: Tokens): Promise<void> {
 	await saveSession(current);
 }
 
-/** Works offline too: the server is told if it can be, and the tokens are gone either way. */
-export async function endSession(): Promise<void> {
-	if (!current) return;
-	const { refreshToken } = current.tokens;
+/** Stops using the sign-in at once, and sets its refresh token aside for `revokeSession`. */
+export async function closeSession(): Promise<string | null> {
+	if (!current) return null;
+	const { id, tokens } = current;
 	current = null;
-	exchange({ method: "POST", path: "/auth/logout", body: { refreshToken } }).catch(() => {});
-	await deleteSecret().catch(() => {});
+	await writeSecret(closedName(id), tokens.refreshToken).catch(() => {
+		// With nowhere to keep the token, there is only this one try.
+		logOut(tokens.refreshToken).catch(() => {});
+	});
+	return id;
+}
+
+/** Ends a closed sign-in on the server. It is safe to repeat. */
+export async function revokeSession(id: string): Promise<void> {
+	const refreshToken = await readSecret(closedName(id));
+	if (!refreshToken) return;
+	await logOut(refreshToken);
+	await deleteSecret(closedName(id));
+}
+
+function logOut(refreshToken: string): Promise<Reply> {
+	return exchange({ method: "POST", path: "/auth/logout", body: { refreshToken } });
+}
+
+export function deleteSavedSession(): Promise<void> {
+	return deleteSecret(SIGN_IN).catch(() => {});
 }
 
 /** Settles as `work` does, unless the sign-in has ended by then. In that case it never settles. */

@@ -1,6 +1,7 @@
 import { checkFields, forgotPasswordSchema } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
+import { askForPasswordLink } from "@/api/accounts";
 import { EmailField } from "@/components/account/fields";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
@@ -9,18 +10,21 @@ import { Submit } from "@/components/ui/Submit";
 import { AppText } from "@/components/ui/AppText";
 import { useAccountForm } from "@/hooks/useAccountForm";
 import { useWording } from "@/i18n/wording";
-import { askForPasswordLink } from "@/stores/session/sign-in";
+import { useSignIn } from "@/stores/session/sign-in";
 
 export default function ForgotPassword(): ReactNode {
 	const { t } = useWording();
-	const [sentTo, setSentTo] = useState<string | null>(null);
+	const [answer, setAnswer] = useState<string | null>(null);
 	const form = useAccountForm(
-		{ email: "" },
+		{ email: useSignIn().email },
 		(typed) => checkFields(forgotPasswordSchema, typed),
-		(asked) => askForPasswordLink(asked).then(() => setSentTo(asked.email)),
+		async ({ email }) => {
+			const canMail = await askForPasswordLink(email);
+			setAnswer(canMail ? t("forgot.sent", { email }) : t("forgot.noMail"));
+		},
 	);
 
-	if (sentTo) {
+	if (answer) {
 		const leave = (
 			<Button
 				look="solid"
@@ -30,7 +34,7 @@ export default function ForgotPassword(): ReactNode {
 		);
 		return (
 			<Screen title={t("signIn.forgot")} back footer={leave}>
-				<Alert size="title" tone="text" message={t("forgot.sent", { email: sentTo })} />
+				<Alert size="title" tone="text" message={answer} />
 			</Screen>
 		);
 	}
@@ -42,6 +46,7 @@ export default function ForgotPassword(): ReactNode {
 				<Submit
 					label={t("forgot.send")}
 					refusal={form.refusal}
+					retryAfterSeconds={form.retryAfterSeconds}
 					busy={form.busy}
 					onPress={form.submit}
 				/>

@@ -1,12 +1,16 @@
-import type { ReactNode } from "react";
+import { useFocusEffect } from "expo-router";
+import { type ReactNode, useCallback } from "react";
 import { Confirmation } from "@/components/ui/Confirmation";
-import { goBack, useIsInFront } from "@/hooks/navigation";
+import { goBack } from "@/hooks/navigation";
 import { useWording } from "@/i18n/wording";
-import { requestDeletion } from "@/stores/session/account";
+import { requestDeletion, useAccount } from "@/stores/session/account";
 
 export default function RequestDeletion(): ReactNode {
 	const { t } = useWording();
-	const isInFront = useIsInFront();
+	// However a request came to be open, Settings shows it, and "Keep my data" would not be true.
+	const open = useAccount(({ me }) => Boolean(me?.deletionRequest));
+	useFocusEffect(useCallback(() => (open ? goBack() : undefined), [open]));
+
 	return (
 		<Confirmation
 			title={t("deletion.title")}
@@ -15,10 +19,7 @@ export default function RequestDeletion(): ReactNode {
 			confirmLabel={t("deletion.confirm")}
 			keepLabel={t("deletion.keep")}
 			offlineReason={t("deletion.offline")}
-			onConfirm={async () => {
-				await requestDeletion();
-				if (isInFront()) goBack();
-			}}
+			onConfirm={requestDeletion}
 		/>
 	);
 }

@@ -2,6 +2,7 @@ import { checkFields, signInSchema } from "@guest-pass/rules";
 import { router } from "expo-router";
 import type { ReactNode } from "react";
 import { EmailField, PasswordField } from "@/components/account/fields";
+import { PrivacyLink } from "@/components/account/PrivacyLink";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { Submit } from "@/components/ui/Submit";
@@ -12,9 +13,9 @@ import { signIn, useSignIn } from "@/stores/session/sign-in";
 
 export default function SignIn(): ReactNode {
 	const { t } = useWording();
-	const { refusal } = useSignIn();
+	const { refusal, email } = useSignIn();
 	const form = useAccountForm(
-		{ email: "", password: "" },
+		{ email, password: "" },
 		(typed) => checkFields(signInSchema, typed),
 		signIn,
 	);
@@ -26,6 +27,7 @@ export default function SignIn(): ReactNode {
 				<Submit
 					label={t("signIn.title")}
 					refusal={form.refusal ?? refusal}
+					retryAfterSeconds={form.retryAfterSeconds}
 					busy={form.busy}
 					onPress={form.submit}
 				/>
@@ -48,8 +50,12 @@ export default function SignIn(): ReactNode {
 			<Button
 				look="link"
 				label={t("signIn.forgot")}
-				onPress={() => router.navigate("/forgot-password")}
+				onPress={() => {
+					useSignIn.setState({ email: form.bind("email").value });
+					router.navigate("/forgot-password");
+				}}
 			/>
+			<PrivacyLink />
 		</Screen>
 	);
 }

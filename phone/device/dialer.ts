@@ -1,9 +1,11 @@
-import { Linking } from "react-native";
+import { Linking, Platform } from "react-native";
 
-/** Whether the dialer opened. `canOpenURL` is wrongly false on some phones, so this just tries. */
+/** Whether the dialer opened. `canOpenURL` is wrongly false on Android, so this tries first. */
 export function dial(e164: string): Promise<boolean> {
-	return Linking.openURL(`tel:${e164}`).then(
+	const address = `tel:${e164}`;
+	return Linking.openURL(address).then(
 		() => true,
-		() => false,
+		// iOS reports Cancel on its call prompt as the same failure as having no dialer.
+		() => Platform.OS === "ios" && Linking.canOpenURL(address).catch(() => false),
 	);
 }

@@ -1,16 +1,15 @@
 import * as SecureStore from "expo-secure-store";
 
-const KEY = "guest-pass.sign-in";
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
-export function readSecret(): Promise<string | null> {
-	return SecureStore.getItemAsync(KEY, OPTIONS);
+export function readSecret(name: string): Promise<string | null> {
+	return SecureStore.getItemAsync(`guest-pass.${name}`, OPTIONS);
 }
 
-export function writeSecret(secret: string): Promise<void> {
-	return SecureStore.setItemAsync(KEY, secret, OPTIONS);
+export function writeSecret(name: string, secret: string): Promise<void> {
+	return SecureStore.setItemAsync(`guest-pass.${name}`, secret, OPTIONS);
 }
 
-export function deleteSecret(): Promise<void> {
-	return SecureStore.deleteItemAsync(KEY, OPTIONS);
+export function deleteSecret(name: string): Promise<void> {
+	return SecureStore.deleteItemAsync(`guest-pass.${name}`, OPTIONS);
 }

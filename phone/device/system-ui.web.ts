@@ -3,8 +3,7 @@ import { type Locale, PALETTES } from "@guest-pass/rules";
 export function applySystemUi(theme: keyof typeof PALETTES, locale: Locale): void {
 	const root = document.documentElement;
 	root.lang = locale;
-	root.style.colorScheme = theme;
-	root.style.background = PALETTES[theme].page;
+	root.dataset.theme = theme;
 	document.querySelector("[name=theme-color]")?.setAttribute("content", PALETTES[theme].headerTop);
 }
 

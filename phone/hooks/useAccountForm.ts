@@ -17,6 +17,7 @@ interface AccountForm<Field extends string> {
 	busy: boolean;
 	/** A refusal that belongs to no one field. */
 	refusal: ProblemCode | null;
+	retryAfterSeconds: number | undefined;
 }
 
 /** A short form of text fields: checked on submitting, and from then on as it is typed. */
@@ -50,6 +51,7 @@ export function useAccountForm<Field extends string, Value>(
 		submit,
 		busy,
 		refusal: answer?.fieldErrors.length === 0 ? answer.code : null,
+		retryAfterSeconds: answer?.retryAfterSeconds,
 		bind: (field) => ({
 			...fields.bind(field),
 			value: typed[field],

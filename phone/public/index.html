@@ -9,6 +9,9 @@
 		<meta name="referrer" content="no-referrer" />
 		<meta name="theme-color" content="#1F1F1F" />
 		<title>%WEB_TITLE%</title>
+		<link rel="manifest" href="/app/manifest.json" />
+		<link rel="apple-touch-icon" href="/app/icon-192.png" />
+		<script src="/app/theme.js"></script>
 		<style>
 			html,
 			body,
@@ -18,6 +21,10 @@
 			html {
 				background: #000;
 				color-scheme: dark;
+			}
+			html[data-theme="light"] {
+				background: #fff;
+				color-scheme: light;
 			}
 			body {
 				overflow: hidden;

@@ -1,8 +1,7 @@
-// Draws the app's icon and the mark for the splash screen and Android's adaptive icon.
+// Draws the app's icons and the mark for the splash screen and Android's adaptive icon.
 import { writeFileSync } from "node:fs";
 import { PNG } from "pngjs";
 
-const SIZE = 1024;
 const SAMPLES = [0.125, 0.375, 0.625, 0.875];
 
 /** Three corner marks of a QR code and a tick, on a square that runs from 0 to 15. */
@@ -19,11 +18,11 @@ function isInked(x, y) {
 	return inCorner(0, 0) || inCorner(8.5, 0) || inCorner(0, 8.5) || inTick;
 }
 
-function draw(file, { share, opaque }) {
-	const image = new PNG({ width: SIZE, height: SIZE });
-	const toGrid = (pixel) => ((pixel / SIZE - 0.5) / share + 0.5) * 15;
-	for (let pixel = 0; pixel < SIZE * SIZE; pixel++) {
-		const [column, row] = [pixel % SIZE, Math.floor(pixel / SIZE)];
+function draw(file, { share, opaque, size = 1024 }) {
+	const image = new PNG({ width: size, height: size });
+	const toGrid = (pixel) => ((pixel / size - 0.5) / share + 0.5) * 15;
+	for (let pixel = 0; pixel < size * size; pixel++) {
+		const [column, row] = [pixel % size, Math.floor(pixel / size)];
 		const hits = SAMPLES.flatMap((dx) =>
 			SAMPLES.filter((dy) => isInked(toGrid(column + dx), toGrid(row + dy))),
 		);
@@ -31,9 +30,10 @@ function draw(file, { share, opaque }) {
 		image.data.set(opaque ? [ink, ink, ink, 255] : [255, 255, 255, ink], pixel * 4);
 	}
 	const png = PNG.sync.write(image, { colorType: opaque ? 2 : 6 });
-	writeFileSync(new URL(`../assets/${file}`, import.meta.url), png);
+	writeFileSync(new URL(`../${file}`, import.meta.url), png);
 }
 
-draw("icon.png", { share: 0.58, opaque: true });
+draw("assets/icon.png", { share: 0.58, opaque: true });
+for (const size of [192, 512]) draw(`public/icon-${size}.png`, { share: 0.58, opaque: true, size });
 // Android may crop an adaptive icon to a circle of 61% of its width.
-draw("mark.png", { share: 0.42, opaque: false });
+draw("assets/mark.png", { share: 0.42, opaque: false });

@@ -92,7 +92,7 @@ describe("signing in", () => {
 
 	test("keeps its tokens in the keychain only, and requests share one refresh", async () => {
 		await signIn();
-		const { tokens } = JSON.parse([...phone.keychain.values()][0]);
+		const { tokens } = JSON.parse(phone.keychain.get("guest-pass.sign-in")!);
 		await closeApp();
 		expect(JSON.stringify(await savedState())).not.toContain(tokens.refreshToken);
 		await travelTo("2027-03-10T19:00:00Z");
@@ -108,7 +108,7 @@ describe("signing in", () => {
 		phone.setAppState("background");
 		phone.setAppState("active");
 		await see("Your account isn't active. Contact your community office.");
-		await waitFor(() => expect(phone.keychain.size).toBe(0));
+		await waitFor(() => expect([...phone.keychain.keys()]).toEqual(["guest-pass.device"]));
 		expect(JSON.stringify(await savedState())).not.toContain("Dana");
 	});
 });

@@ -15,12 +15,14 @@ export interface WebAppOptions {
 
 const config = { access: "anyone" } as const;
 
+const MAILED_PATHS = [SET_PASSWORD_PATHS.resident, "/app/pass/*", "/app/party/*"];
+
 /** The files that let a mailed link open the installed app. */
 function universalLinks(app: Api, { ios, android }: AppIds): void {
 	if (ios) {
 		app.get("/.well-known/apple-app-site-association", { config }, async () => ({
 			applinks: {
-				details: [{ appIDs: [ios], components: [{ "/": SET_PASSWORD_PATHS.resident }] }],
+				details: [{ appIDs: [ios], components: MAILED_PATHS.map((path) => ({ "/": path })) }],
 			},
 			webcredentials: { apps: [ios] },
 		}));
@@ -74,6 +76,8 @@ export async function webApp(app: Api, { webRoot, appIds }: WebAppOptions): Prom
 		// What Expo puts in these folders is named by its content, so it never changes.
 		if (/^(_expo|assets)\//.test(path))
 			return reply.sendFile(path, { immutable: true, maxAge: "1y" });
+		// Home's address is /app, which lies outside the worker's own folder.
+		if (path === "service-worker.js") reply.header("Service-Worker-Allowed", "/app");
 		return reply.sendFile(/\.\w+$/.test(path) ? path : "index.html");
 	});
 	universalLinks(app, appIds);

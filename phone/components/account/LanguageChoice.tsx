@@ -5,7 +5,7 @@ import { Icon } from "@/components/ui/Icon";
 import { Touchable } from "@/components/ui/Touchable";
 import { AppText } from "@/components/ui/AppText";
 import { useWording } from "@/i18n/wording";
-import { usePreferences } from "@/stores/session/preferences";
+import { chooseLocale } from "@/stores/session/account";
 
 // Each in its own language, so that it can be found from any other.
 const nameOf = (locale: Locale): string => translator(locale)("languageName");
@@ -22,7 +22,7 @@ export function LanguageChoice(): ReactNode {
 						role="radio"
 						aria-label={nameOf(locale)}
 						aria-checked={locale === current}
-						onPress={() => usePreferences.setState({ locale })}
+						onPress={() => chooseLocale(locale)}
 						style={styles.choice}
 					>
 						<Icon

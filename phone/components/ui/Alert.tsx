@@ -23,10 +23,13 @@ export function Alert({
 	);
 }
 
-export function ProblemAlert({
-	code,
-	...rest
-}: Props & { code: ProblemCode | null | undefined }): ReactNode {
+interface ProblemProps extends Props {
+	code: ProblemCode | null | undefined;
+	retryAfterSeconds?: number;
+}
+
+export function ProblemAlert({ code, retryAfterSeconds, ...rest }: ProblemProps): ReactNode {
 	const { locale } = useWording();
-	return <Alert size="body" message={code && problemMessage(code, locale)} {...rest} />;
+	const message = code && problemMessage(code, locale, retryAfterSeconds);
+	return <Alert size="body" message={message} {...rest} />;
 }

@@ -15,7 +15,8 @@ interface Props {
 	consequence: string;
 	confirmLabel: string;
 	keepLabel: string;
-	offlineReason: string;
+	/** Given for what needs a connection. */
+	offlineReason?: string;
 	/** The work was begun elsewhere, or earlier. */
 	busy?: boolean;
 	onConfirm(): Promise<void>;
@@ -25,7 +26,7 @@ interface Props {
 export function Confirmation(props: Props): ReactNode {
 	const { problem, run, ...action } = useAction();
 	const busy = action.busy || props.busy;
-	const online = useAppState((app) => app.online);
+	const offlineReason = useAppState(({ online }) => (online ? undefined : props.offlineReason));
 
 	return (
 		<Screen title={props.title} back>
@@ -36,13 +37,13 @@ export function Confirmation(props: Props): ReactNode {
 				</AppText>
 			</View>
 			<ProblemAlert code={problem?.code} />
-			<Alert tone="dim" message={online ? null : props.offlineReason} />
+			<Alert tone="dim" message={offlineReason} />
 			<View style={styles.choices}>
 				<Button
 					look="solid"
 					label={props.confirmLabel}
 					busy={busy}
-					disabled={!online}
+					disabled={offlineReason !== undefined}
 					onPress={() => run(props.onConfirm)}
 				/>
 				{/* What has been sent cannot be called back, so nothing offers to. */}

@@ -1,7 +1,8 @@
 import { useFocusEffect } from "expo-router";
 import { type ReactNode, type Ref, useCallback } from "react";
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { ActionOutcomes } from "@/components/actions/ActionOutcomes";
 import { setWindowTitle } from "@/device/system-ui";
 import { useColors, useTheme } from "@/theme/context";
 import { COLUMN_WIDTH, MARGIN } from "@/theme/tokens";
@@ -40,22 +41,21 @@ export function Screen({ list, tab, footer, scrollRef, children, ...bar }: Props
 				},
 			]}
 		>
-			<KeyboardAvoidingView behavior="padding" style={styles.fill}>
-				{!titleScrolls && <TitleBar {...bar} />}
-				{list ? (
-					<View style={[styles.fill, styles.column]}>{children}</View>
-				) : (
-					<ScrollView
-						ref={scrollRef}
-						keyboardShouldPersistTaps="handled"
-						contentContainerStyle={styles.grows}
-					>
-						{titleScrolls && <TitleBar {...bar} />}
-						<View style={[styles.column, styles.grows, styles.content]}>{children}</View>
-					</ScrollView>
-				)}
-				{footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
-			</KeyboardAvoidingView>
+			{!titleScrolls && <TitleBar {...bar} />}
+			{list ? (
+				<View style={[styles.fill, styles.column]}>{children}</View>
+			) : (
+				<ScrollView
+					ref={scrollRef}
+					keyboardShouldPersistTaps="handled"
+					contentContainerStyle={styles.grows}
+				>
+					{titleScrolls && <TitleBar {...bar} />}
+					<View style={[styles.column, styles.grows, styles.content]}>{children}</View>
+				</ScrollView>
+			)}
+			<ActionOutcomes />
+			{footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
 		</View>
 	);
 }

@@ -13,16 +13,18 @@ interface Props {
 	onRetry(): void;
 }
 
+export function Loading(): ReactNode {
+	return (
+		<AppText size="title" tone="dim">
+			{useWording().t("common.loading")}
+		</AppText>
+	);
+}
+
 /** Stands in for something that has not arrived: still loading, or failed with a way to retry. */
 export function Waiting({ failure, onRetry }: Props): ReactNode {
 	const { t } = useWording();
-	if (!failure) {
-		return (
-			<AppText size="title" tone="dim">
-				{t("common.loading")}
-			</AppText>
-		);
-	}
+	if (!failure) return <Loading />;
 	return (
 		<View>
 			<ProblemAlert code={failure} />

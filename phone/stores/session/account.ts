@@ -1,13 +1,13 @@
-import { meSchema, passTypeSchema } from "@guest-pass/rules";
+import { type Locale, type MeChanges, meChangesSchema, passTypeSchema } from "@guest-pass/rules";
 import * as z from "zod";
-import { create } from "zustand";
 import * as api from "@/api/accounts";
-import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
+import { retriedAction } from "@/stores/actions/retried";
 import { latestOnly } from "@/stores/persistence/latest-only";
-import { currentLocale } from "./preferences";
+import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
+import { usePreferences } from "./preferences";
 
 const schema = z.object({
-	me: meSchema.nullable(),
+	me: api.accountSchema.nullable(),
 	passTypes: z.array(passTypeSchema),
 	/** The server's clock less the phone's. */
 	clockOffsetMs: z.number(),
@@ -17,8 +17,6 @@ const schema = z.object({
 export const useAccount = erasedOnSignOut(
 	savedStore({ name: "account", schema, initial: { me: null, passTypes: [], clockOffsetMs: 0 } }),
 );
-
-export const useDeletionRequest = erasedOnSignOut(create(() => ({ made: false })));
 
 export function serverNow(): number {
 	return Date.now() + useAccount.getState().clockOffsetMs;
@@ -37,22 +35,60 @@ export const refreshAccount = latestOnly(
 		]);
 		return { ...clocked, passTypes };
 	},
-	({ me, passTypes, clockOffsetMs }) =>
+	({ me, passTypes, clockOffsetMs }) => {
 		useAccount.setState((known) => ({
 			me: { ...me, community: unlessSame(me.community, known.me?.community) },
 			passTypes: unlessSame(passTypes, known.passTypes),
 			clockOffsetMs,
-		})),
+		}));
+		adoptLocale(me.resident);
+	},
 );
 
-/** Also tells the server the language in use, since texts and mail follow it. */
-export async function syncAccount(): Promise<void> {
-	await refreshAccount();
-	const locale = currentLocale();
-	if (useAccount.getState().me?.resident.locale !== locale) await api.saveLocale(locale);
+export const syncAccount = refreshAccount;
+
+const settingChange = retriedAction<MeChanges>({
+	kind: "change-setting",
+	input: meChangesSchema,
+	subject: (changes) => Object.keys(changes).sort().join(),
+	async perform(changes) {
+		await api.changeMe(changes);
+		await refreshAccount();
+	},
+	describeFailure: (_changes, t) => t("settings.notSaved"),
+});
+
+/** The account's language, which texts and mail follow, changes only by this. */
+export function chooseLocale(locale: Locale): void {
+	usePreferences.setState({ locale, localeUnsent: false });
+	void settingChange.start({ locale, localeChosen: true });
+}
+
+function adoptLocale({ locale, localeChosen }: api.Account["resident"]): void {
+	if (settingChange.unfinished().some(({ input }) => input.locale)) return;
+	const saved = usePreferences.getState();
+	if (localeChosen && locale) usePreferences.setState({ locale, localeUnsent: false });
+	else if (!localeChosen && saved.locale && saved.localeUnsent) chooseLocale(saved.locale);
+}
+
+export type MailSwitch = "mailUpdates" | "mailArrivals";
+
+/** A switch reads as the resident last set it, also while that is on its way to the server. */
+export function useMailSwitch(name: MailSwitch): [boolean, (on: boolean) => void] {
+	const stored = useAccount(({ me }) => me?.resident[name] ?? false);
+	const unsent = settingChange.useUnfinished().find(({ input }) => name in input);
+	return [unsent?.input[name] ?? stored, (on) => void settingChange.start({ [name]: on })];
+}
+
+function keepDeletionRequest(deletionRequest: api.Account["deletionRequest"]): void {
+	useAccount.setState(({ me }) => ({ me: me && { ...me, deletionRequest } }));
 }
 
 export async function requestDeletion(): Promise<void> {
-	await api.requestDeletion();
-	useDeletionRequest.setState({ made: true });
+	keepDeletionRequest(await api.requestDeletion());
+}
+
+export async function withdrawDeletionRequest(): Promise<void> {
+	await api.withdrawDeletionRequest();
+	keepDeletionRequest(null);
 }

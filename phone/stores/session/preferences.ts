@@ -7,12 +7,16 @@ const schema = z.object({
 	theme: z.enum(["dark", "light"]),
 	/** Null follows the phone's language. */
 	locale: z.enum(LOCALES).nullable(),
+	/** The language was chosen under the first release, which did not tell the server that it was. */
+	localeUnsent: z.boolean(),
+	homeScreenOfferClosed: z.boolean(),
 });
 
 export const usePreferences = savedStore({
 	name: "preferences",
 	schema,
-	initial: { theme: "dark", locale: null },
+	initial: { theme: "dark", locale: null, localeUnsent: false, homeScreenOfferClosed: false },
+	migrations: [(saved) => ({ ...saved, localeUnsent: true, homeScreenOfferClosed: false })],
 });
 
 function firstSupported(wanted: { languageCode: string | null }[]): Locale {

@@ -28,6 +28,7 @@ export const UNREACHABLE = "Couldn't reach the server. Try again.";
 
 export async function openApp(location = "/") {
 	process.env.EXPO_ROUTER_IMPORT_MODE = "sync";
+	phone.launchLink = location;
 	render(
 		<ExpoRoot context={getMockContext(path.join(__dirname, "../../app"))} location={location} />,
 	);

@@ -1,4 +1,4 @@
-import { realFetch } from "./world";
+import { realFetch, RealResponse } from "./world";
 
 type Handler = (pass: () => Promise<Response>, signal: AbortSignal) => Promise<Response>;
 
@@ -18,6 +18,16 @@ export const network = {
 	always: (pattern: RegExp, handler: Handler) => void rules.push({ pattern, handler, once: false }),
 	refuse: (pattern = /./) =>
 		network.always(pattern, () => Promise.reject(new TypeError("Refused"))),
+
+	/** Changes every such reply's body, as a server of another release would have sent it. */
+	rewrite(pattern: RegExp, change: (body: any) => unknown) {
+		network.always(pattern, async (pass) => {
+			const response = await pass();
+			if (response.status !== 200) return response;
+			const body = JSON.stringify(change(await response.json()));
+			return new RealResponse(body, { headers: response.headers });
+		});
+	},
 
 	/** The server acts on the next such request, and its reply never arrives. */
 	loseReply(pattern: RegExp) {

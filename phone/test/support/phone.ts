@@ -10,6 +10,8 @@ export const phone = {
 	keychain: new Map<string, string>(),
 	language: "en",
 	online: true,
+	/** The link that opened the app. */
+	launchLink: null as string | null,
 
 	reset() {
 		phone.keychain.clear();

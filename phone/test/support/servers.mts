@@ -5,8 +5,8 @@ import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 import { PASSWORD, startStandIn } from "../../../server/test/stand-in";
 
-async function startWorld(now: string) {
-	const standIn = await startStandIn({ now });
+async function startWorld(now: string, options: object) {
+	const standIn = await startStandIn({ now, ...options });
 	const community = await standIn.addCommunity();
 	const resident = await community.addResident();
 	const { url, clock, texts, mail, expire, stop } = standIn;
@@ -47,7 +47,7 @@ const control = createServer(async (request, response) => {
 	try {
 		const result =
 			order === "start"
-				? worlds.push(await startWorld(args[0])) - 1
+				? worlds.push(await startWorld(args[0], args[1])) - 1
 				: await worlds[world][order](...args);
 		response.end(JSON.stringify({ result }));
 	} catch (error) {

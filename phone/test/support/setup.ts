@@ -36,6 +36,10 @@ jest.mock("expo-localization", () => {
 	const getLocales = () => [{ languageCode: require("./phone").phone.language }];
 	return { getLocales, useLocales: getLocales };
 });
+jest.mock("expo-linking", () => ({
+	...jest.requireActual("expo-linking"),
+	useLinkingURL: () => require("./phone").phone.launchLink,
+}));
 jest.mock("expo-crypto", () => ({ randomUUID: require("node:crypto").randomUUID }));
 jest.mock("expo-haptics", () => ({
 	...jest.requireActual("expo-haptics"),
@@ -63,6 +67,7 @@ installPhone();
 Object.defineProperty(globalThis, "fetch", { value: appFetch });
 AccessibilityInfo.announceForAccessibilityWithOptions = jest.fn();
 UIManager.getViewManagerConfig = () => ({}) as any;
+Linking.canOpenURL = jest.fn(async () => true);
 Linking.openURL = jest.fn(async () => {});
 Share.share = jest.fn(async () => ({ action: "sharedAction" as const }));
 

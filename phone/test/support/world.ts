@@ -2,6 +2,7 @@ import { runInThisContext } from "node:vm";
 
 /** jest-expo's fetch is a stub, so Node's comes from outside the sandbox. */
 export const realFetch: typeof fetch = runInThisContext("fetch");
+export const RealResponse: typeof Response = runInThisContext("Response");
 
 /** 10 in the morning in Los Angeles, where the community is, and the next day in the phone's zone. */
 export const NOW = "2027-03-10T18:00:00Z";
@@ -38,8 +39,9 @@ export const world = {
 	password: "",
 	residentId: "",
 	types: {} as Record<"dayVisitor" | "houseGuest" | "contractor", { id: string }>,
-	async start() {
-		id = await order("start", NOW);
+	/** `options` are the stand-in's. A test that needs some stops its server and starts another. */
+	async start(options = {}) {
+		id = await order("start", NOW, options);
 		Object.assign(world, await order("describe"));
 	},
 	stop: () => order("stop"),

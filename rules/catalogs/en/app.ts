@@ -25,7 +25,8 @@ export const app = {
 		intro: "Use the email that your community office invited.",
 	},
 	forgot: {
-		intro: "We'll email you a link to set a new password.",
+		intro: "Enter the email that you sign in with.",
+		noMail: "We can't send email here. Ask your community office for a link to set a new password.",
 		send: "Send link",
 		sent: "If {{email}} has an account, a link is on its way. If none comes, ask your community office for one.",
 		backToSignIn: "Back to sign in",
@@ -36,6 +37,9 @@ export const app = {
 		hint: "At least {{min}} characters",
 		confirmation: "Confirm password",
 		save: "Save password",
+		account: "For {{email}}, at {{communityName}}",
+		deadLink: "This link for {{email}} has been used or has expired.",
+		newLink: "Email me a new link",
 		openApp: "Open in the app",
 	},
 	security: {
@@ -49,7 +53,29 @@ export const app = {
 		community: "Community",
 		language: "Language",
 		lightTheme: "Light theme",
+		mail: "Email me about",
+		mailUpdates: "Pass updates",
+		mailArrivals: "Guest arrivals",
+		notSaved: "Your setting wasn't saved.",
 		signOut: "Sign out",
+		privacy: "Privacy policy",
+	},
+	signOut: {
+		question: "Sign out without a connection?",
+		consequence:
+			"Your saved codes leave this phone, along with any change that hasn't been sent. You'll need a connection to sign in again.",
+		confirm: "Yes, sign out",
+		keep: "Stay signed in",
+		notEnded: "The server didn't end your last sign-in.",
+	},
+	homeScreen: {
+		offer:
+			"To keep your passes on this phone, choose Add to Home Screen in the browser's Share or main menu.",
+		close: "Close this tip",
+	},
+	recovery: {
+		title: "Something went wrong in the app",
+		codes: "Your saved codes",
 	},
 	deletion: {
 		title: "Request data deletion",
@@ -58,6 +84,7 @@ export const app = {
 			"When they do, your account closes for good, your open passes are cancelled, and your details and your guests' are erased.",
 		confirm: "Yes, request deletion",
 		keep: "Keep my data",
+		withdraw: "Withdraw deletion request",
 		requested: "Your request is with the community office.",
 		offline: "This needs a connection.",
 	},

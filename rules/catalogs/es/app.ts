@@ -27,7 +27,9 @@ export const app: typeof en = {
 		intro: "Usa el correo al que la oficina de tu comunidad envió la invitación.",
 	},
 	forgot: {
-		intro: "Te enviaremos un enlace para crear una contraseña nueva.",
+		intro: "Escribe el correo con el que inicias sesión.",
+		noMail:
+			"Aquí no podemos enviar correos. Pide en la oficina de tu comunidad un enlace para crear una contraseña nueva.",
 		send: "Enviar enlace",
 		sent: "Si {{email}} tiene una cuenta, el enlace va en camino. Si no llega, pídelo en la oficina de tu comunidad.",
 		backToSignIn: "Volver al inicio de sesión",
@@ -38,6 +40,9 @@ export const app: typeof en = {
 		hint: "Al menos {{min}} caracteres",
 		confirmation: "Confirmar contraseña",
 		save: "Guardar contraseña",
+		account: "Para {{email}}, en {{communityName}}",
+		deadLink: "Este enlace para {{email}} ya se usó o venció.",
+		newLink: "Enviarme un enlace nuevo",
 		openApp: "Abrir en la app",
 	},
 	security: {
@@ -51,7 +56,29 @@ export const app: typeof en = {
 		community: "Comunidad",
 		language: "Idioma",
 		lightTheme: "Tema claro",
+		mail: "Avisarme por correo de",
+		mailUpdates: "Cambios en mis pases",
+		mailArrivals: "Llegadas",
+		notSaved: "No se guardó tu ajuste.",
 		signOut: "Cerrar sesión",
+		privacy: "Política de privacidad",
+	},
+	signOut: {
+		question: "¿Cerrar sesión sin conexión?",
+		consequence:
+			"Se borrarán de este teléfono tus códigos guardados y los cambios que no se hayan enviado. Necesitarás conexión para volver a entrar.",
+		confirm: "Sí, cerrar sesión",
+		keep: "Seguir en mi cuenta",
+		notEnded: "El servidor no cerró tu sesión anterior.",
+	},
+	homeScreen: {
+		offer:
+			"Para conservar tus pases en este teléfono, elige Agregar a inicio en el menú Compartir o principal del navegador.",
+		close: "Cerrar este consejo",
+	},
+	recovery: {
+		title: "Algo falló en la app",
+		codes: "Tus códigos guardados",
 	},
 	deletion: {
 		title: "Solicitar eliminación de datos",
@@ -60,6 +87,7 @@ export const app: typeof en = {
 			"Cuando lo haga, tu cuenta se cerrará para siempre, se cancelarán tus pases vigentes y se borrarán tus datos y los de tus invitados.",
 		confirm: "Sí, solicitar la eliminación",
 		keep: "Conservar mis datos",
+		withdraw: "Retirar la solicitud",
 		requested: "La oficina de tu comunidad ya tiene tu solicitud.",
 		offline: "Para esto necesitas conexión.",
 	},

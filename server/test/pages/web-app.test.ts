@@ -40,7 +40,10 @@ test("the universal-link files are served only when the app's ids are set", asyn
 	};
 	const { anyone } = await openWorld({ env });
 	expect((await anyone.get(APPLE)).applinks.details).toEqual([
-		{ appIDs: [env.IOS_APP_ID], components: [{ "/": "/app/set-password" }] },
+		{
+			appIDs: [env.IOS_APP_ID],
+			components: [{ "/": "/app/set-password" }, { "/": "/app/pass/*" }, { "/": "/app/party/*" }],
+		},
 	]);
 	expect(await anyone.get(ANDROID)).toMatchObject([
 		{ target: { package_name: env.ANDROID_PACKAGE, sha256_cert_fingerprints: [fingerprint] } },
