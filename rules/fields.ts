@@ -27,7 +27,7 @@ function withinLength(bounds: Bounds): z.core.$ZodCheck<string> {
 const TYPED_PER_STORED = 8;
 
 /** Refuses far too long a text before it is normalised, which can take quadratic time. */
-function typedText(max: number, code: FieldErrorCode = "too_long"): z.ZodString {
+export function typedText(max: number, code: FieldErrorCode = "too_long"): z.ZodString {
 	return z.string().refine((typed) => typed.length <= max * TYPED_PER_STORED, {
 		error: code,
 		params: { limit: max },

@@ -1,4 +1,4 @@
-import { type AccountStatus, type Resident, searchKey } from "@guest-pass/rules";
+import { type Resident, searchKey } from "@guest-pass/rules";
 import { instant } from "../core/clock";
 import type { Account } from "../core/context";
 import { newId } from "../core/ids";
@@ -6,6 +6,7 @@ import { notFound, Problem } from "../core/problem";
 import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
 import type { AccountRow, Realm, Role } from "../db/tables";
+import { canonicalEmail } from "./emails";
 
 export interface Person {
 	displayName: string;
@@ -62,19 +63,23 @@ export function newAccount(
 	};
 }
 
-/** The one account of a realm that holds this email and is not deactivated. */
-export function findByEmail(
+/**
+ * The account of a realm that holds this email and is not deactivated. Version 0.1 let two spellings
+ * of one email have an account each, so the spelling as typed comes first.
+ */
+export async function findByEmail(
 	sql: Sql,
 	realm: Realm,
 	email: string,
 ): Promise<AccountRow | undefined> {
-	return sql
+	const holders = await sql
 		.selectFrom("accounts")
 		.selectAll()
-		.where("email", "=", email)
+		.where("email", "in", [email, canonicalEmail(email)])
 		.where("realm", "=", realm)
 		.where("status", "<>", "deactivated")
-		.executeTakeFirst();
+		.execute();
+	return holders.find((holder) => holder.email === email) ?? holders[0];
 }
 
 export async function requireFreeEmail(
@@ -131,8 +136,4 @@ export function updateAccount(
 /** For a change to what is kept beside an account, such as its saved guests. */
 export async function raiseAccountRevision(tx: Transaction, id: string): Promise<void> {
 	await updateAccount(tx, { id }, {});
-}
-
-export function statusWhenOpen({ passwordHash }: AccountRow): AccountStatus {
-	return passwordHash ? "active" : "invited";
 }

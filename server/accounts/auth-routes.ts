@@ -1,5 +1,7 @@
 import {
+	forgotPasswordReplySchema,
 	forgotPasswordSchema,
+	linkCheckSchema,
 	setPasswordSchema,
 	signInSchema,
 	tokensSchema,
@@ -8,7 +10,8 @@ import * as z from "zod";
 import type { Context } from "../core/context";
 import type { Realm } from "../db/tables";
 import { type Api, noContent } from "../http/api";
-import { forgotPassword, setPassword } from "./password-links";
+import { checkLink, forgotPassword } from "./password-links";
+import { setPassword } from "./set-password";
 import { signIn } from "./sign-in";
 import { grantTokens, refresh, signOut } from "./tokens";
 
@@ -44,6 +47,19 @@ export function authRoutes(api: Api, context: Context, realm: Realm): void {
 	);
 
 	api.post(
+		`${base}/check-link`,
+		{
+			config,
+			schema: {
+				summary: "Say whose set-password link this is, and whether it works",
+				body: setPasswordSchema.pick({ token: true }),
+				response: { 200: linkCheckSchema },
+			},
+		},
+		({ body }) => checkLink(context, realm, body.token),
+	);
+
+	api.post(
 		`${base}/set-password`,
 		{
 			config,
@@ -59,12 +75,12 @@ export function authRoutes(api: Api, context: Context, realm: Realm): void {
 			schema: {
 				summary: "Mail a set-password link",
 				body: forgotPasswordSchema,
-				response: { 202: noContent },
+				response: { 202: forgotPasswordReplySchema },
 			},
 		},
 		async ({ body }, reply) => {
 			await forgotPassword(context, realm, body.email);
-			return reply.code(202).send();
+			return reply.code(202).send({ canMail: context.channels.mail !== null });
 		},
 	);
 }

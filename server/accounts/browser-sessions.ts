@@ -1,3 +1,4 @@
+import { setTimeout as delay } from "node:timers/promises";
 import { HOUR_MS, instant, MINUTE_MS } from "../core/clock";
 import type { Account, Context } from "../core/context";
 import { digest, drawToken } from "../core/secrets";
@@ -7,6 +8,7 @@ import { firstOfSignIn, type Grant } from "./tokens";
 
 export const BROWSER_SESSION_MS = 12 * HOUR_MS;
 const RENEW_EVERY_MS = 5 * MINUTE_MS;
+const WAIT_FOR_RENEWAL_MS = 100;
 
 export const grantBrowserSession: Grant<{ token: string; account: Account }> = async (
 	tx,
@@ -29,17 +31,29 @@ export const grantBrowserSession: Grant<{ token: string; account: Account }> = a
 };
 
 /** Extends the session, at most every few minutes. Tells whether the cookie needs renewing too. */
-export async function renewBrowserSession({ db, clock }: Context, token: string): Promise<boolean> {
-	const expiresAt = instant(clock() + BROWSER_SESSION_MS);
-	const { numUpdatedRows } = await db.sql
-		.updateTable("tokens")
-		.set({ accessExpiresAt: expiresAt, expiresAt })
+export async function renewBrowserSession(
+	{ db, clock, log }: Context,
+	token: string,
+): Promise<boolean> {
+	const due = await db.sql
+		.selectFrom("tokens")
+		.select("accessHash")
 		.where("accessHash", "=", digest(token))
 		.where("refreshHash", "is", null)
-		.where("expiresAt", ">", instant(clock()))
 		.where("expiresAt", "<", instant(clock() + BROWSER_SESSION_MS - RENEW_EVERY_MS))
 		.executeTakeFirst();
-	return numUpdatedRows > 0;
+	if (!due) return false;
+
+	// The gate must go on reading while the disk is full or writes are held up.
+	const expiresAt = instant(clock() + BROWSER_SESSION_MS);
+	const renewal = db.sql
+		.updateTable("tokens")
+		.set({ accessExpiresAt: expiresAt, expiresAt })
+		.where("accessHash", "=", due.accessHash)
+		.execute()
+		.catch((err) => log.warn({ err }, "session not renewed"));
+	await Promise.race([renewal, delay(WAIT_FOR_RENEWAL_MS)]);
+	return true;
 }
 
 export async function endBrowserSession({ db }: Context, token: string): Promise<void> {

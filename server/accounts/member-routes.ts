@@ -5,6 +5,7 @@ import {
 	addMember,
 	deactivateMember,
 	invitedMemberSchema,
+	listedMemberSchema,
 	listMembers,
 	memberSchema,
 	newMemberSchema,
@@ -16,7 +17,7 @@ export function memberRoutes(api: Api, context: Context): void {
 
 	api.get(
 		"/staff/members",
-		{ config, schema: { summary: "List staff", response: { 200: z.array(memberSchema) } } },
+		{ config, schema: { summary: "List staff", response: { 200: z.array(listedMemberSchema) } } },
 		({ caller }) => listMembers(context, caller),
 	);
 

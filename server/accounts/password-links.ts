@@ -1,50 +1,48 @@
-import { DAY_MS } from "@guest-pass/rules";
+import { DAY_MS, type LinkCheck } from "@guest-pass/rules";
 import { HOUR_MS, instant } from "../core/clock";
 import type { Context } from "../core/context";
-import { countEach, forgetCounts } from "../core/limits";
-import { invalid, Problem } from "../core/problem";
+import { countEach } from "../core/limits";
+import { Problem } from "../core/problem";
 import { digest, drawToken } from "../core/secrets";
 import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
 import type { AccountRow, Realm } from "../db/tables";
-import { enqueue } from "../messages/outbox";
-import { findByEmail, lockAccount, updateAccount } from "./accounts";
-import { hashPassword, inTurn, isCommonPassword } from "./passwords";
-import { emailSubject, rememberAddress } from "./sign-in";
-import { type Grant, voidSignIns } from "./tokens";
+import { mailLink } from "../messages/links";
+import { findByEmail, lockAccount } from "./accounts";
 
 const INVITATION_MS = 7 * DAY_MS;
 const RESET_MS = HOUR_MS;
+// People open old mail. A link that is still on record can say whose it was, and what to do now.
+const ON_RECORD_MS = 90 * DAY_MS;
 
 export const SET_PASSWORD_PATHS = {
 	resident: "/app/set-password",
 	staff: "/office/set-password",
 } as const;
 
+export function linkTo({ publicUrl }: Context, realm: Realm, token: string): string {
+	return `${publicUrl}${SET_PASSWORD_PATHS[realm]}?token=${token}`;
+}
+
 /** An invitation for an invited account, a reset link for an active one. The account must be locked. */
 export async function makeLink(
-	{ clock, publicUrl }: Context,
+	context: Context,
 	tx: Transaction,
 	account: AccountRow,
 ): Promise<string> {
 	if (account.status === "deactivated") throw new Problem(409, "account_deactivated");
 	const token = drawToken();
-	const expiresAt = instant(clock() + (account.status === "invited" ? INVITATION_MS : RESET_MS));
+	const nowMs = context.clock();
 	await tx.sql
 		.insertInto("passwordLinks")
-		.values({ tokenHash: digest(token), accountId: account.id, expiresAt })
+		.values({
+			tokenHash: digest(token),
+			accountId: account.id,
+			usableUntil: instant(nowMs + (account.status === "invited" ? INVITATION_MS : RESET_MS)),
+			expiresAt: instant(nowMs + ON_RECORD_MS),
+		})
 		.execute();
-	return `${publicUrl}${SET_PASSWORD_PATHS[account.realm]}?token=${token}`;
-}
-
-/** Queues mail where there is a mail server. A `link` never waits behind a roster's `invitation`s. */
-export async function mailLinks(
-	context: Context,
-	tx: Transaction,
-	kind: "invitation" | "link",
-	accountIds: string[],
-): Promise<void> {
-	if (context.channels.mail) await enqueue(tx, kind, accountIds, context.clock());
+	return linkTo(context, account.realm, token);
 }
 
 /** Mails a link to the account, and gives another for the office to hand over itself. */
@@ -54,7 +52,7 @@ export async function sendLink(
 	account: AccountRow,
 ): Promise<string> {
 	const link = await makeLink(context, tx, account);
-	await mailLinks(context, tx, "link", [account.id]);
+	await mailLink(context, tx, account);
 	return link;
 }
 
@@ -63,63 +61,69 @@ export async function voidLinks(tx: Transaction, accountId: string): Promise<voi
 }
 
 export async function forgotPassword(context: Context, realm: Realm, email: string): Promise<void> {
-	const account = await findByEmail(context.db.sql, realm, email);
-	if (!account) return;
+	const holder = context.channels.mail && (await findByEmail(context.db.sql, realm, email));
+	if (!holder) return;
 	await context.db.transact(async (tx) => {
+		const account = await lockAccount(tx, holder.id);
 		const [refusal] = await countEach(
 			tx.sql,
 			[{ limit: "resetMails", subject: account.id }],
 			context.clock(),
 		);
-		if (!refusal) await mailLinks(context, tx, "link", [account.id]);
+		if (!refusal) await mailLink(context, tx, account);
 	});
 }
 
-/** The account that a link is for. Looking does not use the link up. */
-export function readLink(
+export interface LinkState extends Pick<
+	AccountRow,
+	"email" | "displayName" | "status" | "communityId"
+> {
+	accountId: string;
+	communityName: string;
+	usable: boolean;
+	/** Whether it has only just set the password. */
+	repeatable: boolean;
+}
+
+/** Looking does not use the link up. */
+export async function findLink(
 	sql: Sql,
 	realm: Realm,
 	token: string,
 	nowMs: number,
-): Promise<Pick<AccountRow, "id" | "email">> {
-	return sql
+): Promise<LinkState | undefined> {
+	const link = await sql
 		.selectFrom("passwordLinks")
 		.innerJoin("accounts", "accounts.id", "passwordLinks.accountId")
-		.select(["accounts.id", "accounts.email"])
+		.innerJoin("communities", "communities.id", "accounts.communityId")
+		.select(["accountId", "usableUntil", "repeatableUntil", "communities.name as communityName"])
+		.select(["email", "displayName", "status", "communityId"])
 		.where("tokenHash", "=", digest(token))
-		.where("expiresAt", ">", instant(nowMs))
 		.where("realm", "=", realm)
-		.executeTakeFirstOrThrow(() => new Problem(410, "link_expired"));
+		.executeTakeFirst();
+	if (!link) return undefined;
+	const { usableUntil, repeatableUntil, ...about } = link;
+	const now = instant(nowMs);
+	return { ...about, usable: usableUntil > now, repeatable: (repeatableUntil ?? now) > now };
 }
 
-export interface NewPassword {
-	realm: Realm;
-	token: string;
-	password: string;
-	address: string;
+export function linkExpired(): Problem {
+	return new Problem(410, "link_expired");
 }
 
-export async function setPassword<Granted>(
-	{ db, clock }: Context,
-	{ realm, token, password, address }: NewPassword,
-	grant: Grant<Granted>,
-): Promise<Granted> {
-	const { id } = await readLink(db.sql, realm, token, clock());
-	if (await isCommonPassword(password))
-		throw invalid([{ field: "password", code: "password_common" }]);
-	const passwordHash = await inTurn(() => hashPassword(password));
-
-	return db.transact(async (tx) => {
-		const before = await lockAccount(tx, id);
-		// The link may have been used or voided while the password was hashed.
-		await readLink(tx.sql, realm, token, clock());
-		const account = await updateAccount(tx, await voidSignIns(tx, before), {
-			passwordHash,
-			status: "active",
-		});
-		await voidLinks(tx, id);
-		await forgetCounts(tx.sql, emailSubject(realm, account.email));
-		await rememberAddress(tx, id, address, clock());
-		return grant(tx, account, clock());
-	});
+export async function checkLink(
+	{ db, clock, channels }: Context,
+	realm: Realm,
+	token: string,
+): Promise<LinkCheck> {
+	const link = await findLink(db.sql, realm, token, clock());
+	if (!link) throw linkExpired();
+	const { usable, status, email, displayName, communityName } = link;
+	const canMail = channels.mail !== null;
+	return { usable, hasPassword: status === "active", email, displayName, communityName, canMail };
 }
+
+/** @deprecated Use `mailInvitations`. */
+export { mailInvitations as mailLinks } from "../messages/links";
+/** @deprecated Import it from set-password. */
+export { setPassword } from "./set-password";

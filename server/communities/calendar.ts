@@ -1,10 +1,10 @@
-import { type CalendarDate, type CommunityDay, DAY_MS } from "@guest-pass/rules";
-import { dayIn, formatIn, instant } from "../core/clock";
+import { addCalendarDays, type CalendarDate, type CommunityDay, DAY_MS } from "@guest-pass/rules";
+import { dayIn, formatIn, instant, startOfDay } from "../core/clock";
 import { todayIn } from "../core/context";
 import type { CommunityRow } from "../db/tables";
 
 // Longer than a phone stays signed in without reaching the server.
-const LOOK_AHEAD_MS = 92 * DAY_MS;
+const DAYS_AHEAD = 92;
 // Long enough to notice on Monday a wrong zone that was chosen on Friday.
 const ZONE_TRIAL_MS = 4 * DAY_MS;
 
@@ -17,11 +17,12 @@ export function clockChangesIn(timezone: string, nowMs: number): CommunityDay[] 
 	if (known?.today === today) return known.days;
 
 	const days: CommunityDay[] = [];
-	for (let startMs = Date.parse(dayEndsAt); startMs < nowMs + LOOK_AHEAD_MS;) {
-		const day = dayIn(timezone, startMs);
-		const endMs = Date.parse(day.dayEndsAt);
-		if (endMs - startMs !== DAY_MS) days.push(day);
-		startMs = endMs;
+	let startsAt = dayEndsAt;
+	for (let ahead = 1; ahead <= DAYS_AHEAD; ahead++) {
+		const endsAt = startOfDay(timezone, addCalendarDays(today, ahead + 1));
+		if (Date.parse(endsAt) - Date.parse(startsAt) !== DAY_MS)
+			days.push({ today: addCalendarDays(today, ahead), dayEndsAt: endsAt });
+		startsAt = endsAt;
 	}
 	knownClockChanges.set(timezone, { today, days });
 	return days;

@@ -1,20 +1,22 @@
 import {
 	cleanName,
 	type Community,
-	emailField,
 	type FieldError,
 	isCountry,
 	lineOfText,
 	optionalLine,
 	readPhoneNumber,
+	typedText,
 } from "@guest-pass/rules";
 import * as z from "zod";
 import { addAccount, newAccount } from "../accounts/accounts";
+import { accountEmailField } from "../accounts/emails";
 import { makeLink } from "../accounts/password-links";
 import { dayIn } from "../core/clock";
 import type { Caller, Context } from "../core/context";
 import { newId } from "../core/ids";
 import { invalid } from "../core/problem";
+import { findTimezone } from "../core/time-zones";
 import type { Sql } from "../db/engine";
 import type { CommunityRow } from "../db/tables";
 import { leavingZone } from "./calendar";
@@ -27,24 +29,23 @@ const DEFAULT_MAX_PASS_DAYS = 30;
 function readTimezone(typed: string): string {
 	const name = cleanName(typed).replaceAll(" ", "_");
 	// An abbreviation such as EST is a fixed offset, which would put midnight wrong all summer.
-	if (!/^(utc|[a-z]+\/[\w/+-]+)$/i.test(name)) return "";
-	try {
-		const { timeZone } = new Intl.DateTimeFormat("en", { timeZone: name }).resolvedOptions();
-		// Intl swaps some current names for older ones, as Asia/Kolkata for Asia/Calcutta.
-		return timeZone.toLowerCase() === name.toLowerCase() ? timeZone : name;
-	} catch {
-		return "";
-	}
+	return (/^(utc|[a-z]+\/[\w/+-]+)$/i.test(name) && findTimezone(name)) || "";
 }
 
 const name = lineOfText(100);
-const timezone = z.string().overwrite(readTimezone).min(1, "timezone_invalid");
-const country = z
-	.string()
+const timezone = typedText(100, "timezone_invalid")
+	.overwrite(readTimezone)
+	.min(1, "timezone_invalid");
+const country = typedText(2, "country_invalid")
 	.overwrite((typed) => cleanName(typed).toUpperCase())
 	.refine((code): boolean => isCountry(code), "country_invalid");
 
-export const newCommunitySchema = z.object({ name, timezone, country, officeEmail: emailField });
+export const newCommunitySchema = z.object({
+	name,
+	timezone,
+	country,
+	officeEmail: accountEmailField,
+});
 
 export const communityChangesSchema = z
 	.object({

@@ -45,7 +45,7 @@ export function listPassTypes(sql: Sql, communityIds: string[]): Promise<PassTyp
 		.execute();
 }
 
-export function readPassType(sql: Sql, communityId: string, id: string): Promise<PassType> {
+function readPassType(sql: Sql, communityId: string, id: string): Promise<PassType> {
 	return sql
 		.selectFrom("passTypes")
 		.selectAll()

@@ -12,6 +12,8 @@ export interface Text {
 }
 
 export interface Mail {
+	/** The same for every try at one message. */
+	id?: string;
 	to: string;
 	subject: string;
 	body: string;

@@ -1,19 +1,14 @@
-import { type DeletionRequest, deletionRequestSchema, OPEN_STATUSES } from "@guest-pass/rules";
+import { type DeletionRequest, deletionRequestSchema } from "@guest-pass/rules";
 import * as z from "zod";
-import { lockAccount, raiseAccountRevision, updateAccount } from "../accounts/accounts";
-import { deactivate } from "../accounts/deactivation";
-import { emailSubject } from "../accounts/sign-in";
+import { lockAccount, raiseAccountRevision } from "../accounts/accounts";
 import { instant } from "../core/clock";
-import { type Caller, type Context, todayIn } from "../core/context";
+import type { Caller, Context } from "../core/context";
 import { newId } from "../core/ids";
-import { forgetCounts } from "../core/limits";
-import { notFound, unauthorized } from "../core/problem";
+import { Problem, unauthorized } from "../core/problem";
 import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
 import { newestFirst, type Page, type PageRequest, readPage } from "../db/paging";
-import type { AccountRow } from "../db/tables";
-import { selectPasses } from "../passes/store";
-import { movePass } from "../passes/transitions";
+import { eraseResident } from "./erasure";
 
 export const namedRequestSchema = deletionRequestSchema.extend({
 	displayName: z.string(),
@@ -84,73 +79,38 @@ export function listDeletionRequests(
 	return readPage(query, newestFirst("deletionRequests"), page);
 }
 
-async function erasePasses(
-	context: Context,
-	tx: Transaction,
-	residentId: string,
-	today: string,
-): Promise<void> {
-	const open = await selectPasses(tx.sql)
-		.where("residentId", "=", residentId)
-		.where("listedUntil", "is not", null)
-		.where("status", "in", OPEN_STATUSES)
-		.forNoKeyUpdate("passes")
-		.execute();
-	for (const pass of open) await movePass(context, tx, pass, { action: "cancel", today });
-	await tx.sql
-		.updateTable("passes")
-		.set((eb) => ({
-			guestName: "",
-			searchKey: "",
-			guestMobile: null,
-			note: null,
-			denyReason: null,
-			linkToken: null,
-			// A hash of the request would confirm a guess at the name in it.
-			requestHash: null,
-			idempotencyKey: null,
-			listedUntil: null,
-			version: eb("version", "+", 1),
-			updatedAt: instant(context.clock()),
-		}))
-		.where("residentId", "=", residentId)
-		.execute();
-}
-
-async function eraseAccount(tx: Transaction, account: AccountRow, nowMs: number): Promise<void> {
-	await tx.sql.deleteFrom("guests").where("residentId", "=", account.id).execute();
-	await tx.sql.deleteFrom("knownAddresses").where("accountId", "=", account.id).execute();
-	await forgetCounts(tx.sql, emailSubject("resident", account.email));
-	await updateAccount(tx, await deactivate(tx, account), {
-		displayName: "",
-		email: "",
-		unit: "",
-		searchKey: "",
-		passwordHash: null,
-		closedAt: instant(nowMs),
-	});
-}
-
-/** Closes the account for good and erases what names anyone. Dates and entries stay. */
-export async function completeDeletion(
-	context: Context,
+export async function countOpenDeletionRequests(
+	{ db }: Context,
 	{ community }: Caller,
+): Promise<number> {
+	const { count } = await db.sql
+		.selectFrom("deletionRequests")
+		.select((eb) => eb.fn.countAll<number>().as("count"))
+		.where("communityId", "=", community.id)
+		.where("status", "=", "open")
+		.executeTakeFirstOrThrow();
+	return count;
+}
+
+export function completeDeletion(
+	context: Context,
+	office: Caller,
 	id: string,
 ): Promise<DeletionRequest> {
-	const done = await context.db.transact(async (tx) => {
-		const request = await tx.sql
-			.updateTable("deletionRequests")
-			.set({ status: "done" })
+	return context.db.transact(async (tx) => {
+		const request = tx.sql
+			.selectFrom("deletionRequests")
+			.selectAll()
 			.where("id", "=", id)
-			.where("communityId", "=", community.id)
-			.returningAll()
-			.executeTakeFirstOrThrow(notFound);
-		const account = await lockAccount(tx, request.residentId);
-		if (account.closedAt) return request;
-		await erasePasses(context, tx, account.id, todayIn(community, context.clock()));
-		await eraseAccount(tx, account, context.clock());
-		return request;
+			.where("communityId", "=", office.community.id);
+		const { residentId } = await request.executeTakeFirstOrThrow(noSuchRequest);
+		await eraseResident(context, tx, office, await lockAccount(tx, residentId));
+		// If it was withdrawn while the lock was awaited, this undoes the erasure.
+		return request.executeTakeFirstOrThrow(noSuchRequest);
 	});
-	await context.db.dropOldCopies();
-	return done;
+}
+
+function noSuchRequest(): Problem {
+	const detail = "There is no such request. The resident may have withdrawn it.";
+	return new Problem(404, "not_found", { detail });
 }

@@ -1,8 +1,10 @@
 import { deletionRequestSchema, residentSchema } from "@guest-pass/rules";
 import * as z from "zod";
+import { invitationMailField, resendFailedInvitations } from "../accounts/invitations";
 import type { Context } from "../core/context";
-import { type Api, idParams, linkNext, pageQuery, searchQuery } from "../http/api";
+import { type Api, idParams, linkNext, pageQuery } from "../http/api";
 import { completeDeletion, listDeletionRequests, namedRequestSchema } from "./deletion";
+import { eraseDeactivatedResident } from "./erasure";
 import {
 	changeResident,
 	deactivateResident,
@@ -10,8 +12,8 @@ import {
 	personSchema,
 	reactivateResident,
 	resendInvitation,
-	searchResidents,
 } from "./residents";
+import { residentQuery, searchResidents } from "./search";
 
 const invitedSchema = residentSchema.extend({
 	link: z.string().describe("Sets the resident's password"),
@@ -20,6 +22,10 @@ const invitedSchema = residentSchema.extend({
 export function officeResidentRoutes(api: Api, context: Context): void {
 	const config = { access: "office" } as const;
 	const oneResident = { params: idParams, response: { 200: residentSchema } };
+	const maybeInvited = {
+		params: idParams,
+		response: { 200: invitedSchema.partial({ link: true }) },
+	};
 
 	api.get(
 		"/staff/residents",
@@ -27,8 +33,8 @@ export function officeResidentRoutes(api: Api, context: Context): void {
 			config,
 			schema: {
 				summary: "Search residents, by name",
-				querystring: pageQuery.extend(searchQuery.shape),
-				response: { 200: z.array(residentSchema) },
+				querystring: residentQuery,
+				response: { 200: z.array(residentSchema.extend({ invitationMail: invitationMailField })) },
 			},
 		},
 		async ({ caller, query }, reply) =>
@@ -53,7 +59,7 @@ export function officeResidentRoutes(api: Api, context: Context): void {
 		"/staff/residents/:id",
 		{
 			config,
-			schema: { summary: "Change a resident", body: personSchema.partial(), ...oneResident },
+			schema: { summary: "Change a resident", body: personSchema.partial(), ...maybeInvited },
 		},
 		({ caller, params, body }) => changeResident(context, caller, params.id, body),
 	);
@@ -79,8 +85,26 @@ export function officeResidentRoutes(api: Api, context: Context): void {
 
 	api.post(
 		"/staff/residents/:id/reactivate",
-		{ config, schema: { summary: "Reactivate a resident", ...oneResident } },
+		{ config, schema: { summary: "Reactivate a resident", ...maybeInvited } },
 		({ caller, params }) => reactivateResident(context, caller, params.id),
+	);
+
+	api.post(
+		"/staff/residents/:id/erase",
+		{ config, schema: { summary: "Erase a deactivated resident's data", ...oneResident } },
+		({ caller, params }) => eraseDeactivatedResident(context, caller, params.id),
+	);
+
+	api.post(
+		"/staff/residents/resend-invitations",
+		{
+			config,
+			schema: {
+				summary: "Mail again each invitation that could not be mailed",
+				response: { 200: z.object({ resent: z.int() }) },
+			},
+		},
+		async ({ caller }) => ({ resent: await resendFailedInvitations(context, caller) }),
 	);
 
 	api.get(

@@ -1,68 +1,65 @@
-import { emailField, lineOfText, type Resident, searchKey } from "@guest-pass/rules";
+import { lineOfText, type Resident } from "@guest-pass/rules";
 import * as z from "zod";
 import {
 	addAccount,
+	findByEmail,
 	lockOwnAccount,
 	newAccount,
 	type Person,
 	personSearchKey,
 	requireFreeEmail,
 	residentView,
-	statusWhenOpen,
 	updateAccount,
 } from "../accounts/accounts";
 import { deactivate } from "../accounts/deactivation";
+import { accountEmailField, canonicalEmail } from "../accounts/emails";
 import { sendLink, voidLinks } from "../accounts/password-links";
+import { forgetClients } from "../accounts/sign-in-limits";
+import { voidSignIns } from "../accounts/tokens";
 import type { Caller, Context } from "../core/context";
 import { notFound, Problem } from "../core/problem";
 import type { Transaction } from "../db/database";
-import { mapPage, type Page, type PageRequest, readPage } from "../db/paging";
-import { includes } from "../db/search";
 import type { AccountRow } from "../db/tables";
 
 export const personSchema = z.object({
 	displayName: lineOfText(100),
-	email: emailField,
-	unit: lineOfText(40),
+	email: accountEmailField,
+	unit: lineOfText(100),
 });
 
-export type InvitedResident = Resident & { link: string };
+type InvitedResident = Resident & { link: string };
+/** Has a link if the change called for a new invitation. */
+export type ChangedResident = Resident & { link?: string };
 
-/** Residents by name. Accounts that were closed at their owner's request are left out. */
-export async function searchResidents(
-	{ db }: Context,
-	{ community }: Caller,
-	{ q, ...page }: PageRequest & { q?: string | undefined },
-): Promise<Page<Resident>> {
-	let query = db.sql
-		.selectFrom("accounts")
-		.selectAll()
-		.where("communityId", "=", community.id)
-		.where("realm", "=", "resident")
-		.where("closedAt", "is", null);
-	if (q)
-		query = query.where((eb) =>
-			eb.or([includes("searchKey", searchKey(q)), includes("email", q.toLowerCase())]),
-		);
-	return mapPage(
-		await readPage(query, { table: "accounts", by: "searchKey", direction: "asc" }, page),
-		residentView,
-	);
-}
-
-export async function readResident(
+export function readResident(
 	{ db }: Context,
 	{ community }: Caller,
 	id: string,
-): Promise<Resident> {
-	const account = await db.sql
+): Promise<AccountRow> {
+	return db.sql
 		.selectFrom("accounts")
 		.selectAll()
 		.where("id", "=", id)
 		.where("communityId", "=", community.id)
 		.where("realm", "=", "resident")
 		.executeTakeFirstOrThrow(notFound);
-	return residentView(account);
+}
+
+/** The deactivated resident who could no longer come back if this email were invited afresh. */
+export async function findFormerHolder(
+	{ db }: Context,
+	{ community }: Caller,
+	email: string,
+): Promise<AccountRow | undefined> {
+	if (await findByEmail(db.sql, "resident", email)) return undefined;
+	return db.sql
+		.selectFrom("accounts")
+		.selectAll()
+		.where("email", "=", email)
+		.where("communityId", "=", community.id)
+		.where("realm", "=", "resident")
+		.orderBy("id", "desc")
+		.executeTakeFirst();
 }
 
 export function inviteResident(
@@ -92,20 +89,45 @@ function withResident<Result>(
 	});
 }
 
+/** An account with no password is of no use until it has a link that works. */
+async function inviteIfWaiting(
+	context: Context,
+	tx: Transaction,
+	account: AccountRow,
+): Promise<ChangedResident> {
+	const link = account.status === "invited" ? await sendLink(context, tx, account) : undefined;
+	return { ...residentView(account), link };
+}
+
+/**
+ * Gives a locked account to whoever reads the new address. The old one may have been someone else's,
+ * so its links, sign-ins and password all end.
+ */
+async function changeEmail(
+	tx: Transaction,
+	account: AccountRow,
+	email: string,
+): Promise<AccountRow> {
+	const status = account.status === "deactivated" ? "deactivated" : "invited";
+	if (status === "invited") await requireFreeEmail(tx, "resident", email);
+	await voidLinks(tx, account.id);
+	await voidSignIns(tx, account);
+	await forgetClients(tx, account);
+	return updateAccount(tx, account, { email, status, passwordHash: null });
+}
+
 export function changeResident(
 	context: Context,
 	office: Caller,
 	id: string,
-	changes: Partial<Person>,
-): Promise<Resident> {
-	return withResident(context, office, id, async (tx, account) => {
-		if (changes.email !== undefined && changes.email !== account.email) {
-			if (account.status !== "deactivated") await requireFreeEmail(tx, "resident", changes.email);
-			// Links that went to the old address must not open the account.
-			await voidLinks(tx, id);
-		}
-		const searchKey = personSearchKey({ ...account, ...changes });
-		return residentView(await updateAccount(tx, account, { ...changes, searchKey }));
+	{ email, ...changes }: Partial<Person>,
+): Promise<ChangedResident> {
+	return withResident(context, office, id, async (tx, before) => {
+		const searchKey = personSearchKey({ ...before, ...changes });
+		const account = await updateAccount(tx, before, { ...changes, searchKey });
+		if (email === undefined || email === canonicalEmail(account.email))
+			return residentView(account);
+		return inviteIfWaiting(context, tx, await changeEmail(tx, account, email));
 	});
 }
 
@@ -134,10 +156,11 @@ export function reactivateResident(
 	context: Context,
 	office: Caller,
 	id: string,
-): Promise<Resident> {
+): Promise<ChangedResident> {
 	return withResident(context, office, id, async (tx, account) => {
 		if (account.status !== "deactivated") return residentView(account);
 		await requireFreeEmail(tx, "resident", account.email);
-		return residentView(await updateAccount(tx, account, { status: statusWhenOpen(account) }));
+		const status = account.passwordHash ? "active" : "invited";
+		return inviteIfWaiting(context, tx, await updateAccount(tx, account, { status }));
 	});
 }

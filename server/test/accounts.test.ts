@@ -1,25 +1,8 @@
 import { describe, expect, test } from "vitest";
 import { sweep } from "../core/sweep";
+import { openAccounts } from "./accounts-world";
 import { PASSWORD, tokenOf } from "./stand-in";
-import { DAY, eventually, MINUTE, openWorld, refusal, TEXTED, times } from "./world";
-
-async function openAccounts(options?) {
-	const world = await openWorld(options);
-	const post = (route, body, headers?) =>
-		world.anyone.send("POST", `/auth/${route}`, body, headers);
-	const login = (email = world.resident.email, password = PASSWORD, from?) =>
-		post("login", { email, password }, from && { "x-forwarded-for": from });
-	return {
-		...world,
-		post,
-		login,
-		refresh: ({ refreshToken }) => post("refresh", { refreshToken }),
-		follow: (link, password = PASSWORD) => post("set-password", { token: tokenOf(link), password }),
-		me: async ({ accessToken }) =>
-			(await world.anyone.send("GET", "/me", undefined, { authorization: `Bearer ${accessToken}` }))
-				.status,
-	};
-}
+import { DAY, eventually, MINUTE, refusal, TEXTED, times } from "./world";
 
 describe("signing in", () => {
 	test("tells a wrong password from an account that is not active", async () => {
@@ -42,6 +25,31 @@ describe("signing in", () => {
 				body: { detail: "Your account isn't active. Contact your community office." },
 			});
 		}
+	});
+
+	test.each([
+		["leo@peña.example", "leo@peña.example", "leo@xn--pea-8ma.example"],
+		["leo@xn--pea-8ma.example", "leo@peña.example", "Leo@PEÑA.example"],
+		["di.o’dea@example.com", "di.o'dea@example.com", "di.o’dea@example.com"],
+	])("%s is one account, stored and mailed as %s", async (invited, stored, other) => {
+		const { community, login, follow, mail } = await openAccounts();
+		const { email, link } = await community.invite({ email: invited });
+		expect(email).toBe(stored);
+		await eventually(() => expect(mail.map(({ to }) => to)).toContain(stored));
+		await follow(link);
+		expect([(await login(stored)).status, (await login(other)).status]).toEqual([200, 200]);
+		await expect(community.invite({ email: other })).rejects.toThrow("email_taken");
+	});
+
+	test("refuses an endless email or password by its length alone", async () => {
+		const { login, resident } = await openAccounts();
+		const accents = "a" + "\u0301\u0316".repeat(3000);
+		expect((await login(`${accents}@example.com`)).body.errors).toMatchObject([
+			{ field: "email", code: "email_invalid" },
+		]);
+		expect((await login(resident.email, accents)).body.errors).toMatchObject([
+			{ field: "password", code: "too_long", limit: 128 },
+		]);
 	});
 
 	test("stores argon2id, and no token or password as it was given", async () => {
@@ -128,6 +136,50 @@ describe("failed sign-ins", () => {
 		expect((await login(resident.email, PASSWORD, "203.0.113.1")).status).toBe(200);
 	});
 
+	test("by neighbours at one address lock out no one who has signed in from it", async () => {
+		const { login, community, anyone } = await openAccounts();
+		const gate = await community.addStaff("gate");
+		const answers = await times(102, (index) => login(`invited${index % 34}@example.com`));
+		expect([count(answers, 403), count(answers, 429)]).toEqual([100, 2]);
+		expect((await login()).status).toBe(200);
+		await anyone.post("/staff/auth/login", { email: gate.email, password: PASSWORD });
+	});
+
+	test("at an email lock out no device that has signed in to it, and say for how long", async () => {
+		const { login, resident, community, clock } = await openAccounts();
+		const neighbour = await community.addResident();
+		const { deviceToken } = (await login()).body;
+		const neighbours = (await login(neighbour.email)).body.deviceToken;
+		const from = (token, password = PASSWORD) => login(resident.email, password, undefined, token);
+		await times(10, () => from(neighbours, "wrong"));
+		clock.advance(5 * MINUTE);
+		for (const token of [undefined, neighbours, "made up"]) {
+			expect(await from(token)).toMatchObject({
+				status: 429,
+				body: { detail: "Too many tries. Try again in 10 min." },
+			});
+		}
+		expect(await from(deviceToken)).toMatchObject({ status: 200, body: { deviceToken } });
+
+		const guesses = await times(12, () => from(deviceToken, "wrong"));
+		expect([count(guesses, 401), count(guesses, 429)]).toEqual([10, 2]);
+	});
+
+	test("spare a shared device for each of its accounts, until the password changes", async () => {
+		const { login, resident, community, office, follow } = await openAccounts();
+		const spouse = await community.addResident();
+		const { deviceToken } = (await login()).body;
+		await login(spouse.email, PASSWORD, undefined, deviceToken);
+		await follow((await office.post(`/staff/residents/${resident.id}/invitation`)).link);
+		for (const [{ email }, status] of [
+			[spouse, 200],
+			[resident, 429],
+		]) {
+			await times(10, () => login(email, "wrong"));
+			expect((await login(email, PASSWORD, undefined, deviceToken)).status).toBe(status);
+		}
+	});
+
 	test("cannot be dodged by a forwarded address unless a proxy is trusted", async () => {
 		const { login } = await openAccounts();
 		expect(
@@ -144,13 +196,57 @@ describe("set-password links", () => {
 		const { community, office, follow } = await openAccounts();
 		const { id, link } = await community.invite();
 		const second = (await office.post(`/staff/residents/${id}/invitation`)).link;
-		expect((await times(3, () => follow(link))).map(({ status }) => status).sort()).toEqual([
-			200, 410, 410,
-		]);
+		const answers = await times(3, (index) => follow(link, `${PASSWORD} ${index}`));
+		expect(answers.map(({ status }) => status).sort()).toEqual([200, 410, 410]);
 		expect(await follow(second)).toMatchObject({
 			status: 410,
 			body: { detail: "Ask your community office to resend your invitation." },
 		});
+	});
+
+	test("can be checked before a password is typed, also when they are dead", async () => {
+		const { community, office, resident, post, follow, clock } = await openAccounts();
+		const check = (link) => post("check-link", { token: tokenOf(link) });
+		const [taken, ignored, moved] = await times(3, () => community.invite());
+		const reset = await office.post(`/staff/residents/${resident.id}/invitation`);
+		expect((await check(taken.link)).body).toEqual({
+			usable: true,
+			hasPassword: false,
+			email: taken.email,
+			displayName: "Ana Peña",
+			communityName: "Cypress Point",
+			canMail: true,
+		});
+		expect((await follow(taken.link)).status).toBe(200);
+		await office.patch(`/staff/residents/${moved.id}`, { email: "new@example.com" });
+		expect(await check(moved.link)).toMatchObject(refusal(410, "link_expired"));
+
+		clock.advance(30 * DAY);
+		expect((await check(reset.link)).body).toMatchObject({ usable: false, hasPassword: true });
+		expect((await check(taken.link)).body).toMatchObject({ usable: false, hasPassword: true });
+		expect((await check(ignored.link)).body).toMatchObject({ usable: false, hasPassword: false });
+	});
+
+	test("sign in again when the same request is repeated, and do nothing else", async () => {
+		const { community, follow, me, login, clock } = await openAccounts();
+		const { link, email } = await community.invite();
+		const answers = [...(await times(2, () => follow(link))), await follow(link)];
+		expect(await Promise.all(answers.map(({ body }) => me(body)))).toEqual([200, 200, 200]);
+		expect(await follow(link, "a different phrase")).toMatchObject(refusal(410, "link_expired"));
+		expect((await login(email)).status).toBe(200);
+
+		const guesses = await times(11, () => follow(link, "a different phrase"));
+		expect(guesses.map(({ status }) => status)).toContain(429);
+		clock.advance(15 * MINUTE);
+		expect((await follow(link)).status).toBe(410);
+	});
+
+	test("forgot password says so when the server has no mail", async () => {
+		const { post, resident, service } = await openAccounts();
+		const ask = () => post("forgot-password", { email: resident.email });
+		expect(await ask()).toMatchObject({ status: 202, body: { canMail: true } });
+		service.context.channels.mail = null;
+		expect(await ask()).toMatchObject({ status: 202, body: { canMail: false } });
 	});
 
 	test("refuse a short or common password without being used up", async () => {
@@ -340,6 +436,11 @@ describe("the office", () => {
 			"done",
 		);
 
+		await eventually(async () => {
+			expect(
+				await sql.selectFrom("outbox").selectAll().where("kind", "=", "erasure").execute(),
+			).toEqual([]);
+		});
 		const tables = await sql.introspection.getTables();
 		const dump = JSON.stringify(
 			await Promise.all(tables.map(({ name }) => sql.selectFrom(name).selectAll().execute())),
@@ -374,18 +475,20 @@ test("the sweep takes what has run out, and nothing else", async () => {
 	await Promise.all([login(), login("nobody@example.com"), community.invite()]);
 	const filled = async () => {
 		await sweep(service.context);
-		const tables = ["tokens", "passwordLinks", "knownAddresses", "counters"];
+		const tables = ["tokens", "passwordLinks", "knownDevices", "knownAddresses", "counters"];
 		const rows = await Promise.all(
 			tables.map((table) => sql.selectFrom(table).selectAll().execute()),
 		);
 		return tables.filter((_, index) => rows[index].length > 0);
 	};
-	expect(await filled()).toHaveLength(4);
+	expect(await filled()).toHaveLength(5);
 	await eventually(async () =>
 		expect(await sql.selectFrom("outbox").selectAll().execute()).toEqual([]),
 	);
 	clock.advance(8 * DAY);
-	expect(await filled()).toEqual(["tokens", "knownAddresses"]);
+	expect(await filled()).toEqual(["tokens", "passwordLinks", "knownDevices", "knownAddresses"]);
+	clock.advance(83 * DAY);
+	expect(await filled()).toEqual(["knownDevices", "knownAddresses"]);
 	clock.advance(365 * DAY);
 	expect(await filled()).toEqual([]);
 });

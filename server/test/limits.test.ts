@@ -132,7 +132,10 @@ test.each([
 		"DATABASE_URL must be a postgres:// address.",
 	],
 	[{ SMTP_URL: "smtp://127.0.0.1" }, "SMTP_URL needs MAIL_FROM to be set too."],
-	[{ TEXT_CHANNEL_SECRET: "hunter2" }, "TEXT_CHANNEL_SECRET must be whsec_ followed by base64."],
+	[
+		{ TEXT_CHANNEL_SECRET: "hunter2" },
+		"TEXT_CHANNEL_SECRET must be whsec_ followed by 24 to 64 bytes in base64, as from `openssl rand -base64 32`.",
+	],
 	[
 		{ TRUST_PROXY: "true" },
 		"TRUST_PROXY must be the number of proxies in front, or a list of their addresses.",

@@ -70,6 +70,17 @@ export interface TokenRow {
 export interface PasswordLinkRow {
 	tokenHash: string;
 	accountId: string;
+	usableUntil: Instant;
+	/** Once the link has set a password: until when that request may be sent again. */
+	repeatableUntil: Instant | null;
+	/** When the row is deleted. */
+	expiresAt: Instant;
+}
+
+/** A browser or an app in which the account has signed in. */
+export interface KnownDeviceRow {
+	tokenHash: string;
+	accountId: string;
 	expiresAt: Instant;
 }
 
@@ -100,6 +111,7 @@ export interface AccountTables {
 	accounts: AccountRow;
 	tokens: TokenRow;
 	passwordLinks: PasswordLinkRow;
+	knownDevices: KnownDeviceRow;
 	knownAddresses: KnownAddressRow;
 	counters: CounterRow;
 	deletionRequests: DeletionRequestRow;
@@ -111,6 +123,7 @@ export const ACCOUNT_KEYS: PrimaryKeys<AccountTables> = {
 	accounts: ["id"],
 	tokens: ["accessHash"],
 	passwordLinks: ["tokenHash"],
+	knownDevices: ["tokenHash", "accountId"],
 	knownAddresses: ["accountId", "addressHash"],
 	counters: ["subject", "scope"],
 	deletionRequests: ["id"],

@@ -2,25 +2,25 @@ import type { VNode } from "preact";
 import {
 	addMember,
 	deactivateMember,
-	type InvitedMember,
+	type ListedMember,
 	listMembers,
-	type Member,
 	newMemberSchema,
 	sendMemberLink,
 } from "../../accounts/members";
 import type { Context } from "../../core/context";
 import { parseFields } from "../../core/problem";
-import { AccountChip, HandOver } from "../parts/account";
+import { AccountChip, InvitationMail } from "../parts/account";
 import { Disclosure, Field, Form } from "../parts/form";
 import { Facts, Row } from "../parts/list";
 import { Shell } from "../parts/shell";
 import type { PageContext } from "../parts/page-context";
+import { showNewLinkAt, viewNewLink } from "../staff/new-link";
 import type { Site } from "../staff/site";
 
 const STAFF = "/office/staff";
 const ROLES = { gate: "Gate", office: "Office and gate" };
 
-function MemberRow({ id, displayName, email, role, status }: Member): VNode {
+function MemberRow({ id, displayName, email, role, status, invitationMail }: ListedMember): VNode {
 	const action = `${STAFF}/${id}/deactivate`;
 	const aside = (
 		<>
@@ -44,16 +44,17 @@ function MemberRow({ id, displayName, email, role, status }: Member): VNode {
 	return (
 		<Row title={displayName} aside={aside}>
 			<Facts of={[ROLES[role], email]} />
+			<InvitationMail status={invitationMail} />
 		</Row>
 	);
 }
 
 export function memberPages(site: Site, context: Context): void {
-	async function view({ caller }: PageContext, invited?: InvitedMember): Promise<VNode> {
-		const members = await listMembers(context, caller);
+	async function view(ctx: PageContext): Promise<VNode> {
+		const members = await listMembers(context, ctx.caller);
 		return (
 			<Shell title="Staff" section="Staff">
-				{invited && <HandOver account={invited} context={context} />}
+				{await viewNewLink(context, ctx, "staff")}
 				<ul class="rows">
 					{members.map((member) => (
 						<MemberRow {...member} />
@@ -71,10 +72,15 @@ export function memberPages(site: Site, context: Context): void {
 
 	site.page(STAFF, view);
 	site.form(STAFF, view, async (ctx) =>
-		view(ctx, await addMember(context, ctx.caller, parseFields(newMemberSchema, ctx.typed))),
+		showNewLinkAt(
+			context,
+			ctx,
+			STAFF,
+			await addMember(context, ctx.caller, parseFields(newMemberSchema, ctx.typed)),
+		),
 	);
 	site.form(`${STAFF}/:id/invitation`, view, async (ctx) =>
-		view(ctx, await sendMemberLink(context, ctx.caller, ctx.id)),
+		showNewLinkAt(context, ctx, STAFF, await sendMemberLink(context, ctx.caller, ctx.id)),
 	);
 	site.form(`${STAFF}/:id/deactivate`, view, async ({ caller, id }) => {
 		await deactivateMember(context, caller, id);

@@ -1,32 +1,41 @@
 import type { VNode } from "preact";
+import { countUnreached, resendFailedInvitations } from "../../accounts/invitations";
 import type { Context } from "../../core/context";
 import { parseFields } from "../../core/problem";
-import { pageQuery, searchQuery } from "../../http/api";
-import { inviteResident, personSchema, searchResidents } from "../../residents/residents";
-import { AccountChip, HandOver } from "../parts/account";
+import { residentQuery, searchResidents } from "../../residents/search";
+import { AccountChip, InvitationMail } from "../parts/account";
 import { Form, Search } from "../parts/form";
 import { Facts, List, Row } from "../parts/list";
+import type { PageContext } from "../parts/page-context";
 import { Shell } from "../parts/shell";
 import type { Site } from "../staff/site";
-import { PersonFields } from "./resident";
+import { pathOf } from "./resident";
+import { invitationPages, INVITE } from "./resident-invitation";
 
-const INVITE = "/office/invite";
+const RESIDENTS = "/office/residents";
+const RESEND = "/office/resend-invitations";
 
-function viewInvite(): VNode {
+function Unreached({ count, listed }: { count: number; listed: boolean }): VNode {
 	return (
-		<Shell title="Invite a resident" section="Residents">
-			<Form action={INVITE} submit="Send invitation">
-				<PersonFields />
-			</Form>
-		</Shell>
+		<section class="notice" aria-label="Invitations not mailed">
+			<p class="error">
+				{count === 1 ? "1 invitation" : `${count} invitations`} could not be mailed.
+			</p>
+			<div class="actions">
+				<Form action={RESEND} submit="Resend all that failed" look="link" />
+				<a class="link" href={listed ? RESIDENTS : `${RESIDENTS}?unreached=true`}>
+					{listed ? "Show everyone" : "Show whose"}
+				</a>
+			</div>
+		</section>
 	);
 }
 
 export function residentListPages(site: Site, context: Context): void {
-	const listQuery = pageQuery.extend(searchQuery.shape);
-
-	site.page("/office/residents", async ({ caller, query }) => {
-		const page = await searchResidents(context, caller, parseFields(listQuery, query));
+	async function view({ caller, query }: PageContext): Promise<VNode> {
+		const search = parseFields(residentQuery, query);
+		const page = await searchResidents(context, caller, search);
+		const unreached = context.channels.mail ? await countUnreached(context, caller) : 0;
 		const actions = (
 			<>
 				<a class="primary" href={INVITE}>
@@ -37,35 +46,30 @@ export function residentListPages(site: Site, context: Context): void {
 				</a>
 			</>
 		);
+		const empty = search.unreached
+			? "No invitation has failed."
+			: "No residents yet. Invite one, or import a roster.";
 		return (
 			<Shell title="Residents" section="Residents" actions={actions}>
+				{unreached > 0 && <Unreached count={unreached} listed={search.unreached} />}
 				<Search label="Name, unit or email" />
-				<List {...page} empty="No residents yet. Invite one, or import a roster.">
-					{({ id, displayName, unit, email, status }) => (
-						<Row
-							title={displayName}
-							href={`/office/residents/${id}`}
-							aside={<AccountChip status={status} />}
-						>
+				<List {...page} empty={empty}>
+					{({ id, displayName, unit, email, status, invitationMail }) => (
+						<Row title={displayName} href={pathOf(id)} aside={<AccountChip status={status} />}>
 							<Facts of={[`Unit ${unit}`]} />
 							<Facts of={[email]} />
+							<InvitationMail status={invitationMail} />
 						</Row>
 					)}
 				</List>
 			</Shell>
 		);
-	});
+	}
 
-	site.page(INVITE, viewInvite);
-	site.form(INVITE, viewInvite, async ({ caller, typed }) => {
-		const resident = await inviteResident(context, caller, parseFields(personSchema, typed));
-		return (
-			<Shell title={`${resident.displayName} is invited`} section="Residents">
-				<HandOver account={resident} context={context} />
-				<a class="link" href={INVITE}>
-					Invite another
-				</a>
-			</Shell>
-		);
+	site.page(RESIDENTS, view);
+	site.form(RESEND, view, async ({ caller }) => {
+		const resent = await resendFailedInvitations(context, caller);
+		return resent > 0 ? `${RESIDENTS}?done=resent` : RESIDENTS;
 	});
+	invitationPages(site, context);
 }

@@ -1,121 +1,123 @@
-import { formatPhoneNumber, type PassType } from "@guest-pass/rules";
+import { formatPhoneNumber } from "@guest-pass/rules";
 import type { VNode } from "preact";
+import { changePreferences } from "../../accounts/preferences";
 import { changeCommunity, communityChangesSchema } from "../../communities/communities";
-import {
-	addPassType,
-	changePassType,
-	listPassTypes,
-	newPassTypeSchema,
-} from "../../communities/pass-types";
-import type { Context } from "../../core/context";
+import { listPassTypes } from "../../communities/pass-types";
+import { formatIn } from "../../core/clock";
+import type { Account, Context } from "../../core/context";
 import { parseFields } from "../../core/problem";
 import type { CommunityRow } from "../../db/tables";
-import { Disclosure, Field, Form, Toggle } from "../parts/form";
-import { Facts, Row } from "../parts/list";
+import { Field, Form, Toggle } from "../parts/form";
+import type { PageContext } from "../parts/page-context";
 import { Shell } from "../parts/shell";
-import type { Typed, PageContext } from "../parts/page-context";
+import { readEdits } from "../staff/edits";
 import type { Site } from "../staff/site";
+import { passTypeForms, PassTypes, SAVED, SETTINGS } from "./settings-pass-types";
+import { countryChoices, timezoneChoices } from "./settings-places";
 
-const SETTINGS = "/office/settings";
-const TYPES = "/office/pass-types";
-const SAVED = `${SETTINGS}?done=saved`;
+const OWN_MAIL = `${SETTINGS}/mail`;
 
-function CommunityForm({ community }: { community: CommunityRow }): VNode {
-	const { name, securityPhone, timezone, country, maxPassDays } = community;
+type Setting = keyof typeof communityChangesSchema.shape;
+
+/** Each setting as its field shows it. */
+function shownSettings(community: CommunityRow): Record<Setting, string> {
+	const { name, securityPhone, officePhone, officeHours, directions, timezone, country } =
+		community;
+	return {
+		name,
+		securityPhone: securityPhone ? formatPhoneNumber(securityPhone) : "",
+		officePhone: officePhone ? formatPhoneNumber(officePhone) : "",
+		officeHours: officeHours ?? "",
+		directions: directions ?? "",
+		timezone,
+		country,
+		maxPassDays: String(community.maxPassDays),
+	};
+}
+
+function CommunityForm({ community, nowMs }: { community: CommunityRow; nowMs: number }): VNode {
+	const shown = shownSettings(community);
+	const setting = (name: Setting): { name: Setting; value: string } => ({
+		name,
+		value: shown[name],
+	});
+	const time = formatIn(community.timezone, nowMs, "EEEE, h:mm a");
 	return (
-		<Form action={SETTINGS} submit="Save settings">
-			<Field name="name" label="Community name" value={name} />
+		<Form action={SETTINGS} submit="Save settings" editing>
+			<Field {...setting("name")} label="Community name" />
 			<Field
-				name="securityPhone"
+				{...setting("securityPhone")}
 				label="Security number"
 				type="tel"
-				value={securityPhone ? formatPhoneNumber(securityPhone) : ""}
 				hint="Residents reach it with Call security."
 			/>
 			<Field
-				name="timezone"
-				label="Time zone"
-				value={timezone}
-				suggestions={Intl.supportedValuesOf("timeZone")}
-				hint="Passes begin and end at midnight here."
+				{...setting("officePhone")}
+				label="Office number"
+				type="tel"
+				hint="Residents can call it while a pass awaits approval."
 			/>
 			<Field
-				name="country"
+				{...setting("officeHours")}
+				label="Office hours"
+				hint="Shown on a pass that awaits approval, as in “Mon–Fri, 9 to 5”."
+			/>
+			<Field
+				{...setting("directions")}
+				label="Directions for guests"
+				hint="Shown on each guest's page: which gate to use, and where to park."
+			/>
+			<Field
+				{...setting("country")}
 				label="Country"
-				value={country}
-				hint="Two letters. Phone numbers are read as dialled from here."
+				choices={countryChoices(community)}
+				hint="Phone numbers are read as dialled from here."
 			/>
 			<Field
-				name="maxPassDays"
-				label="Longest pass, in days"
-				inputMode="numeric"
-				value={String(maxPassDays)}
+				{...setting("timezone")}
+				label="Time zone"
+				choices={timezoneChoices(community)}
+				hint={`Passes begin and end at midnight here. In the saved zone it is ${time}.`}
 			/>
+			<Field {...setting("maxPassDays")} label="Longest pass, in days" inputMode="numeric" />
 		</Form>
 	);
 }
 
-function TypeEditor({ type }: { type?: PassType }): VNode {
-	const action = type ? `${TYPES}/${type.id}` : TYPES;
+function OwnMail({ email, mailRequests }: Account): VNode {
 	return (
-		<Disclosure summary={type ? "Change" : "Add a pass type"} action={action}>
-			<Form action={action} submit="Save pass type" about={type?.label ?? "new"}>
-				<Field name="label" label="Label" value={type?.label} />
-				<Toggle name="requiresApproval" label="Needs approval" on={!!type?.requiresApproval} />
-				<Toggle name="multiDay" label="Can last several days" on={!!type?.multiDay} />
-				<Toggle name="active" label="Offered to residents" on={type?.active ?? true} />
+		<>
+			<h2>Your mail</h2>
+			<Form action={OWN_MAIL} submit="Save mail choice" look="button">
+				<p class="dim">Sent to {email}, at most once in 15 minutes.</p>
+				<Toggle name="mailRequests" label="Mail me when a request waits" on={mailRequests} />
 			</Form>
-		</Disclosure>
+		</>
 	);
 }
 
-// A form leaves out the switches that are off.
-function readType(typed: Typed): Omit<PassType, "id" | "communityId"> {
-	return parseFields(newPassTypeSchema, {
-		label: typed.label,
-		multiDay: "multiDay" in typed,
-		requiresApproval: "requiresApproval" in typed,
-		active: "active" in typed,
-	});
-}
-
 export function settingsPages(site: Site, context: Context): void {
-	async function view({ caller: { community } }: PageContext): Promise<VNode> {
-		const types = await listPassTypes(context.db.sql, [community.id]);
+	async function view({ caller: { account, community } }: PageContext): Promise<VNode> {
 		return (
 			<Shell title="Settings" section="Settings">
-				<CommunityForm community={community} />
-				<h2>Pass types</h2>
-				<ul class="rows">
-					{types.map((type) => (
-						<Row title={type.label} aside={<TypeEditor type={type} />}>
-							<Facts
-								of={[
-									!type.active && "No longer offered",
-									type.multiDay ? "Several days" : "One day",
-									type.requiresApproval ? "Needs approval" : "Ready at once",
-								]}
-							/>
-						</Row>
-					))}
-				</ul>
-				<TypeEditor />
+				<CommunityForm community={community} nowMs={context.clock()} />
+				<PassTypes types={await listPassTypes(context.db.sql, [community.id])} />
+				{context.channels.mail && <OwnMail {...account} />}
 			</Shell>
 		);
 	}
 
 	site.page(SETTINGS, view);
 	site.form(SETTINGS, view, async ({ caller, typed }) => {
-		const changes = { ...typed, maxPassDays: Number(typed.maxPassDays) };
+		const { maxPassDays, ...edits } = readEdits(typed, shownSettings(caller.community));
+		const changes =
+			maxPassDays === undefined ? edits : { ...edits, maxPassDays: Number(maxPassDays) };
 		await changeCommunity(context, caller, parseFields(communityChangesSchema, changes));
 		return SAVED;
 	});
-	site.form(TYPES, view, async ({ caller, typed }) => {
-		await addPassType(context, caller, readType(typed));
+	site.form(OWN_MAIL, view, async ({ caller, typed }) => {
+		await changePreferences(context, caller, { mailRequests: "mailRequests" in typed });
 		return SAVED;
 	});
-	site.form(`${TYPES}/:id`, view, async ({ caller, id, typed }) => {
-		await changePassType(context, caller, id, readType(typed));
-		return SAVED;
-	});
+	passTypeForms(site, context, view);
 }

@@ -1,9 +1,11 @@
 import { type ComponentChildren, createContext, type VNode } from "preact";
 import { useContext, useId } from "preact/hooks";
+import { isEdited, originalOf, switchValue } from "../staff/edits";
 import { type Typed, usePageContext, type PageContext } from "./page-context";
 
 /** Set inside the one form that was just refused. */
 const RefusedForm = createContext<PageContext | null>(null);
+const EditingForm = createContext(false);
 
 interface FormProps {
 	action: string;
@@ -13,11 +15,21 @@ interface FormProps {
 	look?: "primary" | "button" | "link";
 	hidden?: Typed;
 	multipart?: boolean;
+	/** For a form that shows stored values. Its action reads it with `readEdits`. */
+	editing?: boolean;
 	children?: ComponentChildren;
 }
 
 export function Form(props: FormProps): VNode {
-	const { action, submit, about, look = "primary", hidden = {}, multipart, children } = props;
+	const {
+		action,
+		submit,
+		about,
+		look = "primary",
+		hidden = {},
+		multipart,
+		editing = false,
+	} = props;
 	const ctx = usePageContext();
 	return (
 		<form
@@ -27,15 +39,51 @@ export function Form(props: FormProps): VNode {
 			noValidate
 		>
 			{Object.entries(hidden).map(
-				([name, value]) => value && <input type="hidden" name={name} value={value} />,
+				([name, value]) => value !== undefined && <input type="hidden" name={name} value={value} />,
 			)}
 			<RefusedForm.Provider value={ctx.problem && ctx.path === action ? ctx : null}>
-				{children}
+				<EditingForm.Provider value={editing}>{props.children}</EditingForm.Provider>
 			</RefusedForm.Provider>
 			<button class={look} aria-label={about && `${submit}: ${about}`}>
 				{submit}
 			</button>
 		</form>
+	);
+}
+
+/** What a field shows: what was typed into it if its form was refused, or else the stored value. */
+function useShownValue(name: string, stored: string | undefined): string | undefined {
+	const refused = useContext(RefusedForm);
+	const editing = useContext(EditingForm);
+	return refused && (!editing || isEdited(refused.typed, name)) ? refused.typed[name] : stored;
+}
+
+function Original({ name, value = "" }: { name: string; value: string | undefined }): VNode | null {
+	return useContext(EditingForm) ? (
+		<input type="hidden" name={originalOf(name)} value={value} />
+	) : null;
+}
+
+/** Each value with its label, or a heading with such a list. */
+export interface Choices {
+	[value: string]: string | Choices;
+}
+
+function Options({ choices, chosen }: { choices: Choices; chosen: string | undefined }): VNode {
+	return (
+		<>
+			{Object.entries(choices).map(([key, entry]) =>
+				typeof entry === "string" ? (
+					<option value={key} selected={key === chosen}>
+						{entry}
+					</option>
+				) : (
+					<optgroup label={key}>
+						<Options choices={entry} chosen={chosen} />
+					</optgroup>
+				),
+			)}
+		</>
 	);
 }
 
@@ -48,19 +96,17 @@ interface FieldProps {
 	inputMode?: "numeric";
 	autocomplete?: string;
 	readOnly?: boolean;
-	/** Makes it a list to choose from: each value with its label. */
-	choices?: Record<string, string>;
-	suggestions?: string[];
+	/** Makes it a list to choose from. */
+	choices?: Choices;
 }
 
 export function Field(props: FieldProps): VNode {
-	const { label, value, hint, type = "text", choices, suggestions, ...attributes } = props;
+	const { label, value, hint, type = "text", choices, ...attributes } = props;
 	const id = `${props.name}-${useId()}`;
-	const refused = useContext(RefusedForm);
-	const errors = refused?.problem?.errors ?? [];
-	const error = errors.find(({ field }) => field === props.name)?.message;
-	const shown = refused && type !== "password" ? refused.typed[props.name] : value;
-	const remark = error ?? hint;
+	const errors = useContext(RefusedForm)?.problem?.errors ?? [];
+	const error = errors.find(({ field }) => field === props.name);
+	const shown = useShownValue(props.name, value);
+	const remark = error?.message ?? hint;
 	const control = {
 		id,
 		autocomplete: "off",
@@ -74,30 +120,16 @@ export function Field(props: FieldProps): VNode {
 			<label for={id}>{label}</label>
 			{choices ? (
 				<select {...control}>
-					{Object.entries(choices).map(([choice, name]) => (
-						<option value={choice} selected={choice === shown}>
-							{name}
-						</option>
-					))}
+					<Options choices={choices} chosen={shown} />
 				</select>
 			) : (
-				<input
-					{...control}
-					type={type as "text"}
-					value={shown}
-					list={suggestions && `${id}-list`}
-				/>
+				<input {...control} type={type as "text"} value={type === "password" ? undefined : shown} />
 			)}
-			{suggestions && (
-				<datalist id={`${id}-list`}>
-					{suggestions.map((suggestion) => (
-						<option value={suggestion} />
-					))}
-				</datalist>
-			)}
+			<Original name={props.name} value={value} />
 			{remark && (
 				<p id={`${id}-remark`} class={error ? "error" : "dim"}>
 					{remark}
+					{error?.code === "changed_meanwhile" && ` It is now ${value ? `“${value}”` : "empty"}.`}
 				</p>
 			)}
 		</div>
@@ -105,11 +137,12 @@ export function Field(props: FieldProps): VNode {
 }
 
 export function Toggle({ name, label, on }: { name: string; label: string; on: boolean }): VNode {
-	const refused = useContext(RefusedForm);
-	const checked = refused ? name in refused.typed : on;
+	const stored = switchValue(on);
+	const checked = !!useShownValue(name, stored);
 	return (
 		<label class="toggle">
 			<input type="checkbox" role="switch" name={name} checked={checked} />
+			<Original name={name} value={stored} />
 			{label}
 		</label>
 	);

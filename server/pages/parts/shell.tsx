@@ -17,7 +17,8 @@ const GATE_LINKS = { "Check a code": "/gate", "Today's passes": "/gate/today" };
 /** What `?done=` may report after a form, so that an address cannot put words on a page. */
 const NOTICES = new Map([
 	["saved", "Saved."],
-	["mailed", "If that email belongs to a member of staff, a link is on its way."],
+	["mailed", "If that email belongs to a member of staff, a link is being mailed to it."],
+	["resent", "Those invitations are being mailed again."],
 	["cancelled", "The pass is cancelled."],
 	["deactivated", "The account is deactivated."],
 	["reactivated", "The account is reactivated."],
@@ -27,7 +28,7 @@ const NOTICES = new Map([
 type Section = keyof typeof OFFICE_LINKS | keyof typeof GATE_LINKS;
 
 function Masthead({ section }: { section?: Section | undefined }): VNode {
-	const { caller, path } = usePageContext();
+	const { caller, path, request } = usePageContext();
 	if (!caller) return <header class="masthead">Guest Pass</header>;
 	const isOffice = caller.account.role === "office";
 	const gateLinks = isOffice ? { ...GATE_LINKS, Office: "/office" } : GATE_LINKS;
@@ -42,6 +43,9 @@ function Masthead({ section }: { section?: Section | undefined }): VNode {
 				{Object.entries(path.startsWith("/gate") ? gateLinks : OFFICE_LINKS).map(([name, href]) => (
 					<a href={href} aria-current={name === section ? "page" : undefined}>
 						{name}
+						{name === "Deletions" &&
+							!!request.openDeletions &&
+							` (${request.openDeletions} waiting)`}
 					</a>
 				))}
 			</nav>

@@ -1,32 +1,41 @@
 import type { FastifyReply, FastifyRequest } from "fastify";
 import { BROWSER_SESSION_MS } from "../../accounts/browser-sessions";
-import { SECOND_MS } from "../../core/clock";
+import { KNOWN_FOR_MS } from "../../accounts/sign-in-limits";
+import { MINUTE_MS, SECOND_MS } from "../../core/clock";
 import type { Context } from "../../core/context";
+
+interface Cookie {
+	read(context: Context, request: FastifyRequest): string | undefined;
+	/** `null` removes it. */
+	write(context: Context, reply: FastifyReply, value: string | null): void;
+}
 
 function isSecure({ publicUrl }: Context): boolean {
 	return publicUrl.startsWith("https:");
 }
 
-// The prefix stops a neighbouring subdomain from planting the cookie. It needs HTTPS.
-function cookieName(context: Context): string {
-	return isSecure(context) ? "__Host-shift" : "shift";
+function cookie(name: string, lifetimeMs: number): Cookie {
+	// The prefix stops a neighbouring subdomain from planting the cookie. It needs HTTPS.
+	const fullName = (context: Context): string => (isSecure(context) ? `__Host-${name}` : name);
+	return {
+		read: (context, request) => request.cookies[fullName(context)],
+		write(context, reply, value) {
+			reply.setCookie(fullName(context), value ?? "", {
+				path: "/",
+				httpOnly: true,
+				sameSite: "lax",
+				secure: isSecure(context),
+				maxAge: value ? lifetimeMs / SECOND_MS : 0,
+			});
+		},
+	};
 }
 
-export function sessionToken(context: Context, request: FastifyRequest): string | undefined {
-	return request.cookies[cookieName(context)];
-}
+// Renaming this cookie would sign everyone out.
+export const sessionCookie = cookie("shift", BROWSER_SESSION_MS);
 
-/** Keeps a session's token in the browser, or with `null` removes it. */
-export function setSessionCookie(
-	context: Context,
-	reply: FastifyReply,
-	token: string | null,
-): void {
-	reply.setCookie(cookieName(context), token ?? "", {
-		path: "/",
-		httpOnly: true,
-		sameSite: "lax",
-		secure: isSecure(context),
-		maxAge: token ? BROWSER_SESSION_MS / SECOND_MS : 0,
-	});
-}
+/** Outlives signing out, so that others' failed sign-ins cannot lock this browser out. */
+export const deviceCookie = cookie("device", KNOWN_FOR_MS);
+
+/** Carries a new set-password link to the page that shows it, since the server keeps only a hash. */
+export const newLinkCookie = cookie("new-link", 15 * MINUTE_MS);

@@ -7,9 +7,17 @@ import { renewBrowserSession } from "../../accounts/browser-sessions";
 import type { Context } from "../../core/context";
 import { Problem } from "../../core/problem";
 import type { Api } from "../../http/api";
+import { countOpenDeletionRequests } from "../../residents/deletion";
 import { Shell } from "../parts/shell";
-import { setSessionCookie, sessionToken } from "./cookie";
+import { sessionCookie } from "./cookie";
 import { refuse, show, pageContextOf } from "./site";
+
+declare module "fastify" {
+	interface FastifyRequest {
+		/** For the navigation of the office's pages. */
+		openDeletions?: number;
+	}
+}
 
 // Browsers send Sec-Fetch-Site only over HTTPS and to loopback, but Origin with every post.
 function isCrossSite({ headers, host }: FastifyRequest, publicUrl: string): boolean {
@@ -29,6 +37,7 @@ function signInPath({ method, url, headers, server }: FastifyRequest): string {
 /** Reads forms, refuses those from other sites, and holds each route to its stated access. */
 export async function guardStaffPages(scope: Api, context: Context): Promise<void> {
 	scope.removeAllContentTypeParsers();
+	scope.decorateRequest("openDeletions");
 	await scope.register(cookie);
 	await scope.register(multipart);
 	await scope.register(formbody, {
@@ -42,11 +51,13 @@ export async function guardStaffPages(scope: Api, context: Context): Promise<voi
 		}
 		const access = request.routeOptions.config.access!;
 		if (access === "anyone") return;
-		const token = sessionToken(context, request);
+		const token = sessionCookie.read(context, request);
 		request.caller = await authenticate(context, token, access);
+		if (access === "office")
+			request.openDeletions = await countOpenDeletionRequests(context, request.caller);
 		// A page that refreshes itself is not in use, and must not keep a session going for ever.
 		if (token && !request.headers["x-unattended"] && (await renewBrowserSession(context, token))) {
-			setSessionCookie(context, reply, token);
+			sessionCookie.write(context, reply, token);
 		}
 	});
 

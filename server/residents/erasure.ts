@@ -1,0 +1,140 @@
+import { OPEN_STATUSES, type Resident, searchKey } from "@guest-pass/rules";
+import { lockAccount, lockOwnAccount, residentView, updateAccount } from "../accounts/accounts";
+import { deactivate } from "../accounts/deactivation";
+import { forgetClients } from "../accounts/sign-in-limits";
+import { instant } from "../core/clock";
+import { type Caller, type Context, todayIn } from "../core/context";
+import { Problem } from "../core/problem";
+import type { Transaction } from "../db/database";
+import type { Sql } from "../db/engine";
+import type { AccountRow } from "../db/tables";
+import { mailErasure } from "../messages/mail";
+import { selectPasses } from "../passes/store";
+import { movePass } from "../passes/transitions";
+
+async function erasePasses(
+	context: Context,
+	tx: Transaction,
+	residentId: string,
+	today: string,
+): Promise<void> {
+	const open = await selectPasses(tx.sql)
+		.where("residentId", "=", residentId)
+		.where("listedUntil", "is not", null)
+		.where("status", "in", OPEN_STATUSES)
+		.forNoKeyUpdate("passes")
+		.execute();
+	for (const pass of open) await movePass(context, tx, pass, { action: "cancel", today });
+	await tx.sql
+		.updateTable("passes")
+		.set((eb) => ({
+			guestName: "",
+			searchKey: "",
+			guestMobile: null,
+			note: null,
+			denyReason: null,
+			linkToken: null,
+			// A hash of the request would confirm a guess at the name in it.
+			requestHash: null,
+			idempotencyKey: null,
+			listedUntil: null,
+			version: eb("version", "+", 1),
+			updatedAt: instant(context.clock()),
+		}))
+		.where("residentId", "=", residentId)
+		.execute();
+}
+
+export interface RelatedAccounts {
+	/** Deactivated and under the same name. They are erased along with the account. */
+	earlier: AccountRow[];
+	/** They may be another occupant's, so the office decides. */
+	others: AccountRow[];
+}
+
+function isSameName(one: string, other: string): boolean {
+	const words = (name: string): string => searchKey(name).split(" ").sort().join(" ");
+	return words(one) === words(other);
+}
+
+function isEarlierAccountOf(person: AccountRow, { status, displayName }: AccountRow): boolean {
+	return status === "deactivated" && isSameName(displayName, person.displayName);
+}
+
+/** The community's other residents with this account's email, or with its name and unit. */
+export async function findRelatedAccounts(sql: Sql, account: AccountRow): Promise<RelatedAccounts> {
+	const candidates = sql
+		.selectFrom("accounts")
+		.selectAll()
+		.where("communityId", "=", account.communityId)
+		.where("realm", "=", "resident")
+		.where("id", "<>", account.id)
+		.where("closedAt", "is", null);
+	const related = await candidates
+		.where("email", "=", account.email)
+		.union(candidates.where("searchKey", "=", account.searchKey))
+		.orderBy("id")
+		.execute();
+	return {
+		earlier: related.filter((other) => isEarlierAccountOf(account, other)),
+		others: related.filter((other) => !isEarlierAccountOf(account, other)),
+	};
+}
+
+async function eraseAccount(
+	context: Context,
+	tx: Transaction,
+	{ community }: Caller,
+	account: AccountRow,
+): Promise<void> {
+	const { numUpdatedRows: requests } = await tx.sql
+		.updateTable("deletionRequests")
+		.set({ status: "done" })
+		.where("residentId", "=", account.id)
+		.executeTakeFirst();
+	if (requests > 0) await mailErasure(context, tx, account);
+	await erasePasses(context, tx, account.id, todayIn(community, context.clock()));
+	await tx.sql.deleteFrom("guests").where("residentId", "=", account.id).execute();
+	await forgetClients(tx, account);
+	await updateAccount(tx, await deactivate(tx, account), {
+		displayName: "",
+		email: "",
+		unit: "",
+		searchKey: "",
+		passwordHash: null,
+		closedAt: instant(context.clock()),
+	});
+}
+
+/**
+ * Closes a locked account for good, with the same person's earlier ones, and erases whatever names
+ * anyone. Dates and entries stay.
+ */
+export async function eraseResident(
+	context: Context,
+	tx: Transaction,
+	office: Caller,
+	account: AccountRow,
+): Promise<void> {
+	if (account.closedAt) return;
+	for (const { id } of (await findRelatedAccounts(tx.sql, account)).earlier) {
+		const earlier = await lockAccount(tx, id);
+		if (isEarlierAccountOf(account, earlier)) await eraseAccount(context, tx, office, earlier);
+	}
+	await eraseAccount(context, tx, office, account);
+	await tx.schedulePurge();
+}
+
+/** For someone who can no longer sign in to ask for it. */
+export function eraseDeactivatedResident(
+	context: Context,
+	office: Caller,
+	id: string,
+): Promise<Resident> {
+	return context.db.transact(async (tx) => {
+		const account = await lockOwnAccount(tx, office.account, "resident", id);
+		if (account.status !== "deactivated") throw new Problem(409, "account_open");
+		await eraseResident(context, tx, office, account);
+		return residentView(await lockAccount(tx, id));
+	});
+}
