@@ -25,7 +25,6 @@ export interface Database {
 	transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
 	/** Carries out a scheduled purge. One that a backup holds up stays scheduled. */
 	purge(): Promise<void>;
-	dropOldCopies(): Promise<void>;
 	close(): Promise<void>;
 }
 
@@ -36,11 +35,20 @@ export async function openEngine(location: string): Promise<Engine> {
 		: (await import("./sqlite")).openSqlite(location);
 }
 
+// The release with schema 1 left traces of what it erased.
+async function purgeEarlierErasures(engine: Engine, transaction: Sql): Promise<void> {
+	const done = transaction.selectFrom("deletionRequests").select("id").where("status", "=", "done");
+	if (await done.limit(1).executeTakeFirst()) await engine.schedulePurge(transaction);
+}
+
 /** Opens the database and brings its schema up to date. */
 export async function openDatabase(location: string): Promise<Database> {
 	const engine = await openEngine(location);
 	try {
-		await engine.maintenance.transaction().execute((transaction) => migrate(engine, transaction));
+		await engine.maintenance.transaction().execute(async (transaction) => {
+			const earlierVersion = await migrate(engine, transaction);
+			if (earlierVersion === 1) await purgeEarlierErasures(engine, transaction);
+		});
 	} catch (error) {
 		await engine.close();
 		throw error;
@@ -67,6 +75,5 @@ export async function openDatabase(location: string): Promise<Database> {
 	}
 
 	const { sql, signals, purge, close } = engine;
-	const dropOldCopies = (): Promise<void> => engine.schedulePurge(sql);
-	return { sql, signals, transact, purge, dropOldCopies, close };
+	return { sql, signals, transact, purge, close };
 }

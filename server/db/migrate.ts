@@ -11,12 +11,15 @@ const MIGRATIONS = [createTables, extendPasses, extendAccounts, extendMessages, 
 
 export const SCHEMA_VERSION = MIGRATIONS.length;
 
-/** Brings the schema to `target`, inside the given transaction. Safe for processes that start together. */
+/**
+ * Brings the schema to `target` inside the given transaction, and gives the version that it had.
+ * Safe for processes that start together.
+ */
 export async function migrate(
 	engine: Engine,
 	transaction: Sql,
 	target = SCHEMA_VERSION,
-): Promise<void> {
+): Promise<number> {
 	await engine.lockSchema(transaction);
 	await sql`create table if not exists migrations (version integer primary key)`.execute(
 		transaction,
@@ -32,4 +35,5 @@ export async function migrate(
 		await migration(transaction, engine.textType);
 		await sql`insert into migrations values (${current + index + 1})`.execute(transaction);
 	}
+	return current;
 }

@@ -12,6 +12,8 @@ export const IN_MEMORY = ":memory:";
 const WATCH_MS = 250;
 // A pass changes a dozen scattered pages, each written whole, so these are half the usual size.
 const PAGE_BYTES = 2048;
+// The log is copied into the main file inside a commit, so this trades pauses for repeated writing.
+const CHECKPOINT_PAGES = 2000;
 const WAL_SWITCH_WAIT_MS = 5000;
 // The build puts this file beside the bundled server too.
 const PURGE_WORKER = new URL("sqlite-purge.js", import.meta.url);
@@ -42,6 +44,7 @@ function openFile(path: string): BetterSqlite.Database {
 	file.pragma("secure_delete = ON");
 	// An insert of several rows keeps an undo journal, which would otherwise spill to a file.
 	file.pragma("temp_store = MEMORY");
+	file.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
 	// The driver waits for locks instead.
 	file.pragma("busy_timeout = 0");
 	return file;
@@ -81,7 +84,11 @@ export function openSqlite(path: string): Engine {
 		},
 		async purge() {
 			if (file.memory || (await countErasures(kysely)) === 0) return;
-			await once(new Worker(PURGE_WORKER, { workerData: path }), "exit");
+			// The whole rebuilt file passes through the log, and a commit here must not stop to copy it.
+			file.pragma("wal_autocheckpoint = 0");
+			await once(new Worker(PURGE_WORKER, { workerData: path }), "exit").finally(() =>
+				file.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`),
+			);
 		},
 		async close() {
 			clearInterval(watch);

@@ -1,0 +1,101 @@
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { dirname, join } from "node:path";
+import BetterSqlite from "better-sqlite3";
+import { describe, expect, onTestFinished, test } from "vitest";
+import { openDatabase } from "../db/database";
+import { POSTGRES_URL } from "./databases";
+import { copyDatabase } from "./released/release";
+import { openWorld } from "./world";
+
+const LEAVERS = 4;
+const PASSES_EACH = 60;
+// All that the leavers typed holds one of these, and nothing else does.
+const TRACES = /zorblat|\+14155551\d{3}/gi;
+
+function tracesBeside(database: string) {
+	const folder = dirname(database);
+	return readdirSync(folder).flatMap(
+		(name) => readFileSync(join(folder, name), "latin1").match(TRACES) ?? [],
+	);
+}
+
+/** Passes grow as they are approved, which splits pages and leaves stale copies in them. */
+async function worldWithLeavers() {
+	const folder = mkdtempSync(join(tmpdir(), "guest-pass-"));
+	onTestFinished(() => rmSync(folder, { recursive: true }));
+	const database = join(folder, "guest-pass.sqlite");
+	const world = await openWorld({ database });
+	const requests = [];
+	for (let n = 0; n < LEAVERS; n++) {
+		const person = { displayName: `Ana Zorblat ${n}`, email: `zorblat${n}@example.com` };
+		const leaver = await world.community.addResident(person);
+		for (let guest = 0; guest < PASSES_EACH; guest++) {
+			const typed = {
+				guestName: `Guest Zorblat ${n}-${guest}`,
+				guestMobile: `+1415555${1000 + n * PASSES_EACH + guest}`,
+				note: "Zorblat drives a van. ".repeat(guest % 8),
+			};
+			const pass = await leaver.post("/passes", world.job(typed));
+			if (guest % 2) await world.act(pass, "approve");
+		}
+		requests.push(await leaver.post("/deletion-requests"));
+	}
+	const kept = await world.send();
+	async function eraseLeavers() {
+		for (const { id } of requests)
+			await world.office.post(`/staff/deletion-requests/${id}/complete`);
+	}
+	return { ...world, database, kept, eraseLeavers, db: world.service.context.db };
+}
+
+describe.skipIf(POSTGRES_URL)("SQLite's files", () => {
+	test("hold nothing of an erased resident after a purge, which the gate works through", async () => {
+		const { database, db, eraseLeavers, office, kept, send } = await worldWithLeavers();
+		expect(tracesBeside(database)).not.toEqual([]);
+		await eraseLeavers();
+
+		let purged = false;
+		const purging = db.purge().then(() => (purged = true));
+		const sent = [];
+		while (!purged) {
+			expect(await office.get(`/staff/codes/${kept.code}`)).toMatchObject({ verdict: "valid" });
+			if (sent.length < 20) sent.push(await send());
+		}
+		await purging;
+		expect(tracesBeside(database)).toEqual([]);
+		for (const { code } of sent) await office.get(`/staff/codes/${code}`);
+	});
+
+	test("are purged once a backup that was reading them ends", async () => {
+		const { database, db, eraseLeavers, send } = await worldWithLeavers();
+		const backup = new BetterSqlite(database);
+		backup.exec("begin; select count(*) from passes");
+		await eraseLeavers();
+		await Promise.all([db.purge(), send()]);
+		expect(backup.prepare("select count(*) from guests").pluck().get()).toBe(
+			LEAVERS * PASSES_EACH + 1,
+		);
+
+		backup.close();
+		await db.purge();
+		expect(tracesBeside(database)).toEqual([]);
+	});
+
+	test("lose what release 0.1.0 left of its erasures", async () => {
+		const database = copyDatabase();
+		onTestFinished(() => rmSync(dirname(database), { recursive: true }));
+		const released = new BetterSqlite(database);
+		released.exec(`
+			insert or replace into "deletionRequests"
+				select 'done', "communityId", id, 'done', "createdAt" from accounts limit 1;
+			create table erased as select 'Zorblat' as name;
+			drop table erased`);
+		released.close();
+		expect(tracesBeside(database)).not.toEqual([]);
+
+		const db = await openDatabase(database);
+		await db.purge().finally(db.close);
+		expect(tracesBeside(database)).toEqual([]);
+	});
+});
