@@ -38,8 +38,8 @@ function findBinaries(): string {
 	return folder;
 }
 
-// PostgreSQL refuses to run as root.
-function ordinaryUser(): { uid: number; gid: number } | undefined {
+// PostgreSQL and pgbouncer refuse to run as root.
+export function ordinaryUser(): { uid: number; gid: number } | undefined {
 	if (process.getuid?.() !== 0) return undefined;
 	const id = (flag: string): number => Number(execFileSync("id", [flag, "nobody"]));
 	return { uid: id("-u"), gid: id("-g") };

@@ -23,4 +23,6 @@ export async function runService(
 	onListening(service);
 	service.context.log.info({ signal: await told }, "stopping");
 	await service.stop();
+	// A connection to a database that has gone silent would keep the process alive.
+	process.exit();
 }

@@ -1,3 +1,4 @@
+import { DatabaseUnavailable } from "../db/engine";
 import type { Context } from "./context";
 import { Problem } from "./problem";
 
@@ -65,6 +66,8 @@ class Batcher<Item, Result> {
 				else resolve(outcome);
 			});
 		} catch (error) {
+			// In an outage, those still waiting would each sit out a time limit before hearing the same.
+			if (error instanceof DatabaseUnavailable) calls.push(...this.#waiting.splice(0));
 			calls.forEach(({ reject }) => reject(error));
 		}
 		this.#running--;

@@ -5,6 +5,8 @@ import { Signals } from "./signals";
 
 const CHANNEL = "guest_pass";
 const RECONNECT_MS = 500;
+// A connection that only listens would never find out that its link has gone silent.
+const HEARTBEAT_MS = 2000;
 // A notification holds under 8,000 bytes, and a topic is at most an id.
 const TOPICS_PER_NOTIFICATION = 200;
 const GATHER_MS = 10;
@@ -20,36 +22,32 @@ interface Relay {
  */
 export function relaySignals(config: pg.ClientConfig): Relay {
 	const instance = randomUUID();
-	const closing = new AbortController();
 	const unsent = new Set<string>();
-	let listener: pg.Client | undefined;
-	let sending: Promise<void> | undefined;
+	let closing = false;
+	let endPause = (): void => {};
 
-	async function sendAll(through: pg.Client): Promise<void> {
-		while (unsent.size > 0) {
-			const topics = [...unsent].slice(0, TOPICS_PER_NOTIFICATION);
-			topics.forEach((topic) => unsent.delete(topic));
-			await through.query("select pg_notify($1, $2)", [CHANNEL, [instance, ...topics].join(" ")]);
-			await sleep(GATHER_MS);
-		}
-	}
-
-	function send(topics: readonly string[]): void {
+	const signals = new Signals((topics) => {
 		topics.forEach((topic) => unsent.add(topic));
-		if (!listener) return;
-		// Without the signal, a held request ends within seconds and its successor sees the change.
-		sending ??= sendAll(listener)
-			.catch(() => {})
-			.finally(() => (sending = undefined));
+		endPause();
+	});
+
+	function pause(ms: number): Promise<void> {
+		return new Promise((resolve) => {
+			const timer = setTimeout(resolve, ms);
+			endPause = () => resolve(clearTimeout(timer));
+		});
 	}
 
-	const signals = new Signals(send);
+	async function sendSome(client: pg.Client): Promise<void> {
+		const topics = [...unsent].slice(0, TOPICS_PER_NOTIFICATION);
+		topics.forEach((topic) => unsent.delete(topic));
+		await client.query("select pg_notify($1, $2)", [CHANNEL, [instance, ...topics].join(" ")]);
+		await sleep(GATHER_MS);
+	}
 
-	async function listenUntilLost(): Promise<void> {
-		const client = new pg.Client(config);
-		const lost = new Promise<void>((resolve) =>
-			client.on("error", () => resolve()).on("end", resolve),
-		);
+	async function relayUntilLost(): Promise<void> {
+		// After an error the next query fails, which ends the loop below.
+		const client = new pg.Client(config).on("error", () => endPause());
 		client.on("notification", ({ payload = "" }) => {
 			const [sender, ...topics] = payload.split(" ");
 			if (sender !== instance) signals.wake(topics);
@@ -57,31 +55,32 @@ export function relaySignals(config: pg.ClientConfig): Relay {
 		try {
 			await client.connect();
 			await client.query(`listen ${CHANNEL}`);
-			listener = client;
 			// Whatever was signalled while we were away is lost, so everyone looks again.
 			signals.wake();
-			send([]);
-			await Promise.race([lost, closed]);
-			await sending;
+			for (;;) {
+				while (unsent.size > 0) await sendSome(client);
+				if (closing) return;
+				await pause(HEARTBEAT_MS);
+				if (unsent.size === 0 && !closing) await client.query("select 1");
+			}
 		} finally {
-			listener = undefined;
-			await client.end();
+			// On a silent link, the goodbye would never be answered.
+			void client.end();
 		}
 	}
 
-	const closed = new Promise((resolve) => closing.signal.addEventListener("abort", resolve));
 	const running = (async () => {
-		while (!closing.signal.aborted) {
+		while (!closing) {
 			// Requests report an outage; here there is only waiting for its end.
-			await listenUntilLost().catch(() => {});
-			await sleep(RECONNECT_MS, null, { signal: closing.signal }).catch(() => {});
+			await relayUntilLost().catch(() => sleep(RECONNECT_MS));
 		}
 	})();
 
 	return {
 		signals,
 		close() {
-			closing.abort();
+			closing = true;
+			endPause();
 			return running;
 		},
 	};

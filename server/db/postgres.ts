@@ -14,7 +14,8 @@ const DEADLOCK = "40P01";
 const TIME_LIMITS = `
 	set idle_in_transaction_session_timeout = '5s';
 	set lock_timeout = '6s';
-	set statement_timeout = '7s'`;
+	set statement_timeout = '7s';
+	set tcp_keepalives_idle = 60`;
 const ANSWER_TIMEOUT_MS = 8000;
 const CONNECT_TIMEOUT_MS = 6000;
 
