@@ -56,9 +56,10 @@ program
 
 program
 	.command("restore")
-	.description("load a backup into an empty database, of either engine")
+	.description("load a backup into an empty database, of either engine, and sign everyone out")
 	.argument("<file>", "a file that backup wrote")
-	.action(async (file) => (await import("./restore")).restore(file));
+	.option("--keep-sign-ins", "keep sign-ins and links; only for a backup of a stopped service")
+	.action(async (file, { keepSignIns }) => (await import("./restore")).restore(file, keepSignIns));
 
 try {
 	await program.parseAsync();

@@ -36,6 +36,13 @@ async function insert(tx: Sql, { table, columns, rows }: Batch): Promise<void> {
 	await sql`insert into ${sql.id(table)} (${names}) values ${values}`.execute(tx);
 }
 
+// The backup may predate their revocation. Signing out also makes a phone drop its saved passes,
+// whose versions may be higher than the restored ones and would otherwise win.
+async function endSignIns(tx: Sql): Promise<void> {
+	await tx.deleteFrom("tokens").execute();
+	await tx.deleteFrom("passwordLinks").execute();
+}
+
 /**
  * Loads a checked backup into the schema that it was made from, and then migrates. It is all one
  * transaction, so a failure leaves the database as it was.
@@ -44,7 +51,7 @@ export function loadBackup(
 	engine: Engine,
 	path: string,
 	header: Header,
-	onProgress?: Progress,
+	{ keepSignIns, onProgress }: { keepSignIns?: boolean; onProgress?: Progress } = {},
 ): Promise<void> {
 	return engine.maintenance.transaction().execute(async (tx) => {
 		await prepareEmptySchema(engine, tx, header.schemaVersion);
@@ -55,5 +62,6 @@ export function loadBackup(
 			onProgress?.(done, header.rowCount);
 		}
 		await migrate(engine, tx);
+		if (!keepSignIns) await endSignIns(tx);
 	});
 }

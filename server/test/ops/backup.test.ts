@@ -6,7 +6,7 @@ import { describe, expect, test } from "vitest";
 import { createClient } from "../client";
 import { POSTGRES_URL } from "../databases";
 import { type Env, newSite, refusal, run, scratchFolder, serve, succeed } from "./command";
-import { communityAdd, databaseOf, everyRow, PASSWORD, populate, query } from "./site";
+import { acceptLink, communityAdd, databaseOf, everyRow, PASSWORD, populate, query } from "./site";
 
 // Written by the first release. Every later one must load it, so it is never made again.
 const FIRST_BACKUP = join(import.meta.dirname, "schema-1.backup");
@@ -35,7 +35,7 @@ async function fillEveryTable(env: Env) {
 	const never = "'9999-01-01T00:00:00.000Z'";
 	for (const statement of [
 		`insert into counters select "residentId", id, 1, ${never} from passes`,
-		`insert into outbox select id, 'text', id, 0, null, ${never} from passes limit 1`,
+		`insert into outbox (id, kind, "subjectId", attempts, "firstTriedAt", "dueAt") select id, 'text', id, 0, null, ${never} from passes limit 1`,
 		`insert into entries (id, "communityId", "passId", "staffId", "idempotencyKey", "requestHash", "createdAt") select id, "communityId", id, "residentId", null, null, "createdAt" from passes limit 1`,
 	]) {
 		await query(env, statement);
@@ -59,7 +59,7 @@ describe("backup and restore", () => {
 		const resident = await fillEveryTable(source);
 		const file = join(scratchFolder(), "copy.backup");
 		await succeed(["backup", file], source);
-		await succeed(["restore", file], target);
+		await succeed(["restore", "--keep-sign-ins", file], target);
 
 		const rows = await everyRow(source);
 		expect(Object.keys(rows).filter((table) => rows[table].length === 0)).toEqual([]);
@@ -67,6 +67,35 @@ describe("backup and restore", () => {
 		const { url } = await serve(target);
 		expect(await resident.at(url).get("/passes?upcoming=true")).toHaveLength(260);
 		await createClient(url).post("/auth/login", { email: "ana@example.com", password: PASSWORD });
+	});
+
+	test("bring back no sign-in and no link, so phones drop their newer passes", async () => {
+		const [source, target] = [await newSite(), await newSite()];
+		const before = await serve(source);
+		const { office, resident, pass, types } = await populate(source, before.url);
+		const credentials = { email: "ana@example.com", password: PASSWORD };
+		const { refreshToken } = await createClient(before.url).post("/auth/login", credentials);
+		const person = { displayName: "Mei", email: "mei@example.com", unit: "7" };
+		const { link } = await office.at(before.url).post("/staff/residents", person);
+		const request = pass("Harbor Roofing", { passTypeId: types.contractor.id });
+		const pending = await resident.at(before.url).post("/passes", request);
+		const file = join(scratchFolder(), "copy.backup");
+		await succeed(["backup", file], source);
+
+		await createClient(before.url).post("/auth/logout", { refreshToken });
+		await acceptLink(before.url, link);
+		await office.at(before.url).post(`/staff/passes/${pending.id}/approve`);
+		expect(await succeed(["restore", file], target)).toContain("Everyone must sign in again");
+
+		const { url } = await serve(target);
+		const anyone = createClient(url);
+		expect((await anyone.send("POST", "/auth/refresh", { refreshToken })).status).toBe(401);
+		await expect(acceptLink(url, link)).rejects.toThrow("gave 410");
+		expect((await resident.at(url).send("GET", "/passes?upcoming=true")).status).toBe(401);
+		expect((await office.at(url).send("GET", "/staff/passes")).status).toBe(401);
+		const { accessToken } = await anyone.post("/auth/login", credentials);
+		const signedInAgain = createClient(url, async () => accessToken);
+		expect(await signedInAgain.get("/passes?upcoming=true")).toEqual([pending]);
 	});
 
 	test("copy one moment while passes are being sent", async () => {
