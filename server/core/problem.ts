@@ -1,4 +1,10 @@
-import { checkFields, type FieldError, type Pass, type ProblemCode } from "@guest-pass/rules";
+import {
+	type Checked,
+	checkFields,
+	type FieldError,
+	type Pass,
+	type ProblemCode,
+} from "@guest-pass/rules";
 import type * as z from "zod";
 
 interface Particulars {
@@ -34,11 +40,14 @@ export function unauthorized(): Problem {
 }
 
 /** Gives the checked value, or throws a 422 that names each faulty field. */
+export function checkedValue<Value>(checked: Checked<Value>): Value {
+	if (!checked.ok) throw invalid(checked.errors);
+	return checked.value;
+}
+
 export function parseFields<Schema extends z.ZodType>(
 	schema: Schema,
 	input: unknown,
 ): z.output<Schema> {
-	const checked = checkFields(schema, input);
-	if (!checked.ok) throw invalid(checked.errors);
-	return checked.value;
+	return checkedValue(checkFields(schema, input));
 }

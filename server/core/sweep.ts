@@ -9,6 +9,7 @@ const EXPIRING = [
 	["tokens", "accessHash"],
 	["passwordLinks", "tokenHash"],
 	["knownAddresses", "accountId"],
+	["knownDevices", "tokenHash"],
 	["counters", "subject"],
 ] as const;
 

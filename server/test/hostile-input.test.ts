@@ -1,5 +1,5 @@
 import fc from "fast-check";
-import { expect, test } from "vitest";
+import { expect, onTestFinished, test, vi } from "vitest";
 import { openRouteTable } from "./route-table";
 
 const hostileText = fc.oneof(
@@ -35,6 +35,33 @@ const hostileValue = fc.oneof(
 	fc.constantFrom("\ud800", 2 ** 53, -0.5, null, [], { length: 1e9 }),
 	fc.jsonValue({ maxDepth: 2 }),
 );
+
+const QUERY_FIELDS = [
+	"q",
+	"code",
+	"after",
+	"limit",
+	"status",
+	"token",
+	"next",
+	"lang",
+	"done",
+	"decided",
+];
+const FORM_FIELDS = [
+	"email",
+	"password",
+	"token",
+	"reason",
+	"key",
+	"displayName",
+	"unit",
+	"label",
+	"timezone",
+	"maxPassDays",
+	"securityPhone",
+	"next",
+];
 
 function fieldsOf(schema) {
 	return Object.keys((schema?.unwrap?.().unwrap?.() ?? schema)?.shape ?? {});
@@ -101,36 +128,10 @@ test("malformed and hostile values get no 500 from any JSON route", async () => 
 test("malformed and hostile values get no 500 from any page", async () => {
 	const { pages, browserOf, community } = await openRouteTable();
 	const [nobody, office] = [await browserOf(), await browserOf(community.officeEmail)];
-	const queryFields = [
-		"q",
-		"code",
-		"after",
-		"limit",
-		"status",
-		"token",
-		"next",
-		"lang",
-		"done",
-		"decided",
-	];
-	const formFields = [
-		"email",
-		"password",
-		"token",
-		"reason",
-		"key",
-		"displayName",
-		"unit",
-		"label",
-		"timezone",
-		"maxPassDays",
-		"securityPhone",
-		"next",
-	];
 	const anyRequest = fc.record({
 		param: fc.option(hostileText, { freq: 2 }),
-		query: someOf(queryFields, hostileText),
-		fields: someOf(formFields, hostileText),
+		query: someOf(QUERY_FIELDS, hostileText),
+		fields: someOf(FORM_FIELDS, hostileText),
 	});
 
 	for (const { name, method, url, path, body, access } of pages) {
@@ -149,4 +150,44 @@ test("malformed and hostile values get no 500 from any page", async () => {
 			{ seed: 17, numRuns: 30 },
 		);
 	}
+});
+
+test("no route or page normalises a long run of accents, which takes quadratic time", async () => {
+	const { routes, pages, browserOf, community, anyone, resident, gate, office } =
+		await openRouteTable();
+	const browser = await browserOf(community.officeEmail);
+	const accents = `a${"\u0301\u0316".repeat(1200)}`;
+	const normalize = vi.spyOn(String.prototype, "normalize");
+	onTestFinished(() => normalize.mockRestore());
+	const faults: string[] = [];
+
+	async function check(where: string, answer: Promise<{ status: number }>) {
+		const { status } = await answer;
+		if (status >= 500) faults.push(`${where}: ${status}`);
+		if (normalize.mock.contexts.some((text) => /\p{M}{2000}/u.test(text))) faults.push(where);
+		normalize.mockClear();
+	}
+
+	for (const { name, method, path, body, access, schema } of [...routes, ...pages]) {
+		const isPage = !schema?.summary;
+		// Signing out would leave the pages after it untried.
+		if (/sign-out/.test(path)) continue;
+		const caller = isPage ? browser : { anyone, resident, gate, office }[access];
+		for (const field of isPage ? QUERY_FIELDS : fieldsOf(schema.querystring)) {
+			const query = new URLSearchParams({ [field]: accents });
+			if (!body) await check(`${name} ?${field}`, caller.send(method, `${path}?${query}`));
+		}
+		if (!body) continue;
+		for (const field of isPage ? FORM_FIELDS : fieldsOf(schema.body)) {
+			const value =
+				field === "guests"
+					? [{ guestName: accents }, { guestName: "Bo", guestMobile: accents }]
+					: accents;
+			await check(`${name} ${field}`, caller.send(method, path, { ...body, [field]: value }));
+		}
+	}
+	const roster = `Name,Email,Unit,${accents}\n${Array(4).fill(accents)}`;
+	const csv = { "content-type": "text/csv" };
+	await check("a roster", office.send("POST", "/staff/residents/import", roster, csv));
+	expect(faults).toEqual([]);
 });

@@ -4,7 +4,7 @@ import { join } from "node:path";
 import { describe, expect, test } from "vitest";
 import { POSTGRES_URL } from "../databases";
 import { newSite, refusal, run, scratchFolder, serve } from "./command";
-import { populate, query } from "./site";
+import { PASSWORD, populate, query } from "./site";
 
 // The disk is a small tmpfs that only the process under test has mounted, which takes Linux.
 const OWN_MOUNTS = ["unshare", "--map-root-user", "--mount"];
@@ -19,8 +19,23 @@ describe.runIf(canMount && !POSTGRES_URL)("a full disk", () => {
 	test("refuses a pass, keeps the rest, and serves again once there is room", async () => {
 		const seed = await newSite();
 		const first = await serve(seed);
-		const { resident, pass } = await populate(seed, first.url);
+		const { office, resident, pass } = await populate(seed, first.url);
+		const signedIn = await fetch(`${first.url}/office/sign-in`, {
+			method: "POST",
+			body: new URLSearchParams({ email: "office@example.com", password: PASSWORD }),
+			redirect: "manual",
+		});
+		const cookie = signedIn.headers
+			.getSetCookie()
+			.map((line) => line.split(";")[0])
+			.join("; ");
 		await first.stop();
+		// The browser's session is now due for renewal, which is a write.
+		const soon = new Date(Date.now() + 3_600_000).toISOString();
+		await query(
+			seed,
+			`update tokens set "accessExpiresAt" = '${soon}', "expiresAt" = '${soon}' where "refreshHash" is null`,
+		);
 
 		const disk = scratchFolder();
 		const wrapper = onSmallDisk(disk, "8m", 'cp "$SEED"/* "$0"');
@@ -36,6 +51,17 @@ describe.runIf(canMount && !POSTGRES_URL)("a full disk", () => {
 		expect(refused).toMatchObject({ status: 507, body: { code: "storage_full" } });
 		expect(await client.get("/passes?upcoming=true")).toEqual(made);
 		expect(await client.get("/guests")).toHaveLength(1);
+		const page = (path: string) =>
+			fetch(server.url + path, { headers: { cookie }, redirect: "manual" });
+		for (const path of [`/gate?code=${made[0].code}`, "/office/passes"]) {
+			const answer = await page(path);
+			expect([answer.status, await answer.text()]).toEqual([
+				200,
+				expect.stringContaining("Before"),
+			]);
+		}
+		const missed = await office.at(server.url).send("GET", "/staff/codes/ABCDEFGH");
+		expect(missed.status).toBe(404);
 
 		rmSync(ballast);
 		made.push(await client.post("/passes", ...retried));
