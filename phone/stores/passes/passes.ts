@@ -1,4 +1,4 @@
-import { type CalendarDate, statusOn } from "@guest-pass/rules";
+import { type CalendarDate, isUpcoming, statusOn } from "@guest-pass/rules";
 import * as z from "zod";
 import { shallow } from "zustand/shallow";
 import { unlessNotFound } from "@/api/missing";
@@ -8,7 +8,7 @@ import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
 import { useDay } from "@/stores/session/day";
 import { groupBy } from "./grouping";
 import { currentNews } from "./notices";
-import { isExpected } from "./schedule";
+import { bySoonestStart, isExpected } from "./schedule";
 
 const schema = z.object({
 	passes: passesReply,
@@ -64,6 +64,10 @@ function forgetPasses(isGone: (pass: Pass) => boolean): void {
 
 export function usePass(id: string): Pass | undefined {
 	return usePassStore(({ passes }) => passes.find((pass) => pass.id === id));
+}
+
+export function upcomingPasses(passes: readonly Pass[], today: CalendarDate): Pass[] {
+	return passes.filter((pass) => isUpcoming(pass, today)).sort(bySoonestStart);
 }
 
 /** Once a request's dates have passed, only the server knows whether the office answered in time. */

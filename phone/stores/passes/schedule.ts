@@ -16,7 +16,9 @@ export function isExpected(pass: Pass, today: CalendarDate, listedIds: readonly 
 	return pass.endDate >= today && pass.endedAs === null && listedIds.includes(pass.id);
 }
 
-const bySoonestStart = ascendingBy<Pass>((pass) => pass.startDate + pass.createdAt + pass.id);
+export const bySoonestStart = ascendingBy<Pass>(
+	(pass) => pass.startDate + pass.createdAt + pass.id,
+);
 
 /** By the day on which they are next expected, and within a day by start date. */
 export function upcomingVisits(

@@ -1,19 +1,13 @@
-import { applySystemUi } from "@/device/system-ui";
 import { startFollowingUp } from "@/stores/actions/follow-up";
-import { syncAccount } from "@/stores/session/account";
+import { refreshAccount } from "@/stores/session/account";
 import { updateDay, useDay } from "@/stores/session/day";
 import { startSync, stopSync } from "./sync-loop";
 import { announcePassChanges } from "./announcements";
-import { currentLocale, usePreferences } from "@/stores/session/preferences";
 import { useAppState, watchAppState } from "@/stores/session/app-state";
 import "./saved-stores";
 import { resume, useSignIn } from "@/stores/session/sign-in";
 
 const CLOCK_TICK_MS = 1000;
-
-function applyPreferences(): void {
-	applySystemUi(usePreferences.getState().theme, currentLocale());
-}
 
 type Stop = () => void;
 
@@ -28,12 +22,11 @@ function keepTime(): Stop {
 }
 
 function followServer(): Stop {
-	const resync = (): void => void syncAccount().catch(() => {});
+	const resync = (): void => void refreshAccount().catch(() => {});
 	startSync();
 	return stopAll(
 		stopSync,
 		useDay.subscribe((day, before) => day.today !== before.today && resync()),
-		usePreferences.subscribe((now, before) => now.locale !== before.locale && resync()),
 	);
 }
 
@@ -54,10 +47,8 @@ export function launch(): Stop {
 	const phase = (): string => useSignIn.getState().phase;
 	const online = (): boolean => useAppState.getState().online;
 
-	applyPreferences();
 	const stop = stopAll(
 		watchAppState(),
-		usePreferences.subscribe(applyPreferences),
 		runWhile(() => phase() === "in", keepTime),
 		runWhile(() => phase() === "in", announcePassChanges),
 		runWhile(() => phase() === "in" && online(), followServer),

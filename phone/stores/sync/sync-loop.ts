@@ -1,11 +1,13 @@
+import type { ProblemCode } from "@guest-pass/rules";
 import * as z from "zod";
 import { create } from "zustand";
 import { fetchHomeList, type HomeList } from "@/api/passes";
+import { toProblem } from "@/api/problem";
 import { followUpActions } from "@/stores/actions/follow-up";
 import { refreshGuests } from "@/stores/guests/guests";
 import { keepHomeList } from "@/stores/passes/passes";
 import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
-import { serverNow, syncAccount } from "@/stores/session/account";
+import { serverNow, refreshAccount } from "@/stores/session/account";
 import { useAppState } from "@/stores/session/app-state";
 
 const BACKOFF_MS = { first: 500, longest: 15_000 };
@@ -26,6 +28,8 @@ export const useSyncStatus = erasedOnSignOut(
 	create(() => ({
 		/** The server has been asked since launch, and has answered or failed to. */
 		tried: false,
+		/** Why the last round came to nothing. */
+		failure: null as ProblemCode | null,
 		unreachable: false,
 		refreshing: false,
 	})),
@@ -77,7 +81,7 @@ async function syncOnce(last: Round | null, signal: AbortSignal): Promise<Round>
 	const round = stamp(await fetchHomeList(last?.list ?? null, signal));
 	await Promise.all([
 		keepHomeList(round.list.passes),
-		round.accountStamp !== last?.accountStamp && syncAccount(),
+		round.accountStamp !== last?.accountStamp && refreshAccount(),
 		round.guestsStamp !== last?.guestsStamp && refreshGuests(),
 	]);
 	if (round.list !== last?.list) followUpActions();
@@ -91,10 +95,16 @@ async function keepInSync(signal: AbortSignal): Promise<void> {
 	while (!signal.aborted) {
 		const last: Round | null = round;
 		const askedAtMs = Date.now();
-		round = await syncOnce(last, signal).catch(() => null);
+		let failure: ProblemCode | null = null;
+		try {
+			round = await syncOnce(last, signal);
+		} catch (error) {
+			round = null;
+			failure = toProblem(error).code;
+		}
 		if (signal.aborted) return;
 
-		useSyncStatus.setState({ tried: true, unreachable: !round, refreshing: false });
+		useSyncStatus.setState({ tried: true, failure, unreachable: !round, refreshing: false });
 		if (!round) {
 			await pause(backoffMs(failures++), signal);
 			continue;
@@ -130,5 +140,5 @@ export function refreshNow(): void {
 /** False while the phone is offline or the server is not answering. */
 export function useConnected(): boolean {
 	const online = useAppState((app) => app.online);
-	return useSyncStatus((sync) => !sync.unreachable) && online;
+	return useSyncStatus((sync) => sync.failure === null) && online;
 }
