@@ -4,9 +4,11 @@ import { sweep } from "../core/sweep";
 import type { MessageKind } from "../db/tables";
 import { Courier } from "../messages/courier";
 import type { Delivery } from "../messages/delivery";
-import { sweepPauses } from "../messages/pauses";
+import { erasureMailDelivery } from "../notifications/erasure-mail";
 import { textDelivery } from "../notifications/guest-text";
 import { linkMailDelivery } from "../notifications/link-mail";
+import { officeMailDelivery } from "../notifications/office-mail";
+import { residentMailDelivery } from "../notifications/resident-mail";
 import { expirePasses } from "../passes/expiry";
 
 // Each community has its own midnight, and a run that fails is soon made up for.
@@ -16,6 +18,9 @@ const DELIVERIES: Delivery<MessageKind>[] = [
 	textDelivery,
 	linkMailDelivery("link"),
 	linkMailDelivery("invitation"),
+	residentMailDelivery,
+	officeMailDelivery,
+	erasureMailDelivery,
 ];
 
 async function keepHouse(context: Context): Promise<void> {
@@ -23,7 +28,6 @@ async function keepHouse(context: Context): Promise<void> {
 		const expired = await expirePasses(context);
 		if (expired > 0) context.log.info({ expired }, "passes expired");
 		await sweep(context);
-		await sweepPauses(context);
 	} catch (err) {
 		context.log.error({ err }, "expiry failed, and will run again");
 	}

@@ -143,7 +143,6 @@ export class Courier<Kind extends MessageKind> {
 			const stillQueued = await (outcome === "late" ? markLate : remove)(tx.sql, message.id);
 			if (stillQueued) await delivery.record?.(context, tx, message, outcome);
 		});
-		if (outcome !== "late") await delivery.afterRemoval?.(context);
 	}
 
 	#report(err: unknown, message?: OutboxRow<Kind>): void {

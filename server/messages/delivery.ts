@@ -27,7 +27,6 @@ export interface Delivery<Kind extends MessageKind> {
 		message: OutboxRow<Kind>,
 		outcome: Outcome,
 	): Promise<void>;
-	afterRemoval?(context: Context): Promise<void>;
 }
 
 /** The receiver has asked for no further try until this long has passed. */

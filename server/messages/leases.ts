@@ -25,7 +25,7 @@ export function claim<Kind extends MessageKind>(
 		.where("kind", "=", kind)
 		.where("dueAt", "<=", now)
 		.where((eb) => eb("leasedUntil", "is", null).or("leasedUntil", "<=", now))
-		.$if(except.length > 0, (query) => query.where("id", "not in", except))
+		.where("id", "not in", except)
 		.orderBy("dueAt")
 		.limit(count)
 		.forUpdate()

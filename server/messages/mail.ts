@@ -2,9 +2,13 @@ import type { CalendarDate } from "@guest-pass/rules";
 import type { Context } from "../core/context";
 import type { Transaction } from "../db/database";
 import type { AccountRow, PassNews, PassRow } from "../db/tables";
-import { addToOutbox } from "./outbox";
+import { addToOutbox, type NewMessage } from "./outbox";
 
-type Pass = Pick<PassRow, "id" | "residentId"> & { partyId?: string | null };
+type Pass = Pick<PassRow, "id" | "residentId" | "partyId">;
+
+export function mailSwitchFor(topic: PassNews): "mailArrivals" | "mailUpdates" {
+	return topic === "arrived" ? "mailArrivals" : "mailUpdates";
+}
 
 /** Tells the residents of these passes. Several passes of one party make one mail. */
 export async function mailResident(
@@ -13,14 +17,22 @@ export async function mailResident(
 	topic: PassNews,
 	passes: Pass[],
 ): Promise<void> {
-	if (!context.channels.mail) return;
-	const groups = new Map<string, { subjectId: string; partyId: string | null }>();
-	for (const { id, partyId = null } of passes) {
+	if (!context.channels.mail || passes.length === 0) return;
+	const willing = await tx.sql
+		.selectFrom("accounts")
+		.select("id")
+		.where("id", "in", [...new Set(passes.map(({ residentId }) => residentId))])
+		.where(mailSwitchFor(topic), "=", true)
+		.execute();
+	const willingIds = new Set(willing.map(({ id }) => id));
+
+	const messages = new Map<string, NewMessage<"news">>();
+	for (const { id, residentId, partyId } of passes) {
+		if (!willingIds.has(residentId)) continue;
 		const key = partyId ?? id;
-		groups.set(key, { subjectId: id, partyId: groups.has(key) ? partyId : null });
+		messages.set(key, { topic, subjectId: id, partyId: messages.has(key) ? partyId : null });
 	}
-	const messages = [...groups.values()].map((group) => ({ topic, ...group }));
-	await addToOutbox(tx, "news", messages, context.clock());
+	await addToOutbox(tx, "news", [...messages.values()], context.clock());
 }
 
 /** Tells the resident of a guest's first entry of the day. Takes the pass as it was before the entry. */
@@ -47,6 +59,7 @@ export async function mailOffice(
 		.where("realm", "=", "staff")
 		.where("role", "=", "office")
 		.where("status", "=", "active")
+		.where("mailRequests", "=", true)
 		.execute();
 	const messages = members.map(({ id }) => ({ topic: "requests" as const, subjectId: id }));
 	await addToOutbox(tx, "office", messages, context.clock());

@@ -39,23 +39,3 @@ export async function addToOutbox<Kind extends MessageKind>(
 	await tx.sql.insertInto("outbox").values(rows).execute();
 	tx.signal(outboxSignal(kind));
 }
-
-/** @deprecated Use `mailLink` or `mailInvitations`. */
-export async function enqueue(
-	tx: Transaction,
-	kind: "invitation" | "link",
-	ids: string[],
-	nowMs: number,
-): Promise<void> {
-	if (ids.length === 0) return;
-	const accounts = await tx.sql
-		.selectFrom("accounts")
-		.select(["id", "status"])
-		.where("id", "in", ids)
-		.execute();
-	const messages = accounts.map(({ id, status }) => ({
-		topic: status === "active" ? ("reset" as const) : ("invitation" as const),
-		subjectId: id,
-	}));
-	await addToOutbox(tx, kind, messages, nowMs);
-}

@@ -1,18 +1,34 @@
 import { instant } from "../core/clock";
-import type { Context } from "../core/context";
 import type { Sql } from "../db/engine";
 import type { MailPauseRow } from "../db/tables";
 
-/**
- * Begins a pause, or renews the same message's, and gives the pause that is then in force. The
- * mail may go if that one names it. Of two instances that ask at once, one waits for the other.
- */
-export async function takePause(
+type Request = Omit<MailPauseRow, "expiresAt">;
+
+/** When the pause that another message began ends, or null if none is in force. */
+export async function pausedUntil(
 	sql: Sql,
-	pause: MailPauseRow,
+	{ subjectId, topic, messageId }: Request,
 	nowMs: number,
-): Promise<MailPauseRow> {
-	const taken = await sql
+): Promise<number | null> {
+	const pause = await sql
+		.selectFrom("mailPauses")
+		.select("expiresAt")
+		.where((eb) => eb.and({ subjectId, topic }))
+		.where("messageId", "<>", messageId)
+		.where("expiresAt", ">", instant(nowMs))
+		.executeTakeFirst();
+	return pause ? Date.parse(pause.expiresAt) : null;
+}
+
+/** Begins a pause, or renews this message's own. False if another's is in force, on any instance. */
+export async function beginPause(
+	sql: Sql,
+	request: Request,
+	lengthMs: number,
+	nowMs: number,
+): Promise<boolean> {
+	const pause = { ...request, expiresAt: instant(nowMs + lengthMs) };
+	const begun = await sql
 		.insertInto("mailPauses")
 		.values(pause)
 		.onConflict((conflict) =>
@@ -26,19 +42,7 @@ export async function takePause(
 					]),
 				),
 		)
-		.returningAll()
+		.returning("messageId")
 		.executeTakeFirst();
-	return (
-		taken ??
-		sql
-			.selectFrom("mailPauses")
-			.selectAll()
-			.where("subjectId", "=", pause.subjectId)
-			.where("topic", "=", pause.topic)
-			.executeTakeFirstOrThrow()
-	);
-}
-
-export async function sweepPauses({ db, clock }: Context): Promise<void> {
-	await db.sql.deleteFrom("mailPauses").where("expiresAt", "<=", instant(clock())).execute();
+	return begun !== undefined;
 }

@@ -1,9 +1,16 @@
 import { Webhook } from "standardwebhooks";
-import type { Clock } from "../core/clock";
+import { type Clock, SECOND_MS } from "../core/clock";
 import { type Channel, type Text, Undeliverable } from "../core/context";
+import { TryLater } from "./delivery";
 
 function isPassing(status: number): boolean {
 	return status === 408 || status === 429 || status >= 500;
+}
+
+/** `Retry-After` is a number of seconds or a date. Anything else asks for no wait. */
+function requestedWaitMs(retryAfter: string, nowMs: number): number {
+	if (/^\d+$/.test(retryAfter)) return Number(retryAfter) * SECOND_MS;
+	return Math.max(Date.parse(retryAfter) - nowMs, 0) || 0;
 }
 
 /** Posts each text to the gate platform's texting channel, signed as Standard Webhooks. */
@@ -27,7 +34,8 @@ export function createTextChannel(url: string, secret: string, clock: Clock): Ch
 		});
 		await response.body?.cancel();
 		if (response.ok) return;
-		const Failure = isPassing(response.status) ? Error : Undeliverable;
-		throw new Failure(`The texting channel answered ${response.status}.`);
+		const cause = `The texting channel answered ${response.status}.`;
+		if (!isPassing(response.status)) throw new Undeliverable(cause);
+		throw new TryLater(cause, requestedWaitMs(response.headers.get("retry-after") ?? "", clock()));
 	};
 }

@@ -8,16 +8,14 @@ import { addToOutbox } from "./outbox";
 
 export const NOT_TEXTED: TextColumns = { textStatus: "none", textedAt: null, codeTexted: "no" };
 
-type Pass = PassRow & TextColumns;
-
 export interface PassUpdate {
 	/** Null for a new pass. */
-	before: Pass | null;
-	after: Pass;
+	before: PassRow | null;
+	after: PassRow;
 }
 
 interface Plan {
-	pass: Pass;
+	pass: PassRow;
 	/** The pass's columns, before any new text is counted in. */
 	columns: TextColumns;
 	topic: Topics["text"] | null;
@@ -29,15 +27,19 @@ function columnsOf({ textStatus, textedAt, codeTexted }: TextColumns): TextColum
 	return { textStatus, textedAt, codeTexted };
 }
 
-function wantsText(pass: Pass | null): boolean {
+function wantsText(pass: PassRow | null): boolean {
 	return pass?.status === "ready" && pass.textRequested && pass.guestMobile !== null;
 }
 
-function sameDays(one: Pass, other: Pass): boolean {
-	return one.startDate === other.startDate && one.endDate === other.endDate;
+function sameDays(one: PassRow, other: PassRow): boolean {
+	return (
+		one.startDate === other.startDate &&
+		one.endDate === other.endDate &&
+		one.weekdays === other.weekdays
+	);
 }
 
-function planText(pass: Pass, columns: TextColumns): Plan {
+function planText(pass: PassRow, columns: TextColumns): Plan {
 	const isRepeat = columns.codeTexted !== "no";
 	return { pass, columns, topic: isRepeat ? "passAgain" : "pass", withdraw: isRepeat };
 }
@@ -67,7 +69,7 @@ function planUpdate({ before, after: pass }: PassUpdate): Plan {
 	return { pass, columns, topic, withdraw: true };
 }
 
-function limitsFor({ id, residentId }: Pass): Usage[] {
+function limitsFor({ id, residentId }: PassRow): Usage[] {
 	return [
 		{ limit: "textsForResident", subject: residentId },
 		{ limit: "textsForPass", subject: id },
@@ -133,7 +135,7 @@ export function queueTexts(
 export async function queueTextAgain(
 	context: Context,
 	tx: Transaction,
-	pass: Pass,
+	pass: PassRow,
 ): Promise<TextColumns> {
 	throwAnyRefusal(await checkEach(tx.sql, limitsFor(pass), context.clock()));
 	const [columns] = await carryOut(context, tx, [planText(pass, columnsOf(pass))]);

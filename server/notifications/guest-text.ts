@@ -1,4 +1,4 @@
-import { guestText, statusOn } from "@guest-pass/rules";
+import { cancelledText, changedDaysText, guestText } from "@guest-pass/rules";
 import { HOUR_MS, instant, SECOND_MS } from "../core/clock";
 import { type Context, type Text, todayIn, Undeliverable } from "../core/context";
 import type { Transaction } from "../db/database";
@@ -6,9 +6,17 @@ import type { OutboxRow, TextColumns } from "../db/tables";
 import type { Delivery, Outcome } from "../messages/delivery";
 import { mailResident } from "../messages/mail";
 import { addToOutbox } from "../messages/outbox";
-import { guestLink, lockPass, savePass } from "../passes/store";
+import { lockPass, savePass } from "../passes/store";
+import { guestLink, withWeekdays } from "../passes/view";
 
 type Message = OutboxRow<"text">;
+
+const WORDING = {
+	pass: guestText,
+	passAgain: guestText,
+	daysChanged: changedDaysText,
+	cancelled: cancelledText,
+};
 
 async function compose({ db, clock, publicUrl }: Context, message: Message): Promise<Text | null> {
 	// Read through the message's own row, which goes in the transaction that replaces a number.
@@ -22,12 +30,14 @@ async function compose({ db, clock, publicUrl }: Context, message: Message): Pro
 		.select(["accounts.displayName as hostName", "accounts.locale"])
 		.where("outbox.id", "=", message.id)
 		.executeTakeFirst();
-	if (!pass) return null;
-	const { code, linkToken, guestMobile } = pass;
-	if (statusOn(pass, todayIn(pass, clock())) !== "ready" || !code || !linkToken || !guestMobile)
-		return null;
-	const body = guestText({ ...pass, code, link: guestLink(publicUrl, linkToken) }, pass.locale);
-	return { id: message.id, to: guestMobile, body };
+	if (!pass?.guestMobile || !pass.code || !pass.linkToken) return null;
+
+	const today = todayIn(pass, clock());
+	const status = message.topic === "cancelled" ? "cancelled" : "ready";
+	if (pass.status !== status || pass.endDate < today) return null;
+	const link = guestLink(publicUrl, pass.linkToken);
+	const parts = { ...withWeekdays(pass), code: pass.code, link, today };
+	return { id: message.id, to: pass.guestMobile, body: WORDING[message.topic](parts, pass.locale) };
 }
 
 async function record(

@@ -5,7 +5,7 @@ import { instant } from "../core/clock";
 import type { Context } from "../core/context";
 import type { OutboxRow } from "../db/tables";
 import type { Delivery } from "../messages/delivery";
-import { type Composed, mailDelivery } from "./mail-delivery";
+import { type Composed, mailDelivery, readAddressee } from "./mail-delivery";
 
 type Kind = "invitation" | "link";
 
@@ -15,11 +15,7 @@ function compose(context: Context, { topic, subjectId }: OutboxRow<Kind>): Promi
 	return context.db.transact(async (tx) => {
 		const account = await lockAccount(tx, subjectId);
 		if (account.status !== STATUS_FOR_TOPIC[topic]) return "dropped";
-		const community = await tx.sql
-			.selectFrom("communities")
-			.select("name")
-			.where("id", "=", account.communityId)
-			.executeTakeFirstOrThrow();
+		const { community } = await readAddressee(tx.sql, subjectId);
 		const link = await makeLink(context, tx, account);
 		const t = translator(account.locale);
 		const parts = { name: account.displayName, community: community.name, link };
