@@ -1,28 +1,47 @@
-import { type DateRange, type Locale, type PassStatus, statusOn } from "@guest-pass/rules";
+import {
+	type CalendarDate,
+	type Locale,
+	type PassStatus,
+	type Schedule,
+	statusOn,
+} from "@guest-pass/rules";
 import { type Context, todayIn } from "../core/context";
 import { notFound } from "../core/problem";
+import { guestLink, withWeekdays } from "./view";
 
 /** All that the holder of a pass's link may see. */
-export interface GuestsView extends DateRange {
+export interface GuestsView extends Schedule {
 	communityName: string;
+	directions: string | null;
+	hostName: string;
 	guestName: string;
+	multiDay: boolean;
 	status: PassStatus;
 	code: string | null;
-	today: string;
+	link: string;
+	version: number;
+	today: CalendarDate;
 	/** The host's language, which the text was in. */
 	locale: Locale;
 }
 
-export async function readByLink({ db, clock }: Context, linkToken: string): Promise<GuestsView> {
-	const { timezone, ...pass } = await db.sql
+export async function readByLink(
+	{ db, clock, publicUrl }: Context,
+	linkToken: string,
+): Promise<GuestsView> {
+	const { timezone, ...row } = await db.sql
 		.selectFrom("passes")
 		.innerJoin("communities", "communities.id", "passes.communityId")
 		.innerJoin("accounts", "accounts.id", "passes.residentId")
-		.select(["guestName", "startDate", "endDate", "passes.status", "code"])
-		.select(["communities.name as communityName", "timezone", "locale"])
+		.select(["guestName", "startDate", "endDate", "weekdays", "multiDay"])
+		.select(["passes.status", "code", "version"])
+		.select(["communities.name as communityName", "directions", "timezone"])
+		.select(["accounts.displayName as hostName", "locale"])
 		.where("linkToken", "=", linkToken)
 		.executeTakeFirstOrThrow(notFound);
+	const pass = withWeekdays(row);
 	const today = todayIn({ timezone }, clock());
 	const status = statusOn(pass, today);
-	return { ...pass, today, status, code: status === "ready" ? pass.code : null };
+	const code = status === "ready" ? pass.code : null;
+	return { ...pass, today, status, code, link: guestLink(publicUrl, linkToken) };
 }
