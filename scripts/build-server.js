@@ -34,6 +34,7 @@ export async function buildServer(folder) {
 		entryPoints: {
 			"guest-pass": "server/cli/main.ts",
 			"sqlite-purge": "server/db/sqlite-purge.js",
+			"workbook-worker": "server/residents/roster/workbook-worker.js",
 		},
 		outdir: folder,
 		bundle: true,

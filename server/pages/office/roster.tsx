@@ -2,97 +2,147 @@ import type { FastifyRequest } from "fastify";
 import type { VNode } from "preact";
 import type { Context } from "../../core/context";
 import { Problem } from "../../core/problem";
-import { importRoster, type RosterReport } from "../../residents/roster/import";
-import { MOST_BYTES, tooLarge } from "../../residents/roster/records";
-import { Form } from "../parts/form";
-import { Facts, Row } from "../parts/list";
+import {
+	type Columns,
+	guessColumns,
+	type Guess,
+	missingColumns,
+	unreadEmailColumns,
+} from "../../residents/roster/columns";
+import {
+	type Answers,
+	importRoster,
+	type Question,
+	type RosterReport,
+	skippedRows,
+} from "../../residents/roster/import";
+import { MOST_BYTES, tooLarge } from "../../residents/roster/limits";
+import { readRoster } from "../../residents/roster/read";
+import { readTable, type Table } from "../../residents/roster/table";
+import { Field, Form } from "../parts/form";
+import type { PageContext, Typed } from "../parts/page-context";
 import { Shell } from "../parts/shell";
 import type { Site } from "../staff/site";
+import { ColumnFields, columnsKey, readColumns, wordColumns } from "./roster-columns";
+import { Changes, counted, Counts, Skipped } from "./roster-report";
 
 const ROSTER = "/office/roster";
 const IMPORT = "/office/roster/import";
-const MOST_CHANGES_SHOWN = 100;
+const MOST_QUESTIONS = 100;
+const ANSWER = "answer:";
 
 // The previewed file comes back in a hidden field, so the server keeps nothing between the steps.
-const LIMITS = { parts: 1, fileSize: MOST_BYTES, fieldSize: Math.ceil(MOST_BYTES / 3) * 4 + 1 };
+const LIMITS = {
+	parts: MOST_QUESTIONS + 50,
+	files: 1,
+	fileSize: MOST_BYTES,
+	fieldSize: Math.ceil(MOST_BYTES / 3) * 4 + 1,
+};
+const LONGEST_CHOICE = 4000;
 
-async function readUpload(request: FastifyRequest): Promise<Buffer> {
-	try {
-		for await (const part of request.parts({ limits: LIMITS })) {
-			if (part.type === "file") return await part.toBuffer();
-			return Buffer.from(String(part.value), "base64");
-		}
-	} catch (error) {
-		if ((error as { statusCode?: number }).statusCode === 413) throw tooLarge();
-	}
-	throw new Problem(400, "bad_request");
+interface Upload extends Guess {
+	file: Buffer;
+	table: Table;
+	typed: Typed;
 }
 
-function counted(count: number, noun: string): string {
-	return `${count.toLocaleString("en")} ${noun}${count === 1 ? "" : "s"}`;
+async function readForm(request: FastifyRequest): Promise<Pick<Upload, "file" | "typed">> {
+	let file: Buffer | undefined;
+	const typed: Typed = {};
+	try {
+		for await (const part of request.parts({ limits: LIMITS })) {
+			if (part.type === "file") file = await part.toBuffer();
+			else if (part.fieldname === "file") file = Buffer.from(String(part.value), "base64");
+			else if (String(part.value).length > LONGEST_CHOICE) break;
+			else typed[part.fieldname] = String(part.value);
+		}
+	} catch (error) {
+		throw (error as { statusCode?: number }).statusCode === 413
+			? tooLarge()
+			: new Problem(400, "bad_request");
+	}
+	if (!file) throw new Problem(400, "bad_request");
+	return { file, typed };
+}
+
+async function readUpload(request: FastifyRequest): Promise<Upload> {
+	const { file, typed } = await readForm(request);
+	const table = await readTable(file);
+	if (typed.email1 === undefined) return { file, table, typed, ...guessColumns(table) };
+	const columns = readColumns(typed);
+	const missing = missingColumns(columns).join(" and ");
+	return {
+		file,
+		table,
+		typed,
+		columns,
+		doubt: missing ? `Each resident needs a column for the ${missing}.` : null,
+	};
+}
+
+function answersIn(typed: Typed): Answers {
+	const answers = Object.entries(typed).filter(([name]) => name.startsWith(ANSWER));
+	return Object.fromEntries(answers.map(([name, answer]) => [name.slice(ANSWER.length), answer]));
 }
 
 function viewUpload(): VNode {
 	return (
 		<Shell title="Import a roster" section="Residents">
 			<p>
-				Choose a CSV file with columns for name, email and unit. You'll see what would change before
-				anything is saved. An import never deactivates or reactivates anyone.
+				Choose an Excel workbook or a CSV file with columns for name, email and unit. You'll see
+				what would change before anything is saved. An import never deactivates or reactivates
+				anyone.
 			</p>
 			<Form action={ROSTER} submit="Preview" multipart>
 				<div class="field">
 					<label for="file">Roster file</label>
-					<input id="file" name="file" type="file" accept=".csv,.tsv,.txt,text/csv" />
+					<input id="file" name="file" type="file" accept=".xlsx,.csv,.tsv,.txt,text/csv" />
 				</div>
 			</Form>
 		</Shell>
 	);
 }
 
-function Tally({ added, updated, unchanged, errors }: RosterReport): VNode {
-	const counts = { New: added, Changed: updated, Unchanged: unchanged, Skipped: errors.length };
+function viewColumnChoice({ file, table, columns, doubt }: Upload): VNode {
 	return (
-		<dl class="tally">
-			{Object.entries(counts).map(([name, count]) => (
-				<div>
-					<dt>{name}</dt>
-					<dd>{count.toLocaleString("en")}</dd>
+		<Shell title="Choose the columns" section="Residents">
+			<p>{doubt} Choose the columns to read.</p>
+			<Form action={ROSTER} submit="Preview" hidden={{ file: file.toString("base64") }} multipart>
+				<ColumnFields table={table} columns={columns} />
+			</Form>
+		</Shell>
+	);
+}
+
+function SamePerson({ row, person, namesake }: Question): VNode {
+	return (
+		<Field
+			name={ANSWER + person.email}
+			label={`Row ${row}: is ${person.email} the same ${namesake.displayName} of unit ${namesake.unit} as ${namesake.email}?`}
+			choices={{
+				"": "Skip this row",
+				[namesake.id]: "The same person: change their email",
+				new: "Someone else: add an account",
+			}}
+		/>
+	);
+}
+
+function ColumnsRead({ table, columns }: { table: Table; columns: Columns }): VNode {
+	const unread = unreadEmailColumns(table, columns);
+	return (
+		<>
+			<p class="dim">{wordColumns(table, columns)}</p>
+			{unread.length > 0 && <p>Not read, though it holds emails: “{unread.join("”, “")}”.</p>}
+			<details>
+				<summary class="button">Change the columns</summary>
+				<div class="disclosed">
+					<ColumnFields table={table} columns={columns} />
+					<button class="button" formAction={ROSTER}>
+						Preview again
+					</button>
 				</div>
-			))}
-		</dl>
-	);
-}
-
-function Skipped({ errors }: RosterReport): VNode | null {
-	if (errors.length === 0) return null;
-	return (
-		<>
-			<h2>Skipped rows</h2>
-			<p class="dim">Correct these in your file and import it again. No one is invited twice.</p>
-			<ul class="error">
-				{errors.map(({ row, message }) => (
-					<li>{`Row ${row}: ${message}`}</li>
-				))}
-			</ul>
-		</>
-	);
-}
-
-function Changes({ changes }: RosterReport): VNode {
-	return (
-		<>
-			<h2>
-				{changes.length > MOST_CHANGES_SHOWN && `The first ${MOST_CHANGES_SHOWN} of `}
-				{counted(changes.length, "change")}
-			</h2>
-			<ul class="rows">
-				{changes.slice(0, MOST_CHANGES_SHOWN).map(({ person, before }) => (
-					<Row title={person.displayName}>
-						<Facts of={[`Unit ${person.unit}`, person.email]} />
-						<Facts of={before ? [`Was ${before.displayName}`, `Unit ${before.unit}`] : ["New"]} />
-					</Row>
-				))}
-			</ul>
+			</details>
 		</>
 	);
 }
@@ -105,51 +155,65 @@ export function rosterPages(site: Site, context: Context): void {
 			: "This server sends no mail, so copy each new resident's invitation from their page.";
 	}
 
-	site.page(ROSTER, viewUpload);
-
-	site.form(ROSTER, viewUpload, async ({ request, caller }) => {
-		const file = await readUpload(request);
-		const report = await importRoster(context, caller, file, { dryRun: true });
-		const hasChanges = report.changes.length > 0;
+	async function viewPreview({ caller }: PageContext, upload: Upload): Promise<VNode> {
+		const { file, table, columns, doubt } = upload;
+		if (doubt) return viewColumnChoice(upload);
+		const report = await importRoster(context, caller, await readRoster(table, columns), {
+			dryRun: true,
+		});
+		const { changes, questions } = report;
+		const asked = questions.slice(0, MOST_QUESTIONS);
+		const hasWork = changes.length + questions.length > 0;
+		const importLabel =
+			questions.length > 0 ? "Import" : `Import ${counted(changes.length, "resident")}`;
 		return (
 			<Shell title="Check the roster" section="Residents">
-				<Tally {...report} />
+				<Counts {...report} />
 				<p>
-					{hasChanges ? "Nothing is saved yet. " : "This file changes nothing. "}
+					{hasWork ? "Nothing is saved yet. " : "This file changes nothing. "}
 					{wordInvitations(report, "will go out")}
 				</p>
-				<p class="dim">Read from the columns {report.headings.join(", ")}.</p>
-				<div class="actions">
-					{hasChanges && (
-						<Form
-							action={IMPORT}
-							submit={`Import ${counted(report.changes.length, "resident")}`}
-							hidden={{ file: file.toString("base64") }}
-							multipart
-						/>
-					)}
-					<a class="link" href={ROSTER}>
-						Choose another file
-					</a>
-				</div>
-				<Skipped {...report} />
-				{hasChanges && <Changes {...report} />}
+				<Form
+					action={hasWork ? IMPORT : ROSTER}
+					submit={hasWork ? importLabel : "Check again"}
+					hidden={{ file: file.toString("base64"), previewed: columnsKey(columns) }}
+					multipart
+				>
+					<ColumnsRead table={table} columns={columns} />
+					{asked.map((question) => (
+						<SamePerson {...question} />
+					))}
+				</Form>
+				<a class="link" href={ROSTER}>
+					Choose another file
+				</a>
+				<Skipped rows={skippedRows({ ...report, questions: questions.slice(MOST_QUESTIONS) })} />
+				<Changes {...report} />
 			</Shell>
 		);
-	});
+	}
 
-	site.form(IMPORT, viewUpload, async ({ request, caller }) => {
-		const report = await importRoster(context, caller, await readUpload(request), {
+	site.page(ROSTER, viewUpload);
+
+	site.form(ROSTER, viewUpload, async (page) => viewPreview(page, await readUpload(page.request)));
+
+	site.form(IMPORT, viewUpload, async (page) => {
+		const upload = await readUpload(page.request);
+		const { table, columns, doubt, typed } = upload;
+		// Nothing is imported from columns whose result the office has not seen.
+		if (doubt || typed.previewed !== columnsKey(columns)) return viewPreview(page, upload);
+		const report = await importRoster(context, page.caller, await readRoster(table, columns), {
 			dryRun: false,
+			answers: answersIn(typed),
 		});
 		return (
 			<Shell title="Roster imported" section="Residents">
-				<Tally {...report} />
+				<Counts {...report} />
 				<p>{wordInvitations(report, "will now go out")}</p>
 				<a class="button" href="/office/residents">
 					See residents
 				</a>
-				<Skipped {...report} />
+				<Skipped rows={skippedRows(report)} />
 			</Shell>
 		);
 	});

@@ -1,75 +1,181 @@
-import { searchKey } from "@guest-pass/rules";
-import { unreadable } from "./records";
+import {
+	type Heading,
+	type HomeField,
+	missingHeadings,
+	type PersonField,
+	readHeading,
+} from "./headings";
+import { hasText, holdsEmail, type Table } from "./table";
 
-const WHOSE = "(primary|main|contact)?((resident|owner|homeowner|tenant|occupant|member)s?)?";
-const NUMBER = "(no|nr|num|number|id)?";
+/** A column's position, from 0, for each field that is read. */
+export type PersonColumns = Partial<Record<PersonField, number>>;
+export type HomeColumns = Partial<Record<Exclude<HomeField, "secondLine">, number>>;
 
-// Each field's headings, in small letters with nothing between the words. The surest come first.
-const HEADINGS = {
-	email: [
-		`${WHOSE}e?mail(address|addr|id)?1?`,
-		"(home|personal)email(address)?",
-		"correo(electronico)?",
-	],
-	fullName: [`${WHOSE}(full|display)name|nombrecompleto`, `${WHOSE}names?|nombres?`],
-	firstName: [`${WHOSE}(first|given|fore|f)(names?)?`],
-	lastName: [`${WHOSE}((last|sur|l)(name)?|familyname)|apellidos?`],
-	unit: [
-		`${WHOSE}(unit|apt|apartment|flat|suite|condo|unidad|departamento|depto){1,2}${NUMBER}`,
-		`(unit)?(lot|house|home|villa|lote|casa)(unit)?${NUMBER}`,
-		"(unit|property|street|home)?address(line)?1?|direccion",
-	],
-	building: [`(building|bldg|block|tower|edificio|torre|bloque)(name)?${NUMBER}`],
+export interface Columns {
+	home: HomeColumns;
+	/** A row can hold several residents of one home. */
+	people: PersonColumns[];
+}
+
+export interface Guess {
+	/** As far as they are certain. */
+	columns: Columns;
+	/** Why the office must choose, if it must. */
+	doubt: string | null;
+}
+
+type Candidate = Heading & { column: number };
+
+export function looksLikePhone(cell: string): boolean {
+	return /^\+?[\d\s().-]+$/.test(cell) && cell.replace(/\D/g, "").length >= 10;
+}
+
+/** What shows that a column does not hold what its heading suggests. */
+const MISFITS: Partial<Record<Heading["field"], (cell: string) => boolean>> = {
+	unit: looksLikePhone,
+	name: (cell) =>
+		/^(y|n|yes|no|si|sí|true|false|x|\d+)$/i.test(cell.trim()) || /^\S+@\S+$/.test(cell),
 };
-// "Owner" holds a name only where nothing surer does; beside one, it may hold yes or no.
-const PERSON = ["(resident|owner|homeowner|tenant|occupant|residente|propietario)s?"];
 
-/** The position of each field's column, where the file has one. */
-export type Columns = Record<keyof typeof HEADINGS, number | undefined>;
-
-function headingKey(cell: string): string {
-	return searchKey(cell)
-		.replace(/\(.{0,30}\)/g, "")
-		.replace(/[^\p{L}\d]/gu, "");
+function candidatesIn({ headings, rows }: Table): Candidate[] {
+	const all = headings.flatMap((heading, column) =>
+		readHeading(heading).map((meaning) => ({ ...meaning, column })),
+	);
+	if (rows.length === 0) return all;
+	return all.filter(({ field, column }) => {
+		const values = rows.map(({ cells }) => cells[column]?.slice(0, 200) ?? "").filter(hasText);
+		return 2 * values.filter(MISFITS[field] ?? (() => false)).length < values.length;
+	});
 }
 
-function matching(keys: string[], spellings: string[]): number[] {
-	for (const spelling of spellings) {
-		const pattern = new RegExp(`^(${spelling})$`);
-		const found = keys.flatMap((key, index) => (pattern.test(key) ? index : []));
-		if (found.length > 0) return found;
+class Guesser {
+	doubt: string | null = null;
+
+	constructor(private readonly table: Table) {}
+
+	quote({ column }: Candidate): string {
+		return `“${this.table.headings[column]}”`;
 	}
-	return [];
-}
 
-/** Reads a row as the header. Gives its columns, or else names the fields that it lacks. */
-export function readHeader(cells: string[]): Columns | string[] {
-	const keys = cells.map(headingKey);
-	const firstName = matching(keys, HEADINGS.firstName);
-	const lastName = matching(keys, HEADINGS.lastName);
-	const inTwoColumns = firstName.length > 0 && lastName.length > 0;
-	const found = {
-		fullName: inTwoColumns ? [] : matching(keys, [...HEADINGS.fullName, ...PERSON]),
-		firstName: inTwoColumns ? firstName : [],
-		lastName,
-		email: matching(keys, HEADINGS.email),
-		unit: matching(keys, HEADINGS.unit),
-		building: matching(keys, HEADINGS.building),
-	};
-	const needed = {
-		name: [...found.fullName, ...found.firstName],
-		email: found.email,
-		unit: found.unit,
-	};
-	const missing = Object.entries(needed).flatMap(([name, at]) => (at.length > 0 ? [] : name));
-	if (missing.length > 0) return missing;
+	surest(candidates: Candidate[], field: Heading["field"]): number | undefined {
+		const [best, next] = candidates
+			.filter((one) => one.field === field)
+			.sort((one, other) => one.rank - other.rank);
+		if (!best || best.rank !== next?.rank) return best?.column;
+		this.doubt ??= `The columns ${this.quote(best)} and ${this.quote(next)} could hold the same thing.`;
+		return undefined;
+	}
 
-	const rivals = Object.values(found).find((positions) => positions.length > 1);
-	if (rivals) {
-		const [one, other] = rivals.map((position) => cells[position]?.trim());
-		throw unreadable(
-			`The columns “${one}” and “${other}” could hold the same thing. Rename or remove the one that isn't meant.`,
+	/** Whether the units alone tell the homes apart, so that the street adds nothing. */
+	unitsSuffice({ building, unit, houseNumber, street }: HomeColumns): boolean {
+		const streets = new Map<string, string>();
+		return this.table.rows.every(({ cells }) => {
+			const text = (...columns: (number | undefined)[]): string =>
+				columns
+					.map((column) => cells[column ?? -1]?.trim().toLowerCase() ?? "")
+					.join(" ")
+					.trim();
+			const [home, address] = [text(building, unit), text(houseNumber, street)];
+			if (!address) return true;
+			if (!text(unit) || (streets.get(home) ?? address) !== address) return false;
+			return streets.set(home, address);
+		});
+	}
+
+	home(candidates: Candidate[]): HomeColumns {
+		const street = this.surest(candidates, "street");
+		const houseNumber = street === undefined ? undefined : this.surest(candidates, "houseNumber");
+		const others = candidates.filter(({ column }) => column !== houseNumber);
+		const [unit, building] = [this.surest(others, "unit"), this.surest(others, "building")];
+		const whole = { unit, building, houseNumber, street };
+		if (unit === undefined) return { ...whole, unit: this.surest(others, "secondLine") };
+		return this.unitsSuffice(whole) ? { unit, building } : whole;
+	}
+
+	/** A name goes with an email only where the headings leave no doubt that they are one person's. */
+	person(candidates: Candidate[], isFirst: boolean): PersonColumns | null {
+		const emails = candidates.filter(({ field }) => field === "email");
+		const names = candidates.filter(({ field }) => field === "name" || field === "firstName");
+		if (!names[0] || !emails[0]) return isFirst ? {} : null;
+
+		const named = [...new Set(names.map(({ who }) => who))];
+		const paired = named.filter((who) => emails.some((email) => email.who === who));
+		const [who] = paired.length > 0 ? paired : named;
+		const own = emails.filter((email) =>
+			paired.length > 0 ? email.who === who : !who || !email.who,
 		);
+		if ((paired.length || named.length) > 1 || own.length === 0 || who === "landlord") {
+			const involved = [...names, ...emails].slice(0, 6).map((candidate) => this.quote(candidate));
+			this.doubt ??= `The columns ${involved.join(", ")} don't show whose name and email to use.`;
+			return {};
+		}
+		const theirs = candidates.filter(
+			(one) => one.who === who || (one.field === "lastName" && !one.who),
+		);
+		return {
+			name: this.surest(theirs, "name"),
+			firstName: this.surest(theirs, "firstName"),
+			lastName: this.surest(theirs, "lastName"),
+			email: this.surest(own, "email"),
+		};
 	}
-	return Object.fromEntries(Object.entries(found).map(([field, [at]]) => [field, at])) as Columns;
+}
+
+/** What a choice of columns lacks before any row can be read with it. */
+export function missingColumns({ home, people }: Columns): string[] {
+	const isSet = (...columns: (number | undefined)[]): boolean =>
+		columns.some((column) => column !== undefined);
+	return Object.entries({
+		name: people.length > 0 && people.every(({ name, firstName }) => isSet(name, firstName)),
+		email: people.length > 0 && people.every(({ email }) => isSet(email)),
+		unit: isSet(home.unit, home.street),
+	}).flatMap(([need, met]) => (met ? [] : need));
+}
+
+function wordMissing({ headings }: Table, columns: Columns): string | null {
+	const unheaded = missingHeadings(headings);
+	if (unheaded.length > 0) {
+		const cause = headings.some((heading) => heading.includes("\ufffd"))
+			? "Some headings can't be read, since the file isn't saved as “CSV UTF-8”."
+			: "A roster needs a row with the headings Name, Email and Unit above the residents.";
+		return `No column is headed ${unheaded.join(" or ")}. ${cause}`;
+	}
+	const missing = missingColumns(columns);
+	return missing.length > 0
+		? `It isn't clear which columns hold the ${missing.join(" and ")}.`
+		: null;
+}
+
+export function guessColumns(table: Table): Guess {
+	const guesser = new Guesser(table);
+	const candidates = candidatesIn(table);
+	const places = [...new Set([1, ...candidates.map(({ place }) => place)])].sort();
+	const people = places.flatMap(
+		(place) =>
+			guesser.person(
+				candidates.filter((one) => one.place === place),
+				place === 1,
+			) ?? [],
+	);
+	const columns = { home: guesser.home(candidates), people };
+	return { columns, doubt: guesser.doubt ?? wordMissing(table, columns) };
+}
+
+/** "Owner Email 2", or "Column C" where it has no heading. */
+export function columnName({ headings }: Pick<Table, "headings">, column: number): string {
+	const letter = (index: number): string => String.fromCharCode(65 + (index % 26));
+	return (
+		headings[column] ||
+		`Column ${column < 26 ? "" : letter(Math.floor(column / 26) - 1)}${letter(column)}`
+	);
+}
+
+/** Names the columns that hold emails and are not read, so that no one is left out unawares. */
+export function unreadEmailColumns(table: Table, { people }: Columns): string[] {
+	return table.headings.flatMap((_, column) =>
+		people.every(({ email }) => email !== column) &&
+		table.rows.some(({ cells }) => holdsEmail(cells[column]))
+			? columnName(table, column)
+			: [],
+	);
 }

@@ -1,11 +1,12 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { newAccount, type Person, personSearchKey } from "../../accounts/accounts";
+import { newAccount, type Person, personSearchKey, updateAccount } from "../../accounts/accounts";
 import { mailLinks } from "../../accounts/password-links";
 import type { Caller, Context } from "../../core/context";
 import type { Transaction } from "../../db/database";
 import type { Sql } from "../../db/engine";
 import type { AccountRow } from "../../db/tables";
-import { readRoster, type RosterRow, type RowError } from "./read";
+import { changeResident } from "../residents";
+import type { Roster, RosterRow, RowError } from "./read";
 
 const ROWS_AT_A_TIME = 50;
 
@@ -15,37 +16,57 @@ interface Change {
 	before?: AccountRow | undefined;
 }
 
+/** A new email under the name and unit of a resident whose own email the file lacks. */
+export interface Question extends RosterRow {
+	namesake: AccountRow;
+}
+
+/** For each such email, the id of the account that is to take it, or "new" for an account of its own. */
+export type Answers = Partial<Record<string, string>>;
+
 interface Plan {
 	changes: Change[];
 	errors: RowError[];
+	questions: Question[];
 }
 
 export interface RosterReport extends Plan {
-	headings: string[];
 	added: number;
 	updated: number;
 	unchanged: number;
 }
 
-async function plan(
-	sql: Sql,
-	communityId: string,
-	rows: RosterRow[],
-	lock: boolean,
-): Promise<Plan> {
-	const emails = rows.map(({ person }) => person.email);
-	const accounts = await sql
-		.selectFrom("accounts")
-		.selectAll()
-		.where("email", "in", emails)
-		.where("realm", "=", "resident")
+interface Job {
+	communityId: string;
+	listedEmails: Set<string>;
+	answers: Answers;
+}
+
+async function plan(sql: Sql, job: Job, rows: RosterRow[], lock: boolean): Promise<Plan> {
+	const { communityId, listedEmails, answers } = job;
+	const residents = sql.selectFrom("accounts").selectAll().where("realm", "=", "resident");
+	const accounts = await residents
+		.where(
+			"email",
+			"in",
+			rows.map(({ person }) => person.email),
+		)
 		.$if(lock, (query) => query.orderBy("id").forNoKeyUpdate())
 		.execute();
+	const keys = rows.map(({ person }) => personSearchKey(person));
+	const namesakes = await residents
+		.where("communityId", "=", communityId)
+		.where("searchKey", "in", keys)
+		.where("status", "<>", "deactivated")
+		.execute();
 
-	const { changes, errors }: Plan = { changes: [], errors: [] };
-	for (const { row, person } of rows) {
+	const { changes, errors, questions }: Plan = { changes: [], errors: [], questions: [] };
+	for (const [index, { row, person }] of rows.entries()) {
 		const known = accounts.filter(({ email }) => email === person.email);
 		const before = known.find(({ status }) => status !== "deactivated");
+		const namesake = namesakes.find(
+			({ searchKey, email }) => searchKey === keys[index] && !listedEmails.has(email),
+		);
 		if (before?.communityId === communityId) {
 			const differs = before.displayName !== person.displayName || before.unit !== person.unit;
 			if (differs) changes.push({ person, before });
@@ -54,12 +75,19 @@ async function plan(
 			errors.push({ row, message });
 		} else if (before) {
 			errors.push({ row, message: `The email ${person.email} is taken by another account.` });
-		} else {
+		} else if (!namesake || answers[person.email] === "new") {
 			changes.push({ person });
+		} else if (answers[person.email] === namesake.id) {
+			changes.push({ person, before: namesake });
+		} else {
+			questions.push({ row, person, namesake });
 		}
 	}
-	return { changes, errors };
+	return { changes, errors, questions };
 }
+
+const changesEmail = ({ person, before }: Change): boolean =>
+	!!before && before.email !== person.email;
 
 async function save(
 	context: Context,
@@ -67,25 +95,43 @@ async function save(
 	communityId: string,
 	changes: Change[],
 ): Promise<void> {
-	if (changes.length === 0) return;
-	const accounts = changes.map(({ person, before }) =>
-		before
-			? { ...before, ...person, searchKey: personSearchKey(person) }
-			: newAccount(communityId, "resident", person, context.clock()),
+	for (const { person, before } of changes) {
+		if (before) await updateAccount(tx, before, { ...person, searchKey: personSearchKey(person) });
+	}
+	const added = changes.flatMap(({ person, before }) =>
+		before ? [] : newAccount(communityId, "resident", person, context.clock()),
 	);
-	await tx.sql
-		.insertInto("accounts")
-		.values(accounts)
-		.onConflict((conflict) =>
-			conflict.column("id").doUpdateSet((eb) => ({
-				displayName: eb.ref("excluded.displayName"),
-				unit: eb.ref("excluded.unit"),
-				searchKey: eb.ref("excluded.searchKey"),
-			})),
-		)
-		.execute();
-	const newIds = accounts.flatMap(({ id }, index) => (changes[index]?.before ? [] : id));
-	await mailLinks(context, tx, "invitation", newIds);
+	if (added.length === 0) return;
+	await tx.sql.insertInto("accounts").values(added).execute();
+	await mailLinks(
+		context,
+		tx,
+		"invitation",
+		added.map(({ id }) => id),
+	);
+}
+
+async function carryOut(
+	context: Context,
+	office: Caller,
+	job: Job,
+	rows: RosterRow[],
+): Promise<Plan> {
+	const planned = await context.db.transact(async (tx) => {
+		const locked = await plan(tx.sql, job, rows, true);
+		await save(
+			context,
+			tx,
+			job.communityId,
+			locked.changes.filter((change) => !changesEmail(change)),
+		);
+		return locked;
+	});
+	// A new email also ends sign-ins and sends a link, as when the office edits the resident.
+	for (const { person, before } of planned.changes.filter(changesEmail)) {
+		await changeResident(context, office, before!.id, person);
+	}
+	return planned;
 }
 
 /**
@@ -94,29 +140,42 @@ async function save(
  */
 export async function importRoster(
 	context: Context,
-	{ community }: Caller,
-	file: Uint8Array,
-	{ dryRun }: { dryRun: boolean },
+	office: Caller,
+	{ rows, errors }: Roster,
+	{ dryRun, answers = {} }: { dryRun: boolean; answers?: Answers },
 ): Promise<RosterReport> {
-	const { headings, rows, errors } = await readRoster(file);
-	const changes: Change[] = [];
-	let unchanged = 0;
+	const listedEmails = new Set(rows.map(({ person }) => person.email));
+	const job = { communityId: office.community.id, listedEmails, answers };
+	const plans: Plan[] = [];
 	for (let start = 0; start < rows.length; start += ROWS_AT_A_TIME) {
 		const batch = rows.slice(start, start + ROWS_AT_A_TIME);
-		const planned = dryRun
-			? await plan(context.db.sql, community.id, batch, false)
-			: await context.db.transact(async (tx) => {
-					const locked = await plan(tx.sql, community.id, batch, true);
-					await save(context, tx, community.id, locked.changes);
-					return locked;
-				});
-		changes.push(...planned.changes);
-		errors.push(...planned.errors);
-		unchanged += batch.length - planned.changes.length - planned.errors.length;
+		plans.push(
+			await (dryRun
+				? plan(context.db.sql, job, batch, false)
+				: carryOut(context, office, job, batch)),
+		);
 		// SQLite's calls never yield, so the gate would otherwise wait for the whole roster.
 		await nextTurn();
 	}
-	errors.sort((one, other) => one.row - other.row);
+	const changes = plans.flatMap((one) => one.changes);
+	const refused = plans.flatMap((one) => one.errors);
+	const questions = plans.flatMap((one) => one.questions);
 	const updated = changes.filter(({ before }) => before).length;
-	return { headings, changes, errors, added: changes.length - updated, updated, unchanged };
+	return {
+		changes,
+		questions,
+		errors: errors.concat(refused),
+		added: changes.length - updated,
+		updated,
+		unchanged: rows.length - changes.length - refused.length - questions.length,
+	};
+}
+
+/** Every row that was left out, with why. */
+export function skippedRows({ errors, questions }: RosterReport): RowError[] {
+	const unanswered = questions.map(({ row, namesake: { displayName, unit, email } }) => ({
+		row,
+		message: `${displayName} of unit ${unit} already has an account, as ${email}. If this is the same person, change their email. If not, invite them apart.`,
+	}));
+	return errors.concat(unanswered).sort((one, other) => one.row - other.row);
 }

@@ -1,12 +1,13 @@
+import { setImmediate as nextTurn } from "node:timers/promises";
 import { checkFields, cleanName, fieldMessage, nameKey } from "@guest-pass/rules";
 import type { Person } from "../../accounts/accounts";
 import { personSchema } from "../residents";
-import { type Columns, readHeader } from "./columns";
-import { type CsvRecord, decode, MOST_ROWS, readRecords, tooLarge, unreadable } from "./records";
+import { type Columns, type HomeColumns, looksLikePhone, type PersonColumns } from "./columns";
+import { unreadable } from "./limits";
+import { hasText, type Table, type TableRow } from "./table";
 
-const DELIMITERS = [",", ";", "\t", "|"];
-const HEADER_WITHIN = { rows: 50, characters: 32_768 };
-const MOST_ROWS_WITH_EMPTY = 5 * MOST_ROWS;
+const ROWS_A_TURN = 100;
+const LONGEST_CELL = 1000;
 
 export interface RowError {
 	row: number;
@@ -19,67 +20,55 @@ export interface RosterRow {
 }
 
 export interface Roster {
-	/** The headings of the columns that were read. */
-	headings: string[];
 	rows: RosterRow[];
 	errors: RowError[];
 }
 
-interface Header extends CsvRecord {
-	delimiter: string;
-	columns: Columns;
-}
+type Cell = (column: number | undefined) => string;
 
-async function readTop(text: string, delimiter: string): Promise<CsvRecord[]> {
-	const top: CsvRecord[] = [];
-	try {
-		for await (const record of readRecords(text.slice(0, HEADER_WITHIN.characters), delimiter)) {
-			if (top.push(record) === HEADER_WITHIN.rows) break;
+function cellReader({ row, cells }: TableRow): Cell {
+	return (column) => {
+		// Whatever is cut off here is too long for any field.
+		const text = cleanName(cells[column ?? -1]?.trim().slice(0, LONGEST_CELL) ?? "");
+		if (text.includes("\ufffd")) {
+			throw unreadable(
+				`Row ${row} has letters that can't be read (“${text.slice(0, 60)}”), since the file isn't UTF-8. Save it as .xlsx or as “CSV UTF-8”.`,
+			);
 		}
-	} catch {
-		// The cut, or a wrong delimiter, can leave a quotation open. A real fault shows later.
+		// Quotation marks outlast the parser when a space follows them, and in ="007", which keeps zeros.
+		return text.replace(/^=?"([^"]*)"$/, "$1");
+	};
+}
+
+/** A fault that shifts a row's cells or swallows other rows, so that none of it can be trusted. */
+function shapeFault(
+	{ cells }: TableRow,
+	{ headings }: Table,
+	{ home, people }: Columns,
+): string | null {
+	if (cells.slice(headings.length).some(hasText)) {
+		return "It has more cells than the header. Put quotation marks around any text with a comma or semicolon in it.";
 	}
-	return top;
-}
-
-/** The header is the first row that names all the fields, and that also settles the delimiter. */
-async function findHeader(text: string): Promise<Header> {
-	let fewestMissing = ["name", "email", "unit"];
-	for (const delimiter of DELIMITERS) {
-		for (const record of await readTop(text, delimiter)) {
-			const columns = readHeader(record.cells);
-			if (!Array.isArray(columns)) return { ...record, delimiter, columns };
-			if (columns.length < fewestMissing.length) fewestMissing = columns;
-		}
-	}
-	throw unreadable(
-		`No column is headed ${fewestMissing.join(" or ")}. Put a row with the headings Name, Email and Unit above the residents.`,
+	// A stray quotation mark makes one cell of the lines that follow, and those lines hold an email.
+	// So might a column of notes, so there the mark itself must show.
+	const read = [home, ...people.map((person) => ({ ...person, email: undefined }))].flatMap(
+		Object.values,
 	);
-}
-
-function hasText(cell: string): boolean {
-	return cell !== "" && cleanName(cell) !== "";
-}
-
-// A stray quotation mark makes one cell of the lines that follow, and those lines hold an email.
-// So might a column of notes, so there the mark itself must show.
-function holdsLaterRows(cell: string, position: number, { columns }: Header): boolean {
-	const lineBreak = cell.trim().search(/[\r\n]/);
-	if (lineBreak < 0 || !cell.trim().includes("@", lineBreak)) return false;
-	return (
-		cell.startsWith('"') ||
-		[
-			columns.fullName,
-			columns.firstName,
-			columns.lastName,
-			columns.unit,
-			columns.building,
-		].includes(position)
-	);
+	const runsOn = cells.some((cell, column) => {
+		const lineBreak = cell.trim().search(/[\r\n]/);
+		return (
+			lineBreak >= 0 &&
+			cell.trim().includes("@", lineBreak) &&
+			(cell.startsWith('"') || read.includes(column))
+		);
+	});
+	return runsOn
+		? "A quotation mark opens here and runs on into the rows below. Remove or close it."
+		: null;
 }
 
 /** "B-204", since each building has its own 204. A unit that names its building already stays. */
-function wholeUnit(building: string, unit: string): string {
+function inBuilding(building: string, unit: string): string {
 	if (!building || !unit) return unit;
 	const parts = (text: string): string =>
 		` ${nameKey(text)
@@ -89,27 +78,32 @@ function wholeUnit(building: string, unit: string): string {
 	return isNamed ? unit : `${building}-${unit}`;
 }
 
-function readPerson(cells: string[], header: Header): Person | string {
-	if (cells.slice(header.cells.length).some(hasText)) {
-		return `It has more cells than the header. Put quotation marks around any text with “${header.delimiter}” in it.`;
-	}
-	const cell = (field: keyof Columns): string =>
-		// Quotation marks outlast the parser when a space follows them, and in ="007", which keeps zeros.
-		cleanName(cells[header.columns[field] ?? -1] ?? "").replace(/^=?"([^"]*)"$/, "$1");
-	if (cells.some((text, position) => holdsLaterRows(text, position, header))) {
-		return "A quotation mark opens here and runs on into the rows below. Remove or close it.";
-	}
+/** "204", "12 Elm St" or "12 Elm St, 204". */
+function readUnit(cell: Cell, { unit, building, houseNumber, street }: HomeColumns): string {
+	const address = `${cell(houseNumber)} ${cell(street)}`.trim();
+	return [address, inBuilding(cell(building), cell(unit))].filter(Boolean).join(", ");
+}
 
+function readName(cell: Cell, { name, firstName, lastName }: PersonColumns): string {
+	const [whole, first, last] = [cell(name), cell(firstName), cell(lastName)];
+	if (first && (last || !whole)) return `${first} ${last}`;
 	// Beside a column of last names, one headed "Name" may hold the whole name or only the first.
-	const isWhole = ` ${nameKey(cell("fullName")).replace(",", "")} `.includes(
-		` ${nameKey(cell("lastName"))} `,
-	);
+	const hasLast = ` ${nameKey(whole).replace(",", "")} `.includes(` ${nameKey(last)} `);
+	return hasLast ? whole : `${whole} ${last}`;
+}
+
+function readPerson(cell: Cell, home: HomeColumns, columns: PersonColumns): Person | string {
 	const typed = {
-		displayName: [cell("fullName"), cell("firstName"), isWhole ? "" : cell("lastName")].join(" "),
+		displayName: readName(cell, columns),
 		// Addresses pasted from a mail program come as mailto: links or as Name <address>.
-		email: cell("email").replace(/^mailto:|^[^<@]*<([^<>]*)>$/i, "$1"),
-		unit: wholeUnit(cell("building"), cell("unit")),
+		email: cell(columns.email).replace(/^mailto:|^[^<@]*<([^<>]*)>$/i, "$1"),
+		unit: readUnit(cell, home),
 	};
+	const unit = cell(home.unit);
+	if (looksLikePhone(unit)) return `The unit “${unit}” looks like a phone number.`;
+	if (/^\d{4}-\d\d-\d\d$/.test(unit)) {
+		return `The unit has been turned into a date, ${unit}. Format its column as text, and type it again.`;
+	}
 	const checked = checkFields(personSchema, typed);
 	if (checked.ok) return checked.value;
 	return checked.errors
@@ -125,33 +119,53 @@ function readPerson(cells: string[], header: Header): Person | string {
 		.join(" ");
 }
 
-/** Reads a whole file before anything is saved, so a file that is refused changes nothing. */
-export async function readRoster(file: Uint8Array): Promise<Roster> {
-	const text = decode(file);
-	if (!text) throw unreadable("Choose a CSV file that has residents in it.");
-	const header = await findHeader(text);
-	const used = Object.values(header.columns).filter((position) => position !== undefined);
-	const headings = used.map((position) => cleanName(header.cells[position]!));
-	const roster: Roster = { headings, rows: [], errors: [] };
-	const firstRows = new Map<string, number>();
+/** Each resident of a row, or what is wrong with them. */
+function readRow(row: TableRow, table: Table, columns: Columns): (Person | string)[] {
+	const fault = shapeFault(row, table, columns);
+	if (fault) return [fault];
+	const cell = cellReader(row);
+	const filled = columns.people.filter((person) => Object.values(person).some(cell));
+	return (filled.length > 0 ? filled : columns.people.slice(0, 1)).map((person) => {
+		const read = readPerson(cell, columns.home, person);
+		const place = columns.people.indexOf(person) + 1;
+		return typeof read === "string" && place > 1 ? `Resident ${place}: ${read}` : read;
+	});
+}
 
-	for await (const { row, cells } of readRecords(text, header.delimiter)) {
-		if (row > MOST_ROWS_WITH_EMPTY) throw tooLarge();
-		// Reports repeat their header on each page.
-		const isHeader = used.every((position) => cells[position] === header.cells[position]);
-		if (row <= header.row || isHeader || !cells.some(hasText)) continue;
-		if (roster.rows.length + roster.errors.length === MOST_ROWS) throw tooLarge();
+/** An email is one account, so rows that give it different names or units are all held back. */
+function settleRepeats(listed: RosterRow[]): Roster {
+	const [first, ...repeats] = listed as [RosterRow, ...RosterRow[]];
+	const { email, displayName, unit } = first.person;
+	const rival = repeats.find(
+		({ person }) => person.displayName !== displayName || person.unit !== unit,
+	);
+	if (!rival) {
+		const message = `The email ${email} is already in row ${first.row}.`;
+		return { rows: [first], errors: repeats.map(({ row }) => ({ row, message })) };
+	}
+	const where =
+		first.row === rival.row ? "This row gives" : `Rows ${first.row} and ${rival.row} give`;
+	const message = `${where} the email ${email} to different names or units. Each resident needs their own.`;
+	return { rows: [], errors: listed.map(({ row }) => ({ row, message })) };
+}
 
-		const person = readPerson(cells, header);
-		if (typeof person === "string") {
-			roster.errors.push({ row, message: person });
-		} else if (firstRows.has(person.email)) {
-			const message = `The email ${person.email} is already in row ${firstRows.get(person.email)}.`;
-			roster.errors.push({ row, message });
-		} else {
-			firstRows.set(person.email, row);
-			roster.rows.push({ row, person });
+export async function readRoster(table: Table, columns: Columns): Promise<Roster> {
+	const errors: RowError[] = [];
+	const byEmail = new Map<string, RosterRow[]>();
+	for (const [index, tableRow] of table.rows.entries()) {
+		if (index % ROWS_A_TURN === 0) await nextTurn();
+		const { row } = tableRow;
+		for (const person of readRow(tableRow, table, columns)) {
+			if (typeof person === "string") errors.push({ row, message: person });
+			else if (byEmail.has(person.email)) byEmail.get(person.email)?.push({ row, person });
+			else byEmail.set(person.email, [{ row, person }]);
 		}
 	}
-	return roster;
+	const settled = [...byEmail.values()].map(settleRepeats);
+	return {
+		rows: settled.flatMap(({ rows }) => rows),
+		errors: errors
+			.concat(settled.flatMap((one) => one.errors))
+			.sort((one, other) => one.row - other.row),
+	};
 }

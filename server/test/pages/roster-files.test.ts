@@ -1,8 +1,19 @@
 import { expect, test } from "vitest";
+import { guessColumns, unreadEmailColumns } from "../../residents/roster/columns";
+import { unreadable } from "../../residents/roster/limits";
 import { readRoster } from "../../residents/roster/read";
+import { readTable } from "../../residents/roster/table";
+import { workbook } from "./roster-workbook";
 
 const ANA = { displayName: "Ana Peña", email: "ana@example.com", unit: "007" };
-const read = (text: string | Buffer) => readRoster(Buffer.from(text));
+const SHEET = [["Name", "Email", "Unit"], Object.values(ANA)];
+
+async function read(file: string | Buffer) {
+	const table = await readTable(Buffer.from(file));
+	const { columns, doubt } = guessColumns(table);
+	if (doubt) throw unreadable(doubt);
+	return { ...(await readRoster(table, columns)), unread: unreadEmailColumns(table, columns) };
+}
 
 const FILES = {
 	"plain commas": "name,email,unit\nAna Peña,ana@example.com,007\n",
@@ -26,6 +37,27 @@ const FILES = {
 	"a header on each page": "name,email,unit\nAna Peña,ana@example.com,007\nname,email,unit",
 	"notes of several lines":
 		'name,email,unit,notes\nAna Peña,ana@example.com,007,"Son:\nal@example.com"',
+	"a form's replies":
+		"Timestamp,Email Address,What's your name?,Unit number\n1/5/2027,ana@example.com,Ana Peña,007",
+	"plural headings": "Names,Emails,Unit\nAna Peña,ana@example.com,007",
+	"headings in one word": "ownername,owner_email,UnitNumber\nAna Peña,ana@example.com,007",
+	"an address book":
+		"First Name,Last Name,Display Name,Primary Email,Secondary Email,Home Address,Home Address 2\n,,Ana Peña,ana@example.com,,007,",
+	"a tenant's email beside the owner's name":
+		"Unit,Owner Name,Tenant,Tenant Email\n007,Lou Lord,Ana Peña,ana@example.com",
+	"Excel's Unicode text": Buffer.from(
+		"\ufeffName\tEmail\tUnit\r\nAna Peña\tana@example.com\t007",
+		"utf16le",
+	),
+	"a stray byte in a column that is not read": Buffer.concat([
+		Buffer.from("name,email,unit,notes\nAna Peña,ana@example.com,007,Owner"),
+		Buffer.from([0x92, 0x73]),
+	]),
+	"a workbook": workbook({ Residents: SHEET }),
+	"a workbook with a cover sheet and a title": workbook({
+		Cover: [["Write to office@example.com"]],
+		Residents: [["March"], [], ...SHEET],
+	}),
 	"a whole sheet of empty rows": `name,email,unit\nAna Peña,ana@example.com,007${"\n,,".repeat(1_000_000)}`,
 };
 
@@ -45,6 +77,86 @@ test.each([
 	expect(rows).toMatchObject([{ person: { unit: whole } }]);
 });
 
+test.each([
+	["a home phone", "Address,Home,Cell", ["12 Elm St,415-555-0134,415-555-0135"], ["12 Elm St"]],
+	[
+		"a number and a street",
+		"House Number,Street",
+		["12,Elm St", "12,Oak St"],
+		["12 Elm St", "12 Oak St"],
+	],
+	[
+		"units that repeat across streets",
+		"Address,Unit",
+		["12 Elm St,1", "14 Oak St,1", "9 Ash Ct,"],
+		["12 Elm St, 1", "14 Oak St, 1", "9 Ash Ct"],
+	],
+	["lots that tell homes apart", "Address,Lot", ["12 Elm St,1", "14 Oak St,2"], ["1", "2"]],
+	["an address on two lines", "Address 1,Address 2", ["12 Elm St,Apt 1"], ["12 Elm St, Apt 1"]],
+	[
+		"a whole address",
+		"Property Address",
+		['"88 Heron Landing Drive, Delray Beach, FL 33444"'],
+		["88 Heron Landing Drive, Delray Beach, FL 33444"],
+	],
+])("finds the home beside %s", async (_, headings, homes, units) => {
+	const lines = homes.map((home, n) => `Al ${n},al${n}@example.com,${home}`);
+	const { rows, errors } = await read([`Name,Email,${headings}`, ...lines].join("\n"));
+	expect([rows.map(({ person }) => person.unit), errors]).toEqual([units, []]);
+});
+
+test.each(["Owner Name 2,Owner Email 2", "Co-owner,Co-owner email", "Spouse Name,Spouse Email"])(
+	"reads a home's second resident from %s",
+	async (headings) => {
+		const { rows, errors } = await read(
+			[
+				`Unit,Owner Name,Owner Email,${headings}`,
+				"1,Al,al@example.com,Bo,bo@example.com",
+				"2,Cy,cy@example.com,,",
+				"3,Di,di@example.com,Ed,",
+			].join("\n"),
+		);
+		expect(rows.map(({ person }) => `${person.displayName} ${person.unit}`)).toEqual([
+			"Al 1",
+			"Bo 1",
+			"Cy 2",
+			"Di 3",
+		]);
+		expect(errors).toEqual([{ row: 4, message: "Resident 2: The email is missing." }]);
+	},
+);
+
+test("points out a column of emails that it does not read", async () => {
+	const roster = await read("Name,Email,Unit,Backup\nAna Peña,ana@example.com,007,al@example.com");
+	expect(roster).toMatchObject({ rows: [{ person: ANA }], unread: ["Backup"] });
+});
+
+test("a workbook's numbers are units, and its dates and phone numbers are not", async () => {
+	const units = [12, { serialDate: 46_478 }, 4_155_550_134];
+	const people = units.map((unit, n) => ["Al", `al${n}@example.com`, unit]);
+	expect(await read(workbook({ Residents: [SHEET[0], ...people] }))).toMatchObject({
+		rows: [{ person: { unit: "12" } }],
+		errors: [
+			{ row: 3, message: expect.stringContaining("turned into a date") },
+			{ row: 4, message: expect.stringContaining("phone number") },
+		],
+	});
+});
+
+test("rows that give one email to two people are both held back, in either order", async () => {
+	const lines = ["Al Roy,roy@example.com,1", "Bo Roy,ROY@example.com,1"];
+	for (const order of [lines, lines.toReversed()]) {
+		const message = expect.stringContaining("Rows 2 and 3 give the email roy@example.com");
+		expect(await read(["name,email,unit", ...order].join("\n"))).toMatchObject({
+			rows: [],
+			errors: [
+				{ row: 2, message },
+				{ row: 3, message },
+			],
+		});
+	}
+});
+
 test("names each bad row as a spreadsheet numbers it, with its cause", async () => {
 	const { rows, errors } = await read(
 		[
@@ -53,7 +165,7 @@ test("names each bad row as a spreadsheet numbers it, with its cause", async () 
 			'ana@example.com,Ana Peña,007,"two\nlines"',
 			"",
 			"lee at example.com,Lee Park,3",
-			"ANA@example.com,Ana Again,4",
+			"ANA@example.com,Ana Peña,007",
 			"mei@example.com,,",
 			"theo@example.com,Okafor, Theo,12B,new",
 			"a@example.com; b@example.com,Al and Bo,5",
@@ -82,8 +194,30 @@ const HEADER = "name,email,unit\n";
 const ROW = "Ana Peña,ana@example.com,007\n";
 const REFUSALS: Record<string, [file: string | Buffer, status: number, words: string]> = {
 	"a Windows code page": [Buffer.from(HEADER + ROW, "latin1"), 422, "CSV UTF-8"],
-	"UTF-16": [Buffer.from(HEADER, "utf16le"), 422, "CSV UTF-8"],
-	"a workbook": [Buffer.from("PK\x03\x04\x14\x00", "latin1"), 422, "CSV UTF-8"],
+	"UTF-16 without its mark": [Buffer.from(HEADER, "utf16le"), 422, "CSV UTF-8"],
+	"a broken workbook": [Buffer.from("PK\x03\x04\x14\x00", "latin1"), 422, "as a workbook"],
+	"two sheets of people": [workbook({ North: SHEET, South: SHEET }), 422, "“North” and “South”"],
+	"a workbook that unzips to too much": [workbook({ Big: " ".repeat(41 * 2 ** 20) }), 413, "5 MB"],
+	"a workbook with too much in its cells": [
+		workbook({ Big: [...SHEET, ["x".repeat(6 * 2 ** 20)]] }),
+		413,
+		"5 MB",
+	],
+	"a cell in a sheet's far corner": [
+		workbook({ Far: '<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>' }),
+		413,
+		"500 columns",
+	],
+	"an email that could be the owner's or the tenant's": [
+		"Unit,Owner,Tenant,Email\n1,Lou Lord,Al Roy,al@example.com",
+		422,
+		"whose name and email",
+	],
+	"an owner's name with a tenant's email": [
+		"Unit,Owner Name,Tenant Email\n1,Lou Lord,al@example.com",
+		422,
+		"whose name and email",
+	],
 	"an empty file": ["", 422, "has residents in it"],
 	"no header": [ROW, 422, "headings Name, Email and Unit"],
 	"a missing column": ["name;unit\nAna;1", 422, "No column is headed email."],
