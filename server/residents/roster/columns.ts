@@ -42,9 +42,14 @@ function candidatesIn({ headings, rows }: Table): Candidate[] {
 		readHeading(heading).map((meaning) => ({ ...meaning, column })),
 	);
 	if (rows.length === 0) return all;
-	return all.filter(({ field, column }) => {
+	return all.flatMap((candidate) => {
+		const { field, column, rank } = candidate;
 		const values = rows.map(({ cells }) => cells[column]?.slice(0, 200) ?? "").filter(hasText);
-		return 2 * values.filter(MISFITS[field] ?? (() => false)).length < values.length;
+		// An empty column of emails stays as a last resort, so that those named beside it are reported.
+		if (field === "email" && values.length === 0) return { ...candidate, rank: rank + 10 };
+		return 2 * values.filter(MISFITS[field] ?? (() => false)).length < values.length
+			? candidate
+			: [];
 	});
 }
 

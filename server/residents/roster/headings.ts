@@ -5,15 +5,25 @@ const NUMBER = "(no|nr|num|number|id)?";
 const UNIT = "(unit|apt|apartment|flat|suite|condo|unidad|departamento|depto)";
 const ADDRESS = "(unit|property|street|home)?address";
 
+function patternsOf<Field extends string>(
+	spellings: Record<Field, string[]>,
+): Record<Field, RegExp[]> {
+	const entries = Object.entries<string[]>(spellings).map(([field, list]) => [
+		field,
+		list.map((spelling) => new RegExp(`^(${spelling})$`)),
+	]);
+	return Object.fromEntries(entries);
+}
+
 // Each field's headings, in small letters with nothing between the words. The surest come first.
-const HOME_HEADINGS = {
+const HOME_HEADINGS = patternsOf({
 	unit: [`${UNIT}{1,2}${NUMBER}`, `(unit)?(lot|house|home|villa|lote|casa)(unit)?${NUMBER}`],
 	houseNumber: ["(house|street|address|civic)(no|nr|num|number)|n(o|um|umber|umero)"],
 	street: [`${ADDRESS}(line)?1?(street)?|direccion|domicilio`, "(home)?street(name)?|calle"],
 	secondLine: [`${ADDRESS}(line)?2|(home)?street2`],
 	building: [`(building|bldg|block|tower|edificio|torre|bloque)(name)?${NUMBER}`],
-};
-const PERSON_HEADINGS = {
+});
+const PERSON_HEADINGS = patternsOf({
 	email: [
 		"e?mails?(address(es)?|addr|id|value)?|correo(electronico)?",
 		"(home|personal)email(address)?",
@@ -22,7 +32,7 @@ const PERSON_HEADINGS = {
 	name: ["(full|display)name|nombre(completo|yapellidos?)", "names?|nombres?", ""],
 	firstName: ["(first|given|fore|f)(names?)?"],
 	lastName: ["(last|sur|l)(name)?|familyname|apellidos?"],
-};
+});
 
 const WHO = {
 	owner: /^((home)?owners?|propietario)$/,
@@ -46,9 +56,9 @@ export interface Heading {
 	place: number;
 }
 
-function match(headings: Record<string, string[]>, key: string): Omit<Heading, "who" | "place">[] {
+function match(headings: Record<string, RegExp[]>, key: string): Omit<Heading, "who" | "place">[] {
 	return Object.entries(headings).flatMap(([field, spellings]) => {
-		const rank = spellings.findIndex((spelling) => new RegExp(`^(${spelling})$`).test(key));
+		const rank = spellings.findIndex((spelling) => spelling.test(key));
 		return rank < 0 ? [] : { field: field as Heading["field"], rank };
 	});
 }

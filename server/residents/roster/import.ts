@@ -1,10 +1,10 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { newAccount, type Person, personSearchKey, updateAccount } from "../../accounts/accounts";
-import { mailLinks } from "../../accounts/password-links";
 import type { Caller, Context } from "../../core/context";
 import type { Transaction } from "../../db/database";
 import type { Sql } from "../../db/engine";
 import type { AccountRow } from "../../db/tables";
+import { mailInvitations } from "../../messages/links";
 import { changeResident } from "../residents";
 import type { Roster, RosterRow, RowError } from "./read";
 
@@ -103,7 +103,7 @@ async function save(
 	);
 	if (added.length === 0) return;
 	await tx.sql.insertInto("accounts").values(added).execute();
-	await mailLinks(
+	await mailInvitations(
 		context,
 		tx,
 		"invitation",

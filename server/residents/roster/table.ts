@@ -92,11 +92,6 @@ async function readTop(text: string, delimiter: string): Promise<string[][]> {
 
 async function tableOfText(file: Uint8Array): Promise<Table> {
 	const text = await decode(file);
-	if (text.slice(0, HEADER_WITHIN_CHARACTERS).includes("\0")) {
-		throw unreadable(
-			"This file is neither text nor an .xlsx workbook. Save it as .xlsx or as “CSV UTF-8”.",
-		);
-	}
 	// The delimiter is the one that gives the best header.
 	const tries = [];
 	for (const delimiter of DELIMITERS) {
@@ -105,6 +100,11 @@ async function tableOfText(file: Uint8Array): Promise<Table> {
 	const { delimiter, header } = tries.sort(
 		(one, other) => other.header.score - one.header.score,
 	)[0]!;
+	if ((header.cells.join("") || text).includes("\0")) {
+		throw unreadable(
+			"This file is neither text nor an .xlsx workbook. Save it as .xlsx or as “CSV UTF-8”.",
+		);
+	}
 	return tableOf(readCsv(text, delimiter), header);
 }
 
