@@ -9,24 +9,28 @@ import {
 
 const TODAY = "2027-03-10";
 
-/** A browser without scripts: it keeps its cookie, and follows no redirect by itself. */
+/** A browser without scripts: it keeps its cookies, and follows no redirect by itself. */
 function createVisitor(url: string) {
-	let cookie = "";
+	const jar = new Map<string, string>();
+	const cookie = () => [...jar].map((pair) => pair.join("=")).join("; ");
 
 	async function send(path: string, init: RequestInit, headers: Record<string, string>) {
 		const response = await fetch(new URL(path, url), {
 			...init,
 			redirect: "manual",
-			headers: { cookie, ...headers },
+			headers: { cookie: cookie(), ...headers },
 		});
-		const setCookie = response.headers.get("set-cookie");
-		cookie = setCookie?.split(";")[0] ?? cookie;
+		const setCookies = response.headers.getSetCookie();
+		for (const line of setCookies) {
+			const [name, value] = line.split(";")[0].split("=");
+			jar.set(name, value);
+		}
 		const html = await response.text();
 		return {
 			status: response.status,
 			headers: response.headers,
 			location: response.headers.get("location"),
-			setCookie,
+			setCookie: setCookies[0] ?? null,
 			html,
 			text: html.replace(/<template.*?<\/template>|<[^>]*>/g, ""),
 		};
@@ -40,7 +44,7 @@ function createVisitor(url: string) {
 	return {
 		get: (path: string, headers = {}) => send(path, {}, headers),
 		post,
-		cookie: () => cookie,
+		cookie,
 		signIn: (email: string, fields = {}) =>
 			post("/office/sign-in", { email, password: PASSWORD, ...fields }),
 	};
