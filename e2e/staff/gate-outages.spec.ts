@@ -108,6 +108,11 @@ test("a reload during an Admit leaves it unconfirmed, not forgotten", async ({
 	await reply.saved;
 	await page.reload();
 	await expect(staff.outcome("Priya Nair")).toContainText("Not confirmed");
+	await page.context().clearCookies();
+	await staff.button("Try again").click();
+	await staff.link("Sign in").click();
+	await staff.answerSignIn(guardEmail, "/gate");
+	await expect(staff.outcome("Priya Nair")).toContainText("Not confirmed");
 	await staff.button("Try again").click();
 	await expect(staff.outcome("Priya Nair")).toContainText(/^Admitted/);
 	expect(await household.passes()).toMatchObject([{ entryCount: 1 }]);

@@ -19,7 +19,7 @@
 	letter-spacing: 0.04em;
 }
 .desk .search .field {
-	flex-basis: 9rem;
+	flex-basis: 7rem;
 }
 .desk .search .button {
 	padding-inline: clamp(0.5rem, 2.5vw, 1.25rem);
@@ -89,7 +89,8 @@
 	font-size: clamp(2.5rem, 9vw, 5rem);
 	line-height: 1.1;
 }
-.panel:not(.filled) h2 {
+.panel:not(.filled) h2,
+#verdict:has(+ #passes:not(:empty)) h2 {
 	font-size: clamp(1.75rem, 6vw, 2.75rem);
 }
 .who {

@@ -12,13 +12,21 @@ interface Admission {
 	action: string;
 	key: string;
 	guestName: string;
+	/** An earlier try may have been logged. */
+	inDoubt: boolean;
+}
+
+function panelOf(part: Element): HTMLElement {
+	return part.closest(".panel")!;
 }
 
 function admissionOf(form: HTMLFormElement): Admission {
+	const panel = panelOf(form);
 	return {
 		action: form.action,
 		key: String(new FormData(form).get("key") ?? ""),
-		guestName: find(".who", form.closest(".panel")!).textContent,
+		guestName: find(".who", panel).textContent,
+		inDoubt: panel.matches("[data-outcome=sending], [data-outcome=unconfirmed]"),
 	};
 }
 
@@ -47,9 +55,9 @@ function resume(pressed: HTMLFormElement): Admission {
 		(form) =>
 			form !== pressed &&
 			form.action === pressed.action &&
-			Date.now() - Number(form.closest<HTMLElement>(".panel")!.dataset.sentAt) < SAME_VISIT_MS,
+			Date.now() - Number(panelOf(form).dataset.sentAt) < SAME_VISIT_MS,
 	);
-	earlier?.closest(".panel")!.remove();
+	if (earlier) panelOf(earlier).remove();
 	return admissionOf(earlier ?? pressed);
 }
 
@@ -58,14 +66,17 @@ export async function sendAdmission(pressed: HTMLFormElement): Promise<void> {
 	const sending = panelFor("#sending", admission);
 	// A success that is still listed was in plain view when the guard pressed this.
 	for (const done of findAll("#outcomes > [data-outcome=done]")) done.remove();
-	replace(pressed.closest(".panel")!, sending, String(Date.now()));
+	replace(panelOf(pressed), sending, String(Date.now()));
 	try {
 		const page = await postForm(find("form", sending));
 		replace(sending, find("#verdict > [data-outcome]", page));
 	} catch (error) {
 		const shiftEnded = error instanceof ShiftEnded;
 		find("#sign-in").hidden = !shiftEnded;
-		replace(sending, panelFor(shiftEnded ? "#shift-ended" : "#unconfirmed", admission));
+		replace(
+			sending,
+			panelFor(shiftEnded && !admission.inDoubt ? "#shift-ended" : "#unconfirmed", admission),
+		);
 	}
 }
 
@@ -81,7 +92,7 @@ export function restoreOutcomes(): void {
 	for (const panel of findAll("[data-outcome=sending]", outcomes))
 		replace(panel, panelFor("#unconfirmed", admissionOf(find("form", panel))));
 	outcomes.addEventListener("click", ({ target }) => {
-		(target as Element).closest(".seen")?.closest(".panel")!.remove();
+		if ((target as Element).matches(".seen")) panelOf(target as Element).remove();
 		save();
 	});
 }
