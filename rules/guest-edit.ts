@@ -28,7 +28,7 @@ type Editable = Pick<Guest, keyof GuestEdit>;
 export function checkGuestEdit(
 	guest: Editable,
 	edit: GuestEdit,
-	policy: PassPolicy,
+	policy: Pick<PassPolicy, "country" | "passTypes">,
 ): Checked<Editable> {
 	const name = nameField(edit.name ?? guest.name);
 	const mobile = mobileField(edit.mobile === undefined ? guest.mobile : edit.mobile, {

@@ -129,6 +129,11 @@ export function checkPartyRequest(
 	return { ok: true, value: { ...shared, name: name.value, textRequested, passes } };
 }
 
+/** Whether a pass takes up a place in its party. */
+export function isInvited({ status }: { status: string }): boolean {
+	return status !== "cancelled" && status !== "denied";
+}
+
 /** The check of guests added to a party. They get its type, note and remaining days. */
 export function checkAddedGuests(
 	party: HeldParty,
@@ -136,10 +141,7 @@ export function checkAddedGuests(
 	policy: PassPolicy,
 ): Checked<PartyDetails> {
 	const startDate = party.startDate > policy.today ? party.startDate : policy.today;
-	const invited = party.passes.filter(
-		({ status }) => status !== "cancelled" && status !== "denied",
-	);
-	return checkPartyRequest({ ...party, startDate, guests }, policy, invited);
+	return checkPartyRequest({ ...party, startDate, guests }, policy, party.passes.filter(isInvited));
 }
 
 /** A party's own name, dates and note after a change. `planChange` says what each pass does. */

@@ -13,6 +13,7 @@ import {
 	scheduleFields,
 	type ScheduleReading,
 	startFault,
+	weekdaysFault,
 } from "./pass-fields";
 import { passRequestSchema, type PassTerms } from "./pass-request";
 import type { Pass, PendingChange } from "./schemas";
@@ -55,7 +56,7 @@ export function changedDaysFields(
 	const endDate = change.endDate ?? (pass.multiDay ? pass.endDate : startDate);
 	const weekdays = change.weekdays === undefined ? pass.weekdays : change.weekdays;
 	const asked = { startDate, endDate, weekdays };
-	if (!change.weekdays && isSameSchedule(scheduleAsked(asked), pass)) {
+	if (isSameSchedule(scheduleAsked(asked), pass) && !weekdaysFault(asked, pass.multiDay)) {
 		return { value: scheduleOf(pass), faults: { startDate: null, endDate: null, weekdays: null } };
 	}
 
@@ -136,11 +137,9 @@ export function planChange(
 }
 
 /** What approving a waiting change does. Null if time, or the guest's entry, has overtaken it. */
-export function planApproval(
-	pass: Changeable,
-	waiting: PendingChange,
-	today: CalendarDate,
-): ChangePlan | null {
+export function planApproval(pass: Changeable, today: CalendarDate): ChangePlan | null {
+	const waiting = pass.pendingChange;
+	if (!waiting) return null;
 	const startDate = pass.entryCount > 0 ? pass.startDate : waiting.startDate;
 	const { guestMobile, textRequested, note } = pass;
 	const terms = { ...waiting, startDate, guestMobile, textRequested, note };

@@ -66,7 +66,10 @@ export function mobileField(
 	return { value, fault: isImpossibleMobile(value) ? { code: "mobile_impossible" } : null };
 }
 
-export function passTypeField(id: string, policy: PassPolicy): Reading<PassType | undefined> {
+export function passTypeField(
+	id: string,
+	policy: Pick<PassPolicy, "passTypes">,
+): Reading<PassType | undefined> {
 	const value = policy.passTypes.find((type) => type.id === id);
 	if (!value) return { value, fault: { code: "pass_type_unknown" } };
 	return { value, fault: value.active ? null : { code: "pass_type_inactive" } };
@@ -99,7 +102,7 @@ export function endFault(
 	return { code: maxPassDays === 1 ? "span_over_one_day" : "span_too_long", limit: maxPassDays };
 }
 
-function weekdaysFault({ weekdays }: AskedDays, multiDay: boolean): Fault {
+export function weekdaysFault({ weekdays }: AskedDays, multiDay: boolean): Fault {
 	if (!weekdays) return null;
 	if (!multiDay) return { code: "single_day" };
 	if (weekdays.length === 0) return { code: "weekdays_empty" };

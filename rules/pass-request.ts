@@ -13,6 +13,7 @@ import {
 	scheduleFields,
 	startFault,
 } from "./pass-fields";
+import { cleanName } from "./names";
 import type { PassType } from "./schemas";
 import type { Schedule } from "./weekdays";
 
@@ -31,7 +32,11 @@ export const passRequestSchema = z.object({
 	textRequested: z.boolean().nullish(),
 	note: z.string().nullish(),
 	weekdays: z.array(z.number()).nullish().describe("From 1 (Monday) to 7 (Sunday)"),
-	guestId: z.string().nullish().describe("The saved guest whom the pass is for"),
+	guestId: z
+		.string()
+		.overwrite(cleanName)
+		.nullish()
+		.describe("The saved guest whom the pass is for"),
 });
 export type PassRequest = z.infer<typeof passRequestSchema>;
 

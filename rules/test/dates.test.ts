@@ -107,6 +107,19 @@ test("the day counts on from the moment that it ends", () => {
 	expect(dateAt("2027-03-13T09:00:00.000Z")).toBe("2027-03-13");
 });
 
+test("the day of an autumn clock change keeps its extra hour", () => {
+	const reported = {
+		today: "2027-11-05",
+		dayEndsAt: "2027-11-06T07:00:00.000Z",
+		clockChanges: [{ today: "2027-11-07", dayEndsAt: "2027-11-08T08:00:00.000Z" }],
+	};
+	const dateAt = (time) => advanceDay(reported, Date.parse(time)).today;
+	expect(dateAt("2027-11-07T06:59:00Z")).toBe("2027-11-06");
+	expect(dateAt("2027-11-08T07:15:00Z")).toBe("2027-11-07");
+	expect(dateAt("2027-11-08T08:00:00Z")).toBe("2027-11-08");
+	expect(dateAt("2027-11-10T07:15:00Z")).toBe("2027-11-09");
+});
+
 test.each([
 	["2027-03-12", "2027-03-19", "Mar 12–19", "12–19 mar"],
 	["2027-03-30", "2027-04-02", "Mar 30–Apr 2", "30 mar–2 abr"],

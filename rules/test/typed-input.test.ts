@@ -1,13 +1,15 @@
 import fc from "fast-check";
-import { describe, expect, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import {
 	checkFields,
 	cleanName,
 	cleanNote,
 	emailField,
+	isDoubtfulMobile,
 	matchGuest,
 	nameKey,
 	readCode,
+	readMobile,
 	readPhoneNumber,
 	searchKey,
 } from "..";
@@ -46,6 +48,15 @@ describe("names", () => {
 		expect(searchKey("José Peña Søren Łukasz")).toBe("jose pena soren lukasz");
 	});
 
+	test("a long run of accents is never normalised, and keeps its length for the limit to refuse", () => {
+		const normalize = vi.spyOn(String.prototype, "normalize");
+		onTestFinished(() => normalize.mockRestore());
+		const runs = ["\u0301\u0316", "\u0301\u200b\u0316", "\uff9e\u0301"].map((marks) => `a${marks.repeat(500)}`);
+		for (const read of [cleanName, cleanNote, nameKey, searchKey, readCode]) runs.forEach(read);
+		expect(normalize.mock.contexts.filter((text) => /\p{M}{31}/u.test(String(text)))).toEqual([]);
+		expect(cleanName(runs[0])).toHaveLength(1001);
+	});
+
 	test("a note keeps its lines", () => {
 		expect(cleanNote(" Blue van\r\nSide gate\u0000 ")).toBe("Blue van\nSide gate");
 	});
@@ -76,6 +87,27 @@ describe("phone numbers", () => {
 	);
 });
 
+describe("mobiles", () => {
+	test.each([
+		["1 415 555 013", "US", null],
+		["000-000-0000", "US", null],
+		["07400 12345", "GB", null],
+		["07400 1234567", "GB", null],
+		["07400 123456", "GB", "+447400123456"],
+		["tel:+1-415-555-0134", "US", "+14155550134"],
+		["\u2060415 555 0134", "US", "+14155550134"],
+		["+52 1 55 5555 0134", "US", "+525555550134"],
+		["1 55 5555 0134", "MX", "+525555550134"],
+		["+15551234567", "US", "+15551234567"],
+	])("%j in %s is %s", (typed, country, stored) => expect(readMobile(typed, country)).toBe(stored));
+
+	test("a number in no known mobile range is doubted, and not refused", () => {
+		const numbers = ["+15551234567", "+442079460000", "+14155550134", "+447400123456"];
+		expect(numbers.map((number) => readMobile(number, "US"))).toEqual(numbers);
+		expect(numbers.map(isDoubtfulMobile)).toEqual([true, true, false, false]);
+	});
+});
+
 test("an email ignores letter case and outer spaces, and is one address", () => {
 	expect(checkFields(emailField, " ANA@Example.com\u00a0")).toEqual({
 		ok: true,
@@ -95,6 +127,7 @@ test("an email ignores letter case and outer spaces, and is one address", () => 
 
 test("a code ignores letter case, spaces and hyphens", () => {
 	expect(readCode(" k7m2-q9 xa\r\n")).toBe("K7M2Q9XA");
+	expect(readCode("]Q1K7M2Q9XA")).toBe("K7M2Q9XA");
 });
 
 describe("matching a saved guest", () => {
@@ -104,6 +137,11 @@ describe("matching a saved guest", () => {
 
 	test("the same mobile wins, under any name", () => {
 		expect(matchGuest([without, withMobile], { ...withMobile, name: "Mom" })).toBe(withMobile);
+	});
+
+	test("of two on one mobile, the one with the same name wins", () => {
+		const partner = { ...withMobile, name: "John Garcia" };
+		expect(matchGuest([partner, withMobile], withMobile)).toBe(withMobile);
 	});
 
 	test("a namesake with another mobile is someone else", () => {
