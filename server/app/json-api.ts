@@ -8,6 +8,8 @@ import type { Context } from "../core/context";
 import { gateRoutes } from "../gate/routes";
 import { guestRoutes } from "../guests/routes";
 import type { Api } from "../http/api";
+import { officePartyRoutes } from "../parties/office-routes";
+import { residentPartyRoutes } from "../parties/resident-routes";
 import { officePassRoutes } from "../passes/office-routes";
 import { residentPassRoutes } from "../passes/resident-routes";
 import { officeResidentRoutes } from "../residents/office-routes";
@@ -38,6 +40,7 @@ export function jsonApi(api: Api, context: Context): void {
 	authRoutes(api, context, "resident");
 	ownAccountRoutes(api, context);
 	residentPassRoutes(api, context);
+	residentPartyRoutes(api, context);
 	guestRoutes(api, context);
 	authRoutes(api, context, "staff");
 	communityRoutes(api, context);
@@ -45,6 +48,7 @@ export function jsonApi(api: Api, context: Context): void {
 	rosterRoutes(api, context);
 	memberRoutes(api, context);
 	officePassRoutes(api, context);
+	officePartyRoutes(api, context);
 	gateRoutes(api, context);
 
 	api.get(

@@ -1,8 +1,8 @@
-import { guestSchema } from "@guest-pass/rules";
+import { guestEditSchema, guestSchema } from "@guest-pass/rules";
 import * as z from "zod";
 import type { Context } from "../core/context";
 import { type Api, idParams, noContent } from "../http/api";
-import { deleteGuest, listGuests } from "./guests";
+import { deleteGuest, editGuest, listGuests } from "./guests";
 
 export function guestRoutes(api: Api, context: Context): void {
 	const config = { access: "resident" } as const;
@@ -17,6 +17,20 @@ export function guestRoutes(api: Api, context: Context): void {
 			},
 		},
 		({ caller }) => listGuests(context, caller),
+	);
+
+	api.patch(
+		"/guests/:id",
+		{
+			config,
+			schema: {
+				summary: "Edit a saved guest",
+				params: idParams,
+				body: guestEditSchema,
+				response: { 200: guestSchema },
+			},
+		},
+		({ caller, params, body }) => editGuest(context, caller, params.id, body),
 	);
 
 	api.delete(

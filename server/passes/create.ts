@@ -1,133 +1,186 @@
-import { type Pass, type PassRequest, searchKey } from "@guest-pass/rules";
-import { batched } from "../core/batching";
+import {
+	checkPassRequest,
+	type Pass,
+	type PassDetails,
+	type PassPolicy,
+	type PassRequest,
+} from "@guest-pass/rules";
 import { instant } from "../core/clock";
-import type { Caller, Context } from "../core/context";
+import type { Account, Caller, Context } from "../core/context";
 import { newId } from "../core/ids";
-import { countEach, type Tally } from "../core/limits";
-import type { Problem } from "../core/problem";
+import { countEach, throwAnyRefusal } from "../core/limits";
+import { Problem, checkedValue } from "../core/problem";
 import type { Transaction } from "../db/database";
-import { prepared } from "../db/prepared";
-import type { GuestRow, Instant, PassRow } from "../db/tables";
-import { matchGuests, saveGuests } from "../guests/saving";
-import { NOT_TEXTED } from "../messages/texts";
-import { idempotencyColumns } from "./idempotency";
-import { type Accepted, judge, lockAndRead, type Order, type SendAgain } from "./orders";
-import { passView } from "./store";
-import { queueTexts } from "./texts";
-import { drawCredentials } from "./transitions";
+import type { IdempotencyColumns, Instant, PassRow } from "../db/tables";
+import { readOwnGuest } from "../guests/guests";
+import { saveInvitedGuests } from "../guests/saving";
+import { mailOffice } from "../messages/mail";
+import { NOT_TEXTED, queueTexts } from "../messages/texts";
+import { findRepeat, idempotencyColumns, NO_KEY } from "./idempotency";
+import { lockResident } from "./policy";
+import { termColumns } from "./store";
+import { drawCredentials, NO_PENDING_CHANGE } from "./transitions";
+import { type LabelledPass, ownPassView } from "./view";
 
-const insertPasses = prepared((sql, { rows }: { rows: PassRow[] }) =>
-	sql.insertInto("passes").values(rows),
-);
+interface Origin {
+	/** Of a request for one pass. */
+	request?: IdempotencyColumns;
+	/** `guestIds` are those already in it. */
+	party?: { id: string; name: string | null; guestIds: string[] };
+}
 
 function newPass(
 	context: Context,
-	{ order, residentId, details }: Accepted,
-	guestId: string,
+	resident: Account,
+	{ passType, guestId, ...terms }: PassDetails & { guestId: string },
+	{ request = NO_KEY, party }: Origin,
 	now: Instant,
 ): PassRow {
-	const { passType, guestId: _chosen, weekdays, ...typed } = details;
 	return {
 		id: newId(),
-		communityId: passType.communityId,
-		residentId,
+		communityId: resident.communityId,
+		residentId: resident.id,
 		guestId,
-		...typed,
-		searchKey: searchKey(typed.guestName),
+		...termColumns(terms),
 		passTypeId: passType.id,
 		multiDay: passType.multiDay,
+		partyId: party?.id ?? null,
+		partyName: party?.name ?? null,
 		status: passType.requiresApproval ? "pending" : "ready",
 		...(passType.requiresApproval ? { code: null, linkToken: null } : drawCredentials(context)),
+		...NOT_TEXTED,
+		...NO_PENDING_CHANGE,
+		changeDenyReason: null,
 		denyReason: null,
 		endedAs: null,
-		decidedBy: null,
-		...NOT_TEXTED,
-		weekdays: weekdays?.join("") ?? null,
-		partyId: null,
-		partyName: null,
 		update: null,
-		pendingChange: null,
-		changeRequestedAt: null,
-		changeDenyReason: null,
 		decision: null,
+		decidedBy: null,
 		decidedAt: null,
-		noticeVersion: 0,
-		renewalDismissed: false,
 		entryCount: 0,
 		lastEntryAt: null,
 		usedAt: null,
 		gateDate: null,
 		dismissed: false,
-		listedUntil: typed.endDate,
-		...order.idempotency,
+		noticeVersion: 1,
+		renewalDismissed: false,
+		listedUntil: terms.endDate,
+		...request,
 		version: 1,
 		createdAt: now,
 		updatedAt: now,
 	};
 }
 
-/** Gives each accepted order its pass, or a refusal if its resident is past the daily limit. */
-async function makePasses(
+/** Creates these passes for this resident, who must be locked. Any number take the same few queries. */
+export async function createPasses(
 	context: Context,
 	tx: Transaction,
-	accepted: Accepted[],
-): Promise<(Pass | Problem)[]> {
-	const now = instant(context.clock());
-	const tallies = accepted.map(({ residentId }): Tally => ({
-		limit: "passes",
-		subject: residentId,
+	resident: Account,
+	requested: PassDetails[],
+	origin: Origin,
+): Promise<LabelledPass[]> {
+	const nowMs = context.clock();
+	const now = instant(nowMs);
+	const usage = { limit: "passes", subject: resident.id, amount: requested.length } as const;
+	throwAnyRefusal(await countEach(tx.sql, [usage], nowMs));
+
+	const invitations = requested.map(({ passType, ...details }) => ({
+		...details,
+		passTypeId: passType.id,
+		isOwnReadyPass: !origin.party && !passType.requiresApproval,
 	}));
-	const [refusals, guests] = await tx.together(
-		() => countEach(tx.sql, tallies, context.clock()),
-		() => matchGuests(tx, accepted, now),
+	const guestIds = await saveInvitedGuests(
+		tx,
+		resident.id,
+		invitations,
+		now,
+		origin.party?.guestIds,
 	);
-	const passes = accepted.map((order, index) => newPass(context, order, guests[index]!.id, now));
-	const isAllowed = (_: unknown, index: number): boolean => !refusals[index];
-	await saveAll(context, tx, passes.filter(isAllowed), guests.filter(isAllowed));
-	return accepted.map(
-		({ details }, index) =>
-			refusals[index] ??
-			passView(context, { ...passes[index]!, passTypeLabel: details.passType.label }),
+	const passes = requested.map((details, index) =>
+		newPass(context, resident, { ...details, guestId: guestIds[index]! }, origin, now),
 	);
+
+	const texts = await queueTexts(
+		context,
+		tx,
+		passes.map((after) => ({ before: null, after })),
+	);
+	for (const [index, pass] of passes.entries()) {
+		Object.assign(pass, texts[index]);
+		if (pass.textStatus === "failed") pass.update = "text_failed";
+	}
+
+	await tx.sql.insertInto("passes").values(passes).execute();
+	if (passes.some(({ status }) => status === "pending"))
+		await mailOffice(context, tx, resident.communityId);
+	tx.signal(resident.id);
+	return passes.map((pass, index) => ({
+		...pass,
+		passTypeLabel: requested[index]!.passType.label,
+	}));
 }
 
-async function saveAll(
+function createOnce(
 	context: Context,
-	tx: Transaction,
-	passes: PassRow[],
-	guests: GuestRow[],
-): Promise<void> {
-	if (passes.length === 0) return;
-	const texted = passes.filter(({ status, textRequested }) => status === "ready" && textRequested);
-	const textStatuses = await queueTexts(context, tx, texted);
-	texted.forEach((pass, index) => (pass.textStatus = textStatuses[index]!));
-
-	await tx.together(
-		() => saveGuests(tx.sql, { rows: guests }),
-		() => insertPasses(tx.sql, { rows: passes }),
-	);
-	passes.forEach(({ residentId }) => tx.signal(residentId));
+	caller: Caller,
+	request: IdempotencyColumns,
+	readDetails: (tx: Transaction, policy: PassPolicy) => PassDetails | Promise<PassDetails>,
+): Promise<Pass> {
+	const { account } = caller;
+	return context.db.transact(async (tx) => {
+		const policy = await lockResident(context, tx, caller);
+		const repeat = await findRepeat(context, tx, account, request);
+		if (repeat) return repeat;
+		const details = await readDetails(tx, policy);
+		const [pass] = await createPasses(context, tx, account, [details], { request });
+		return ownPassView(context, account, pass!);
+	});
 }
 
-// Orders that arrive together share one transaction, since the commit is most of the cost.
-const placeOrder = batched<Order, Pass>(
-	(context, orders) =>
-		context.db.transact(async (tx) => {
-			const facts = await lockAndRead(tx, orders);
-			const judgements = orders.map((order) => judge(context, order, facts));
-			const accepted = judgements.filter((judgement) => "order" in judgement);
-			const made = await makePasses(context, tx, accepted);
-			return judgements.map((judgement) => ("order" in judgement ? made.shift()! : judgement));
-		}),
-	({ caller }) => caller.account.id,
-);
-
-/** Makes a pass from a form, or today's pass for a saved guest. The same key never makes two. */
+/** Makes a pass. The same key never makes two. */
 export function createPass(
 	context: Context,
 	caller: Caller,
-	wish: PassRequest | SendAgain,
+	request: PassRequest,
 	key?: string,
 ): Promise<Pass> {
-	return placeOrder(context, { caller, wish, idempotency: idempotencyColumns(key, wish) });
+	return createOnce(context, caller, idempotencyColumns(key, request), (_, policy) =>
+		checkedValue(checkPassRequest(request, policy)),
+	);
+}
+
+interface SendAgain {
+	guestId: string;
+	/** The mobile that the resident saw. If given, the guest must still have it. */
+	mobile?: string | null | undefined;
+}
+
+/** Makes today's pass for a saved guest. */
+export function sendAgain(
+	context: Context,
+	caller: Caller,
+	{ guestId, mobile }: SendAgain,
+	key?: string,
+): Promise<Pass> {
+	return createOnce(
+		context,
+		caller,
+		idempotencyColumns(key, { guestId, mobile }),
+		async (tx, policy) => {
+			const guest = await readOwnGuest(tx, caller.account.id, guestId);
+			if (mobile !== undefined && mobile !== guest.mobile) throw new Problem(409, "guest_changed");
+			const request = {
+				guestId,
+				guestName: guest.name,
+				passTypeId: guest.lastPassTypeId,
+				startDate: policy.today,
+				endDate: policy.today,
+				guestMobile: guest.mobile,
+				textRequested: guest.lastTextRequested,
+				note: guest.note,
+			};
+			return checkedValue(checkPassRequest(request, policy, guest.mobile));
+		},
+	);
 }

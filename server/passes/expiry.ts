@@ -1,12 +1,13 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
 import { type CalendarDate, OPEN_STATUSES } from "@guest-pass/rules";
 import { sql } from "kysely";
+import { expiryDateIn } from "../communities/calendar";
 import { listCommunities } from "../communities/communities";
-import { type Context, todayIn } from "../core/context";
+import type { Context } from "../core/context";
+import { mailResident } from "../messages/mail";
 import { selectPasses } from "./store";
-import { movePass } from "./transitions";
+import { MOST_MOVED_AT_ONCE, movePasses } from "./transitions";
 
-const PASSES_AT_A_TIME = 50;
 // Written into the statement, so that the planner can tell how few passes are open.
 const OPEN_LITERALS = OPEN_STATUSES.map((status) => sql.lit(status));
 
@@ -16,13 +17,14 @@ function expireSome(context: Context, communityId: string, today: CalendarDate):
 			.where("passes.communityId", "=", communityId)
 			.where("status", "in", OPEN_LITERALS)
 			.where("endDate", "<", today)
-			.limit(PASSES_AT_A_TIME)
+			.limit(MOST_MOVED_AT_ONCE)
 			.forNoKeyUpdate("passes")
 			.execute();
-		for (const pass of overdue) {
-			const endedAs = pass.status === "pending" ? "unanswered" : null;
-			await movePass(context, tx, pass, { action: "expire", today, changes: { endedAs } });
-		}
+		const expired = await movePasses(context, tx, overdue, { action: "expire", today });
+		const unanswered = expired.filter(({ endedAs }) => endedAs);
+		await mailResident(context, tx, "unanswered", unanswered);
+		const withLapsedChange = expired.filter(({ update }) => update);
+		await mailResident(context, tx, "changeUnanswered", withLapsedChange);
 		return overdue.length;
 	});
 }
@@ -31,13 +33,13 @@ function expireSome(context: Context, communityId: string, today: CalendarDate):
 export async function expirePasses(context: Context): Promise<number> {
 	let total = 0;
 	for (const community of await listCommunities(context.db.sql)) {
-		const today = todayIn(community, context.clock());
+		const today = expiryDateIn(community, context.clock());
 		while (!context.stopping.aborted) {
 			const count = await expireSome(context, community.id, today);
 			total += count;
 			// SQLite's calls never yield, so requests would otherwise wait for the whole run.
 			await nextTurn();
-			if (count < PASSES_AT_A_TIME) break;
+			if (count < MOST_MOVED_AT_ONCE) break;
 		}
 	}
 	return total;

@@ -7,6 +7,11 @@ import { listUpcoming } from "./resident";
 
 const LONGEST_WAIT_SECONDS = 10;
 
+interface ListOptions {
+	notices: boolean;
+	revisions: boolean;
+}
+
 interface Watch {
 	/** Waits, and tells whether there is reason to look again. */
 	changed(): Promise<boolean>;
@@ -22,10 +27,14 @@ async function sendIfNew(
 	context: Context,
 	reply: FastifyReply,
 	caller: Caller,
-	notices: boolean,
+	{ notices, revisions }: ListOptions,
 ): Promise<boolean> {
 	const body = reply.serialize(await listUpcoming(context, caller, notices)) as string;
-	const etag = `"${digest(body)}"`;
+	const counts = revisions
+		? `account=${caller.account.revision}, community=${caller.community.revision}`
+		: "";
+	if (revisions) reply.header("revisions", counts);
+	const etag = `"${digest(body + counts)}"`;
 	reply.header("etag", etag);
 	if (reply.request.headers["if-none-match"]?.includes(etag)) return false;
 	reply.type("application/json; charset=utf-8").send(body);
@@ -75,7 +84,7 @@ function watch(
 export async function sendUpcoming(
 	context: Context,
 	reply: FastifyReply,
-	notices: boolean,
+	options: ListOptions,
 ): Promise<FastifyReply> {
 	const { request } = reply;
 	const { account, community } = request.caller;
@@ -84,11 +93,14 @@ export async function sendUpcoming(
 	// The watch starts before the first read, so that no change can fall between the two.
 	const watcher = waitMs > 0 ? watch(context, reply, [account.id, community.id], waitMs) : null;
 	try {
-		let { caller } = request;
+		const readCaller = (): Promise<Caller> =>
+			authenticate(context, bearerToken(request), "resident");
+		// The request's own caller, with its revisions, was read before the watch began.
+		let caller = watcher && options.revisions ? await readCaller() : request.caller;
 		for (;;) {
-			if (await sendIfNew(context, reply, caller, notices)) return reply;
+			if (await sendIfNew(context, reply, caller, options)) return reply;
 			if (!(await watcher?.changed())) return reply.code(304).send();
-			caller = await authenticate(context, bearerToken(request), "resident");
+			caller = await readCaller();
 		}
 	} finally {
 		watcher?.end();

@@ -2,7 +2,8 @@ import { PASS_STATUSES } from "@guest-pass/rules";
 import * as z from "zod";
 import type { Context } from "../core/context";
 import { type Api, idParams, linkNext, pageQuery, searchQuery } from "../http/api";
-import { decide, denialSchema, searchPasses } from "./office";
+import { decide, denialSchema, versionSchema } from "./decisions";
+import { listWaitingChanges, searchPasses } from "./office";
 import { staffPassSchema } from "./staff-view";
 
 export const passSearchQuery = pageQuery.extend({
@@ -31,21 +32,38 @@ export function officePassRoutes(api: Api, context: Context): void {
 			linkNext(reply, context.publicUrl, await searchPasses(context, caller, query)),
 	);
 
-	api.post(
-		"/staff/passes/:id/approve",
-		{ config, schema: { summary: "Approve a pass", ...onePass } },
-		({ caller, params }) => decide(context, caller, params.id, { action: "approve" }),
+	api.get(
+		"/staff/changes",
+		{
+			config,
+			schema: {
+				summary: "List the passes with a change that waits",
+				response: { 200: z.array(staffPassSchema) },
+			},
+		},
+		({ caller }) => listWaitingChanges(context, caller),
 	);
 
-	api.post(
-		"/staff/passes/:id/deny",
-		{ config, schema: { summary: "Deny a pass", body: denialSchema, ...onePass } },
-		({ caller, params, body }) => decide(context, caller, params.id, { action: "deny", ...body }),
-	);
+	for (const [path, action, summary] of [
+		["approve", "approve", "Approve a pass"],
+		["cancel", "cancel", "Cancel a resident's pass"],
+		["change/approve", "approveChange", "Apply a pass's waiting change"],
+	] as const) {
+		api.post(
+			`/staff/passes/:id/${path}`,
+			{ config, schema: { summary, body: versionSchema.nullish(), ...onePass } },
+			({ caller, params, body }) => decide(context, caller, params.id, { action, ...body }),
+		);
+	}
 
-	api.post(
-		"/staff/passes/:id/cancel",
-		{ config, schema: { summary: "Cancel a resident's pass", ...onePass } },
-		({ caller, params }) => decide(context, caller, params.id, { action: "cancel" }),
-	);
+	for (const [path, action, summary] of [
+		["deny", "deny", "Deny a pass"],
+		["change/deny", "denyChange", "Drop a pass's waiting change"],
+	] as const) {
+		api.post(
+			`/staff/passes/:id/${path}`,
+			{ config, schema: { summary, body: denialSchema, ...onePass } },
+			({ caller, params, body }) => decide(context, caller, params.id, { action, ...body }),
+		);
+	}
 }

@@ -1,45 +1,11 @@
-import { lineOfText, OPEN_STATUSES, PASS_STATUSES, type PassStatus } from "@guest-pass/rules";
-import * as z from "zod";
+import { OPEN_STATUSES, PASS_STATUSES, type PassStatus } from "@guest-pass/rules";
 import { type Caller, type Context, todayIn } from "../core/context";
 import { readHistory } from "../db/history";
 import { mapPage, type Page, type PageRequest } from "../db/paging";
-import type { PassRow } from "../db/tables";
 import { bySoonestStart } from "./resident";
-import {
-	matchesSearch,
-	readStaffPass,
-	selectHostedPasses,
-	type StaffPass,
-	staffPassView,
-} from "./staff-view";
-import { lockPass, requireReach } from "./store";
-import { movePass } from "./transitions";
+import { matchesSearch, selectHostedPasses, type StaffPass, staffPassView } from "./staff-view";
 
-export const denialSchema = z.object({ reason: lineOfText(200) });
-
-export type Decision = { action: "approve" | "cancel" } | { action: "deny"; reason: string };
-
-function recordOf(decision: Decision): Partial<PassRow> {
-	if (decision.action === "deny") return { endedAs: "denied", denyReason: decision.reason };
-	return decision.action === "cancel" ? { endedAs: "cancelled_by_office" } : {};
-}
-
-export function decide(
-	context: Context,
-	{ account, community }: Caller,
-	id: string,
-	decision: Decision,
-): Promise<StaffPass> {
-	return context.db.transact(async (tx) => {
-		const pass = requireReach(account, await lockPass(tx, id));
-		await movePass(context, tx, pass, {
-			action: decision.action,
-			today: todayIn(community, context.clock()),
-			changes: { ...recordOf(decision), decidedBy: account.id },
-		});
-		return readStaffPass(context, tx.sql, account, id);
-	});
-}
+export { decide, denialSchema } from "./decisions";
 
 interface PassSearch extends PageRequest {
 	status?: PassStatus | undefined;
@@ -74,6 +40,21 @@ export async function listAwaitingApproval(
 		.where("passes.endDate", ">=", todayIn(community, context.clock()))
 		.execute();
 	return rows.sort(bySoonestStart).map((pass) => staffPassView(context, pass));
+}
+
+/** The passes with a change that waits for the office, longest waiting first. */
+export async function listWaitingChanges(
+	context: Context,
+	{ community }: Caller,
+): Promise<StaffPass[]> {
+	const rows = await selectHostedPasses(context.db.sql)
+		.where("passes.communityId", "=", community.id)
+		.where("passes.pendingChange", "is not", null)
+		.where("passes.endDate", ">=", todayIn(community, context.clock()))
+		.orderBy("passes.changeRequestedAt")
+		.orderBy("passes.id")
+		.execute();
+	return rows.map((pass) => staffPassView(context, pass));
 }
 
 /** One resident's upcoming passes, for the office to weigh when it deactivates them. */

@@ -1,41 +1,36 @@
-import { isUpcoming, type Pass } from "@guest-pass/rules";
+import { type Allowance, isUpcoming, type Pass } from "@guest-pass/rules";
 import { batched } from "../core/batching";
 import { type Caller, type Context, todayIn } from "../core/context";
-import { mapPage, newestFirst, type Page, type PageRequest, readPage } from "../db/paging";
-import { prepared } from "../db/prepared";
-import {
-	type LabelledPass,
-	lockPass,
-	passView,
-	requireReach,
-	savePass,
-	selectPasses,
-} from "./store";
+import { remaining } from "../core/limits";
+import { mapPage, type Page, type PageRequest, readPage } from "../db/paging";
+import { idempotencyColumns, oncePerKey } from "./idempotency";
+import { type Dismissal, dismissalColumns } from "./notices";
+import { lockPass, readPass, requireReach, savePass, selectPasses } from "./store";
 import { movePass } from "./transitions";
+import { type LabelledPass, ownPassView } from "./view";
 
 export function bySoonestStart(one: LabelledPass, other: LabelledPass): number {
 	if (one.startDate !== other.startDate) return one.startDate < other.startDate ? -1 : 1;
 	return one.id < other.id ? -1 : 1;
 }
 
-const findListed = prepared(
-	(sql, { residentIds, earliest }: { residentIds: string[]; earliest: string }) =>
-		selectPasses(sql).where("residentId", "in", residentIds).where("listedUntil", ">=", earliest),
-);
-
 const readListed = batched<{ residentId: string; today: string }, LabelledPass[]>(
 	async ({ db }, lists) => {
-		const rows = await findListed(db.sql, {
-			residentIds: lists.map(({ residentId }) => residentId),
-			earliest: lists.map(({ today }) => today).sort()[0]!,
-		});
+		const rows = await selectPasses(db.sql)
+			.where(
+				"residentId",
+				"in",
+				lists.map(({ residentId }) => residentId),
+			)
+			.where("listedUntil", ">=", lists.map(({ today }) => today).sort()[0]!)
+			.execute();
 		return lists.map(({ residentId, today }) =>
 			rows.filter((row) => row.residentId === residentId && row.listedUntil! >= today),
 		);
 	},
 );
 
-/** The upcoming passes by start date, and with `notices` also those that have news to tell. */
+/** The upcoming passes by start date, and with `notices` also those that have one. */
 export async function listUpcoming(
 	context: Context,
 	{ account, community }: Caller,
@@ -46,17 +41,19 @@ export async function listUpcoming(
 	return listed
 		.filter((pass) => notices || isUpcoming(pass, today))
 		.sort(bySoonestStart)
-		.map((pass) => passView(context, pass));
+		.map((pass) => ownPassView(context, account, pass));
 }
 
+/** Latest first, by when each was made or by when its visit starts. */
 export async function listOwnPasses(
 	context: Context,
 	{ account }: Caller,
-	page: PageRequest,
+	{ order, ...page }: PageRequest & { order: "created" | "visit" },
 ): Promise<Page<Pass>> {
 	const query = selectPasses(context.db.sql).where("residentId", "=", account.id);
-	return mapPage(await readPage(query, newestFirst("passes"), page), (pass) =>
-		passView(context, pass),
+	const by = order === "visit" ? "startDate" : "createdAt";
+	return mapPage(await readPage(query, { table: "passes", by, direction: "desc" }, page), (pass) =>
+		ownPassView(context, account, pass),
 	);
 }
 
@@ -65,26 +62,46 @@ export async function readOwnPass(
 	{ account }: Caller,
 	id: string,
 ): Promise<Pass> {
-	const pass = await selectPasses(context.db.sql).where("passes.id", "=", id).executeTakeFirst();
-	return passView(context, requireReach(account, pass));
+	return ownPassView(context, account, requireReach(account, await readPass(context.db.sql, id)));
 }
 
 export function cancelOwnPass(
 	context: Context,
-	{ account, community }: Caller,
+	caller: Caller,
 	id: string,
+	key?: string,
 ): Promise<Pass> {
+	return oncePerKey(
+		context,
+		caller,
+		idempotencyColumns(key, { cancel: id }),
+		async (tx, { today }) => {
+			const pass = requireReach(caller.account, await lockPass(tx, id));
+			return movePass(context, tx, pass, { action: "cancel", today });
+		},
+	);
+}
+
+export function dismiss(
+	context: Context,
+	{ account }: Caller,
+	id: string,
+	dismissal: Dismissal,
+): Promise<void> {
 	return context.db.transact(async (tx) => {
 		const pass = requireReach(account, await lockPass(tx, id));
-		const today = todayIn(community, context.clock());
-		return passView(context, await movePass(context, tx, pass, { action: "cancel", today }));
+		const changes = dismissalColumns(pass, dismissal);
+		if (changes) await savePass(context, tx, pass, changes);
 	});
 }
 
-export function dismissNotice(context: Context, { account }: Caller, id: string): Promise<void> {
-	return context.db.transact(async (tx) => {
-		const pass = requireReach(account, await lockPass(tx, id));
-		const hasNews = pass.endedAs !== null || pass.gateDate !== null;
-		if (hasNews && !pass.dismissed) await savePass(context, tx, pass, { dismissed: true });
-	});
+export async function readAllowance(
+	{ db, clock }: Context,
+	{ account }: Caller,
+): Promise<Allowance> {
+	const [passes, texts] = await Promise.all([
+		remaining(db.sql, { limit: "passes", subject: account.id }, clock()),
+		remaining(db.sql, { limit: "textsForResident", subject: account.id }, clock()),
+	]);
+	return { passes, texts };
 }

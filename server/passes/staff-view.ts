@@ -1,17 +1,13 @@
-import {
-	ACCOUNT_STATUSES,
-	type AccountStatus,
-	passSchema,
-	readCode,
-	searchKey,
-} from "@guest-pass/rules";
+import { ACCOUNT_STATUSES, type AccountStatus, passSchema, readCode } from "@guest-pass/rules";
 import { type Expression, expressionBuilder, type SelectQueryBuilder, type SqlBool } from "kysely";
 import * as z from "zod";
 import type { Account, Context } from "../core/context";
 import type { Sql } from "../db/engine";
-import { includes } from "../db/search";
+import { matchesTyped } from "../db/search";
 import type { Tables } from "../db/tables";
-import { type LabelledPass, passView, requireReach, selectPasses } from "./store";
+import { DECISIONS } from "../db/tables/passes";
+import { requireReach, selectPasses } from "./store";
+import { type LabelledPass, passView } from "./view";
 
 export const hostSchema = z.object({
 	displayName: z.string(),
@@ -21,10 +17,9 @@ export const hostSchema = z.object({
 
 export const staffPassSchema = passSchema.extend({
 	host: hostSchema,
-	decidedBy: z
-		.string()
-		.nullable()
-		.describe("Who in the office last approved, denied or cancelled it"),
+	decision: z.enum(DECISIONS).nullable().describe("The office's latest"),
+	decidedBy: z.string().nullable().describe("Who in the office made it"),
+	decidedAt: z.iso.datetime().nullable(),
 });
 export type StaffPass = z.infer<typeof staffPassSchema>;
 
@@ -56,7 +51,8 @@ export function selectHostedPasses(
 
 export function staffPassView(context: Context, row: HostedPass): StaffPass {
 	const host = { displayName: row.hostName, unit: row.hostUnit, status: row.hostStatus };
-	return Object.assign(passView(context, row), { host, decidedBy: row.deciderName });
+	const { decision, deciderName: decidedBy, decidedAt } = row;
+	return Object.assign(passView(context, row), { host, decision, decidedBy, decidedAt });
 }
 
 export async function readStaffPass(
@@ -72,10 +68,8 @@ export async function readStaffPass(
 /** Matches the guest, the host, the unit or the whole code, in a query that joins the host. */
 export function matchesSearch(typed: string): Expression<SqlBool> {
 	const eb = expressionBuilder<Tables, "passes">();
-	const key = searchKey(typed);
 	return eb.or([
-		includes("passes.searchKey", key),
-		includes("accounts.searchKey", key),
+		matchesTyped(typed, "passes.searchKey", "accounts.searchKey"),
 		eb("passes.code", "=", readCode(typed)),
 	]);
 }

@@ -1,6 +1,5 @@
 import {
 	type CalendarDate,
-	isOpen,
 	effectOfAction,
 	type PassAction,
 	statusOn,
@@ -11,8 +10,8 @@ import { Problem } from "../core/problem";
 import { drawLinkToken } from "../core/secrets";
 import type { Transaction } from "../db/database";
 import type { PassRow } from "../db/tables";
-import { type LabelledPass, savePass } from "./store";
-import { queueTexts } from "./texts";
+import { saveAndText } from "./store";
+import type { LabelledPass } from "./view";
 
 interface Move {
 	action: PassAction;
@@ -21,38 +20,49 @@ interface Move {
 	changes?: Partial<PassRow>;
 }
 
+/** Keeps a statement within what both engines can bind. */
+export const MOST_MOVED_AT_ONCE = 200;
+
+export const NO_PENDING_CHANGE = { pendingChange: null, changeRequestedAt: null } as const;
+
 /** A code that is taken breaks a unique index, and the transaction runs again with a new one. */
 export function drawCredentials(context: Context): Pick<PassRow, "code" | "linkToken"> {
 	return { code: context.drawCode(), linkToken: drawLinkToken() };
 }
 
-async function consequences(
-	context: Context,
-	tx: Transaction,
-	pass: PassRow,
-	action: PassAction,
-): Promise<Partial<PassRow>> {
-	if (!isOpen(TRANSITIONS[action].to))
-		return pass.textStatus === "queued" ? { textStatus: "none" } : {};
-	const [textStatus = "none"] = await queueTexts(context, tx, pass.textRequested ? [pass] : []);
-	return { ...drawCredentials(context), textStatus };
+function consequences(context: Context, pass: PassRow, action: PassAction): Partial<PassRow> {
+	if (action === "approve") return { ...drawCredentials(context), update: "approved" };
+	if (action !== "expire") return NO_PENDING_CHANGE;
+	if (pass.status === "pending") return { endedAs: "unanswered" };
+	return pass.pendingChange ? { ...NO_PENDING_CHANGE, update: "change_unanswered" } : {};
 }
 
-/** The only way that a pass's status changes. The pass must be locked. */
+/**
+ * The only way that a pass's status changes. The passes must be locked. Gives those that moved,
+ * which leaves out any that were there already, and throws if one cannot move.
+ */
+export function movePasses(
+	context: Context,
+	tx: Transaction,
+	passes: LabelledPass[],
+	{ action, today, changes }: Move,
+): Promise<LabelledPass[]> {
+	const edits = passes.flatMap((pass) => {
+		const effect = effectOfAction(pass, action, today);
+		if (effect === "refuse") throw new Problem(409, statusOn(pass, today));
+		if (effect === "repeat") return [];
+		const status = TRANSITIONS[action].to;
+		return { pass, changes: { ...changes, ...consequences(context, pass, action), status } };
+	});
+	return saveAndText(context, tx, edits);
+}
+
 export async function movePass(
 	context: Context,
 	tx: Transaction,
 	pass: LabelledPass,
-	{ action, today, changes }: Move,
+	move: Move,
 ): Promise<LabelledPass> {
-	const judgement = effectOfAction(pass, action, today);
-	if (judgement === "repeat") return pass;
-	if (judgement === "refuse") throw new Problem(409, statusOn(pass, today));
-	return savePass(context, tx, pass, {
-		...changes,
-		...(await consequences(context, tx, pass, action)),
-		// An arrival that was dismissed earlier must not hide this news.
-		...(changes?.endedAs && { dismissed: false }),
-		status: TRANSITIONS[action].to,
-	});
+	const [moved = pass] = await movePasses(context, tx, [pass], move);
+	return moved;
 }

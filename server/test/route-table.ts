@@ -11,7 +11,9 @@ export async function openRouteTable() {
 		await send(stay({ guestMobile: TEXTED.guestMobile })),
 		await send(job()),
 	];
+	const party = await resident.post("/parties", { ...job(), guests: [{ guestName: "Abe Cole" }] });
 	const ids = {
+		parties: party.id,
 		passes: ready.id,
 		guests: ready.guestId,
 		"pass-types": types.dayVisitor.id,
@@ -35,6 +37,9 @@ export async function openRouteTable() {
 		token: "none",
 		refreshToken: "none",
 		name: "Renamed",
+		guests: [{ guestName: "Bea Diaz" }],
+		passes: [],
+		key: "unused",
 	};
 
 	const params = {
@@ -47,7 +52,7 @@ export async function openRouteTable() {
 		.filter(({ method }) => method !== "HEAD")
 		.map(({ method, url, config, schema }) => {
 			const idOf = (kind) =>
-				/approve|deny/.test(url) ? pending.id : (params[kind] ?? expectKnown(url));
+				/approve|deny/.test(url) && kind !== "parties" ? pending.id : (params[kind] ?? expectKnown(url));
 			return {
 				name: `${method} ${url}`,
 				method: method as string,

@@ -1,5 +1,5 @@
 import { describe, expect, test } from "vitest";
-import { DAY, eventually, keyed, openWorld, refusal, times } from "./world";
+import { DAY, eventually, keyed, MINUTE, openWorld, refusal, times } from "./world";
 
 const HELD = "/passes?upcoming=true&notices=true";
 
@@ -17,6 +17,22 @@ describe("the office's decision", () => {
 		expect((await act(pass, "approve")).body).toEqual(approved.body);
 		expect((await read(pass)).code).toHaveLength(8);
 		expect(await act(pass, "deny", { reason: "No" })).toMatchObject(refusal(409, "ready"));
+	});
+
+	test("the second of two clerks learns who decided first, and what", async () => {
+		const { send, job, act, community } = await openWorld();
+		const pass = await send(job());
+		const first = await community.addStaff("office", "Ida Park");
+		await first.post(`/staff/passes/${pass.id}/deny`, { reason: "First", version: 1 });
+		const decided = { decision: "denied", decidedBy: "Ida Park", denyReason: "First" };
+		expect(await act(pass, "deny", { reason: "Second", version: 1 })).toMatchObject({
+			status: 409,
+			body: { code: "pass_changed", pass: decided },
+		});
+		expect(await act(pass, "deny", { reason: "Second" })).toMatchObject({
+			status: 200,
+			body: decided,
+		});
 	});
 
 	test("denying needs a reason, and leaves a notice until it is dismissed", async () => {
@@ -94,6 +110,24 @@ describe("the gate", () => {
 		expect(await act(pass, "admit")).toMatchObject(refusal(409, "expired"));
 	});
 
+	test("a weekday pass admits on Friday and Monday and not between, across a clock change", async () => {
+		const { send, stay, act, clock, office } = await openWorld();
+		const pass = await send(
+			stay({ startDate: "2027-03-12", endDate: "2027-03-21", weekdays: [5, 4, 3, 2, 1] }),
+		);
+		expect(pass).toMatchObject({ endDate: "2027-03-19", weekdays: [1, 2, 3, 4, 5] });
+		for (const [time, status] of [
+			["2027-03-13T07:58:00Z", 200],
+			["2027-03-13T08:00:00Z", 409],
+			["2027-03-15T06:58:00Z", 409],
+			["2027-03-15T07:00:00Z", 200],
+		] as const) {
+			clock.set(time);
+			expect([time, (await act(pass, "admit")).status]).toEqual([time, status]);
+			expect(await office.get("/staff/expected")).toHaveLength(status === 200 ? 1 : 0);
+		}
+	});
+
 	test("a repeated admit logs one entry, and its key fits no other pass", async () => {
 		const { send, stay, office } = await openWorld();
 		const [pass, other] = [await send(stay()), await send(stay())];
@@ -129,6 +163,26 @@ describe("expiry", () => {
 		expect(await read(pending)).toMatchObject({ status: "expired", endedAs: "unanswered" });
 		expect(await expire()).toBe(0);
 	});
+
+	test.each([1, 60])(
+		"a wrong zone that is undone after %i minutes ends no pass",
+		async (minutes) => {
+			const { send, job, read, office, clock, expire } = await openWorld();
+			const passes = [await send(), await send(job({ endDate: "2027-03-10" }))];
+			await office.patch("/staff/community", { timezone: "Asia/Tokyo" });
+			clock.advance(minutes * MINUTE);
+			expect(await expire()).toBe(0);
+			await office.patch("/staff/community", { timezone: "America/Los_Angeles" });
+			expect(await Promise.all(passes.map(read))).toEqual(passes);
+
+			clock.set("2027-03-11T08:00:00Z");
+			await expire();
+			expect(await Promise.all(passes.map(read))).toMatchObject([
+				{ status: "expired" },
+				{ status: "expired" },
+			]);
+		},
+	);
 });
 
 describe("races", () => {
@@ -177,10 +231,10 @@ describe("races", () => {
 });
 
 describe("the held list request", () => {
-	async function hold({ resident, service }, seconds = 10) {
-		const etag = (await resident.send("GET", HELD)).headers.get("etag");
+	async function hold({ resident, service }, seconds = 10, path = HELD) {
+		const etag = (await resident.send("GET", path)).headers.get("etag");
 		const arrived = new Promise((resolve) => service.server.server.once("request", resolve));
-		const answer = resident.send("GET", HELD, undefined, {
+		const answer = resident.send("GET", path, undefined, {
 			"if-none-match": etag,
 			prefer: `wait=${seconds}`,
 		});
@@ -195,6 +249,27 @@ describe("the held list request", () => {
 		const { answer } = await hold(world);
 		await world.act(pass, "approve");
 		expect(await answer).toMatchObject({ status: 200, body: [{ status: "ready" }] });
+	});
+
+	test("with revisions, also answers when a guest, a type or a setting changes", async () => {
+		const world = await openWorld();
+		const { resident, office, types } = world;
+		const guest = `/guests/${(await world.send()).guestId}`;
+		for (const change of [
+			() => resident.patch(guest, { note: "Van" }),
+			() => resident.delete(guest),
+			() => office.patch(`/staff/pass-types/${types.dayVisitor.id}`, { requiresApproval: true }),
+			() => office.patch("/staff/community", { securityPhone: "+14155550100" }),
+		]) {
+			const { answer } = await hold(world, 10, `${HELD}&revisions=true`);
+			await change();
+			const { status, headers } = await answer;
+			const { account, community } = (await resident.get("/me")).revisions;
+			expect([status, headers.get("revisions")]).toEqual([
+				200,
+				`account=${account}, community=${community}`,
+			]);
+		}
 	});
 
 	test("answers 304 when the wait passes with only a neighbour's change", async () => {
