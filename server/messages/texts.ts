@@ -1,4 +1,3 @@
-import { isOpen } from "@guest-pass/rules";
 import type { Context } from "../core/context";
 import { checkEach, countEach, throwAnyRefusal, type Usage } from "../core/limits";
 import type { Transaction } from "../db/database";
@@ -27,7 +26,7 @@ function columnsOf({ textStatus, textedAt, codeTexted }: TextColumns): TextColum
 	return { textStatus, textedAt, codeTexted };
 }
 
-function wantsText(pass: PassRow | null): boolean {
+export function wantsText(pass: PassRow | null): boolean {
 	return pass?.status === "ready" && pass.textRequested && pass.guestMobile !== null;
 }
 
@@ -56,9 +55,8 @@ function planUpdate({ before, after: pass }: PassUpdate): Plan {
 		const isCancelled = before.status === "ready" && pass.status === "cancelled";
 		if (isCancelled && columns.codeTexted === "yes")
 			return { pass, columns, topic: "cancelled", withdraw: true };
-		// An ended pass's text stays for its courier, who alone learns whether it had already left.
-		const withdraw = isOpen(pass.status) && wantsText(before) && columns.codeTexted !== "no";
-		return { pass, columns, topic: null, withdraw };
+		// A waiting text stays for its courier to drop, who alone learns whether it had already left.
+		return { pass, columns, topic: null, withdraw: false };
 	}
 
 	if (!wantsText(before)) return planText(pass, columns);

@@ -6,6 +6,7 @@ import type { OutboxRow, TextColumns } from "../db/tables";
 import type { Delivery, Outcome } from "../messages/delivery";
 import { mailResident } from "../messages/mail";
 import { addToOutbox } from "../messages/outbox";
+import { wantsText } from "../messages/texts";
 import { lockPass, savePass } from "../passes/store";
 import { guestLink, withWeekdays } from "../passes/view";
 
@@ -33,8 +34,8 @@ async function compose({ db, clock, publicUrl }: Context, message: Message): Pro
 	if (!pass?.guestMobile || !pass.code || !pass.linkToken) return null;
 
 	const today = todayIn(pass, clock());
-	const status = message.topic === "cancelled" ? "cancelled" : "ready";
-	if (pass.status !== status || pass.endDate < today) return null;
+	const isWanted = message.topic === "cancelled" || wantsText(pass);
+	if (!isWanted || pass.endDate < today) return null;
 	const link = guestLink(publicUrl, pass.linkToken);
 	const parts = { ...withWeekdays(pass), code: pass.code, link, today };
 	return { id: message.id, to: pass.guestMobile, body: WORDING[message.topic](parts, pass.locale) };

@@ -3,7 +3,7 @@ import { MINUTE_MS } from "../core/clock";
 import { type Caller, type Context, todayIn } from "../core/context";
 import type { OutboxRow } from "../db/tables";
 import { beginPause, pausedUntil } from "../messages/pauses";
-import { listAwaitingApproval } from "../passes/office";
+import { listAwaitingApproval, listWaitingChanges } from "../passes/office";
 import type { StaffPass } from "../passes/staff-view";
 import { type Composed, mailDelivery, paragraphs, readAddressee } from "./mail-delivery";
 
@@ -12,10 +12,13 @@ const PAUSE_MS = 15 * MINUTE_MS;
 /** All that waits. A party's requests are one group, and so are its changes. */
 async function listWaiting(context: Context, member: Caller): Promise<StaffPass[][]> {
 	const groups = new Map<string, StaffPass[]>();
-	const passes = [...(await listAwaitingApproval(context, member))];
+	const passes = [
+		...(await listAwaitingApproval(context, member)),
+		...(await listWaitingChanges(context, member)),
+	];
 	for (const pass of passes) {
 		const key = `${pass.status} ${pass.partyId ?? pass.id}`;
-		if (!groups.get(key)?.push(pass)) groups.set(key, [pass]);
+		groups.set(key, [...(groups.get(key) ?? []), pass]);
 	}
 	return [...groups.values()];
 }
