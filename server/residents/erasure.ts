@@ -8,6 +8,7 @@ import { Problem } from "../core/problem";
 import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
 import type { AccountRow } from "../db/tables";
+import { eraseEntries } from "../gate/entries";
 import { mailErasure } from "../messages/mail";
 import { selectPasses } from "../passes/store";
 import { movePass } from "../passes/transitions";
@@ -94,6 +95,7 @@ async function eraseAccount(
 		.executeTakeFirst();
 	if (requests > 0) await mailErasure(context, tx, account);
 	await erasePasses(context, tx, account.id, todayIn(community, context.clock()));
+	await eraseEntries(tx, account.id);
 	await tx.sql.deleteFrom("guests").where("residentId", "=", account.id).execute();
 	await forgetClients(tx, account);
 	await updateAccount(tx, await deactivate(tx, account), {

@@ -42,10 +42,11 @@ test("an invitation keeps what was typed after an error, and then gives a link t
 	expect(taken.text).toContain("Someone already has this email.");
 	expect(taken.html).toMatch(/value="Mei Chen".*value="007"/);
 
-	const { html } = await site.office.post("/office/invite", {
+	const { location } = await site.office.post("/office/invite", {
 		...person,
 		email: "mei@example.com",
 	});
+	const { html } = await site.office.get(location!);
 	const token = tokenOf(/id="link" value="([^"]+)"/.exec(html)![1]!);
 	await site.server.anyone.post("/auth/set-password", { token, password: PASSWORD });
 	expect(await textOf("/office/residents?q=MEI")).toMatch(/Mei ChenUnit 007.*Active/);

@@ -1,4 +1,6 @@
+import { sql } from "kysely";
 import { describe, expect, test } from "vitest";
+import { POSTGRES_URL } from "../databases";
 import { PASSWORD, tokenOf } from "../stand-in";
 import { useSite } from "./visitor";
 
@@ -25,7 +27,7 @@ describe("over plain HTTP", () => {
 		expect(await site.visitor().signIn(site.resident.email)).toMatchObject({ status: 403 });
 	});
 
-	test("use renews a shift, and a page that refreshes itself does not", async () => {
+	test("use renews a session, and a page that refreshes itself does not", async () => {
 		site.server.clock.advance(11 * HOUR_MS);
 		expect((await site.office.get("/office")).setCookie).toContain("Max-Age=43200");
 		site.server.clock.advance(11 * HOUR_MS);
@@ -34,6 +36,54 @@ describe("over plain HTTP", () => {
 		});
 		site.server.clock.advance(2 * HOUR_MS);
 		expect((await site.office.get("/gate")).location).toBe("/office/sign-in?next=%2Fgate");
+	});
+
+	test.skipIf(POSTGRES_URL)("the gate still reads when the session cannot be renewed", async () => {
+		const { code } = await site.sendPass("Dana Ruiz", "dayVisitor");
+		await sql`create trigger refuse before update on tokens begin select raise(abort, 'full'); end`.execute(
+			site.server.sql,
+		);
+		site.server.clock.advance(HOUR_MS);
+		const page = await site.office.get(`/gate?code=${code}`);
+		expect(page.status).toBe(200);
+		expect(page.text).toContain("Dana Ruiz");
+		expect(site.server.logs.join()).toContain("session not renewed");
+	});
+
+	test("others' guesses do not lock out a browser that has signed in before", async () => {
+		const { officeEmail } = site.community;
+		await site.office.post("/office/sign-out");
+		for (let guess = 0; guess < 10; guess++)
+			await site.visitor().signIn(officeEmail, { password: "guess" });
+		const stranger = await site.visitor().signIn(officeEmail);
+		expect(stranger.status).toBe(429);
+		expect(stranger.text).toContain("Try again in 15 min.");
+		expect((await site.office.signIn(officeEmail)).location).toBe("/office");
+	});
+
+	test("a dead reset link offers a new one, and a dead invitation sends its holder to the office", async () => {
+		const { office, officeEmail } = site.community;
+		const reset = await office.post(
+			`/staff/members/${(await office.get("/staff/me")).member.id}/invitation`,
+		);
+		const invitation = await office.post("/staff/members", {
+			displayName: "Gus",
+			email: "gus@example.com",
+			role: "gate",
+		});
+		site.server.clock.advance(8 * 24 * HOUR_MS);
+		const late = { token: tokenOf(reset.link), password: PASSWORD, confirmation: PASSWORD };
+		for (const page of [
+			await site.visitor().get(reset.link),
+			await site.visitor().post("/office/set-password", late),
+		]) {
+			expect(page.status).toBe(410);
+			expect(page.text).toMatch(new RegExp(`${officeEmail}.*Mail me a link`));
+			expect(page.text).not.toContain("resend your invitation");
+		}
+		expect((await site.visitor().get(invitation.link)).text).toContain(
+			"Ask your community office to resend your invitation.",
+		);
 	});
 
 	test("signing out voids the cookie on the server too", async () => {
