@@ -122,8 +122,3 @@ export async function checkLink(
 	const canMail = channels.mail !== null;
 	return { usable, hasPassword: status === "active", email, displayName, communityName, canMail };
 }
-
-/** @deprecated Use `mailInvitations`. */
-export { mailInvitations as mailLinks } from "../messages/links";
-/** @deprecated Import it from set-password. */
-export { setPassword } from "./set-password";

@@ -13,7 +13,7 @@ export interface Text {
 
 export interface Mail {
 	/** The same for every try at one message. */
-	id?: string;
+	id: string;
 	to: string;
 	subject: string;
 	body: string;

@@ -1,4 +1,4 @@
-import { OPEN_STATUSES, type Resident, searchKey } from "@guest-pass/rules";
+import { type Resident, searchKey } from "@guest-pass/rules";
 import { lockAccount, lockOwnAccount, residentView, updateAccount } from "../accounts/accounts";
 import { deactivate } from "../accounts/deactivation";
 import { forgetClients } from "../accounts/sign-in-limits";
@@ -10,43 +10,9 @@ import type { Sql } from "../db/engine";
 import type { AccountRow } from "../db/tables";
 import { eraseEntries } from "../gate/entries";
 import { mailErasure } from "../messages/mail";
-import { selectPasses } from "../passes/store";
-import { movePass } from "../passes/transitions";
+import { erasePassesOf } from "../passes/erasure";
 
-async function erasePasses(
-	context: Context,
-	tx: Transaction,
-	residentId: string,
-	today: string,
-): Promise<void> {
-	const open = await selectPasses(tx.sql)
-		.where("residentId", "=", residentId)
-		.where("listedUntil", "is not", null)
-		.where("status", "in", OPEN_STATUSES)
-		.forNoKeyUpdate("passes")
-		.execute();
-	for (const pass of open) await movePass(context, tx, pass, { action: "cancel", today });
-	await tx.sql
-		.updateTable("passes")
-		.set((eb) => ({
-			guestName: "",
-			searchKey: "",
-			guestMobile: null,
-			note: null,
-			denyReason: null,
-			linkToken: null,
-			// A hash of the request would confirm a guess at the name in it.
-			requestHash: null,
-			idempotencyKey: null,
-			listedUntil: null,
-			version: eb("version", "+", 1),
-			updatedAt: instant(context.clock()),
-		}))
-		.where("residentId", "=", residentId)
-		.execute();
-}
-
-export interface RelatedAccounts {
+interface RelatedAccounts {
 	/** Deactivated and under the same name. They are erased along with the account. */
 	earlier: AccountRow[];
 	/** They may be another occupant's, so the office decides. */
@@ -94,9 +60,8 @@ async function eraseAccount(
 		.where("residentId", "=", account.id)
 		.executeTakeFirst();
 	if (requests > 0) await mailErasure(context, tx, account);
-	await erasePasses(context, tx, account.id, todayIn(community, context.clock()));
+	await erasePassesOf(context, tx, account.id, todayIn(community, context.clock()));
 	await eraseEntries(tx, account.id);
-	await tx.sql.deleteFrom("guests").where("residentId", "=", account.id).execute();
 	await forgetClients(tx, account);
 	await updateAccount(tx, await deactivate(tx, account), {
 		displayName: "",

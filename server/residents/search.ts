@@ -1,5 +1,5 @@
-import { countCodePoints, type Resident, unitKey } from "@guest-pass/rules";
-import { type SelectQueryBuilder, sql } from "kysely";
+import type { Resident } from "@guest-pass/rules";
+import { sql } from "kysely";
 import * as z from "zod";
 import { residentView } from "../accounts/accounts";
 import { canonicalEmail } from "../accounts/emails";
@@ -8,32 +8,16 @@ import {
 	type WithInvitationMail,
 	withInvitationMails,
 } from "../accounts/invitations";
+import { unitsNamedBy } from "../accounts/units";
 import type { Caller, Context } from "../core/context";
 import { type Page, readPage } from "../db/paging";
 import { includes, matchesTyped } from "../db/search";
-import type { Tables } from "../db/tables";
 import { flag, pageQuery, searchQuery } from "../http/api";
 
 export const residentQuery = pageQuery.extend({
 	...searchQuery.shape,
 	unreached: flag.describe("Only those whose invitation could not be mailed"),
 });
-
-/** The units, as they are stored, that the whole search names. */
-async function unitsNamedBy(
-	residents: SelectQueryBuilder<Tables, "accounts", object>,
-	typed: string,
-): Promise<string[]> {
-	const key = unitKey(typed);
-	// A search key ends with the unit, which leaves few rows to compare.
-	const unspaced = sql`replace("searchKey", ' ', '')`;
-	const rows = await residents
-		.select("unit")
-		.distinct()
-		.where(sql`substr(${unspaced}, length(${unspaced}) + 1 - ${countCodePoints(key)})`, "=", key)
-		.execute();
-	return rows.map(({ unit }) => unit).filter((unit) => unitKey(unit) === key);
-}
 
 /** Residents by name, after those of a unit that the search names. Erased accounts are left out. */
 export async function searchResidents(
@@ -51,7 +35,7 @@ export async function searchResidents(
 
 	let position = sql<string>`"searchKey"`;
 	if (q) {
-		const units = unitKey(q) ? await unitsNamedBy(residents, q) : [];
+		const units = await unitsNamedBy(db.sql, community.id, q);
 		residents = residents.where((eb) =>
 			eb.or([
 				matchesTyped(q, "searchKey"),

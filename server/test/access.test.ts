@@ -159,6 +159,7 @@ test("the only pages open to anyone are the app, a guest's pass, signing in and 
 		"/office/sign-out",
 		"/openapi.json",
 		"/p/:token",
+		"/p/:token/calendar.ics",
 	]);
 });
 

@@ -13,7 +13,7 @@ async function upgradeFrom(accounts: [email: string, status: string][]) {
 	const { location, drop } = await createTestDatabase();
 	const engine = await openEngine(location);
 	onTestFinished(() => engine.close().then(drop));
-	await engine.transaction((tx) => migrate(engine, tx, 1));
+	await engine.maintenance.transaction().execute((tx) => migrate(engine, tx, 1));
 	await engine.sql
 		.insertInto("communities")
 		.values({ id: "c", name: "Cypress", timezone: "UTC", country: "US", maxPassDays: 30 })
@@ -45,7 +45,7 @@ async function upgradeFrom(accounts: [email: string, status: string][]) {
 			.values({ tokenHash: digest(id), accountId: id, expiresAt: "2027-03-10T19:00:00.000Z" })
 			.execute();
 	}
-	await engine.transaction((tx) => migrate(engine, tx));
+	await engine.maintenance.transaction().execute((tx) => migrate(engine, tx));
 	return engine.sql;
 }
 

@@ -5,7 +5,7 @@ export const accountErrors = {
 		password_common: "That password is too common. Choose another.",
 		password_mismatch: "The passwords don't match.",
 		changed_meanwhile:
-			"A colleague changed this while the form was open. Save again to replace it.",
+			"A colleague changed this meanwhile, so nothing was saved. Save again to replace their change.",
 		label_taken: "Another type that residents can choose has this label.",
 		timezone_invalid: "Use a time zone name such as America/New_York.",
 		country_invalid: "Use a two-letter country code such as US.",

@@ -7,7 +7,7 @@ export const accountErrors: typeof en = {
 		password_common: "Esa contraseña es demasiado común. Elige otra.",
 		password_mismatch: "Las contraseñas no coinciden.",
 		changed_meanwhile:
-			"Alguien cambió esto mientras el formulario estaba abierto. Guarda de nuevo para reemplazarlo.",
+			"Alguien cambió esto mientras tanto, así que no se guardó nada. Guarda de nuevo para reemplazar su cambio.",
 		label_taken: "Otro tipo que los residentes pueden elegir tiene este nombre.",
 		timezone_invalid: "Usa un nombre de zona horaria como America/Mexico_City.",
 		country_invalid: "Usa un código de país de dos letras, como MX.",

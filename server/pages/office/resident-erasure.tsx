@@ -32,7 +32,8 @@ export async function viewErasure(
 			))}
 			{others.map((other) => (
 				<p>
-					This account stays. If it is also theirs, erase it on its own page: <Mention {...other} />
+					A similar account stays. If it is theirs too, erase it on its own page:{" "}
+					<Mention {...other} />
 				</p>
 			))}
 			<Form action={action} submit="Yes, delete for good" about={account.displayName} />

@@ -129,7 +129,8 @@ export function Field(props: FieldProps): VNode {
 			{remark && (
 				<p id={`${id}-remark`} class={error ? "error" : "dim"}>
 					{remark}
-					{error?.code === "changed_meanwhile" && ` It is now ${value ? `“${value}”` : "empty"}.`}
+					{error?.code === "changed_meanwhile" &&
+						` They ${value ? `wrote “${value}”` : "cleared it"}.`}
 				</p>
 			)}
 		</div>

@@ -80,7 +80,9 @@ test("an erased account offers nothing, and the office is told which accounts go
 	const again = await site.community.invite({ email, unit: "40" });
 	await site.office.post(`/office/residents/${again.id}/deactivate`);
 	await site.community.invite({ email, displayName: "Lee Park" });
-	expect(await textOf(path)).toMatch(/erased too: Ana Peña, unit 40.*This account stays.*Lee Park/);
+	expect(await textOf(path)).toMatch(
+		/erased too: Ana Peña, unit 40.*A similar account stays.*Lee Park/,
+	);
 
 	const { location } = await site.office.post(`${path}/erase`);
 	for (const page of [location, `${path}/deactivate`, `/office/residents/${again.id}`]) {
