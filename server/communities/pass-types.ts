@@ -36,11 +36,11 @@ export const passTypeChangesSchema = z
 	.partial();
 
 /** Active and retired types alike, oldest first. */
-export function listPassTypes(sql: Sql, communityIds: string[]): Promise<PassType[]> {
+export function listPassTypes(sql: Sql, communityId: string | string[]): Promise<PassType[]> {
 	return sql
 		.selectFrom("passTypes")
 		.selectAll()
-		.where("communityId", "in", communityIds)
+		.where("communityId", "in", [communityId].flat())
 		.orderBy("id")
 		.execute();
 }
@@ -59,7 +59,7 @@ export async function listOfferedPassTypes(
 	{ db }: Context,
 	{ account, community }: Caller,
 ): Promise<PassType[]> {
-	const types = await listPassTypes(db.sql, [community.id]);
+	const types = await listPassTypes(db.sql, community.id);
 	return types
 		.filter(({ active }) => active)
 		.map((type) => ({ ...type, label: localPassTypeLabel(type.label, account.locale) }));
@@ -80,7 +80,7 @@ function readAlike(one: string, other: string): boolean {
 /** Residents choose a type by its label alone. The community must be locked. */
 async function requireDistinctLabel(tx: Transaction, type: PassType): Promise<void> {
 	if (!type.active) return;
-	const types = await listPassTypes(tx.sql, [type.communityId]);
+	const types = await listPassTypes(tx.sql, type.communityId);
 	if (
 		types.some(({ id, active, label }) => id !== type.id && active && readAlike(label, type.label))
 	)

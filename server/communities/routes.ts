@@ -82,7 +82,7 @@ export function communityRoutes(api: Api, context: Context): void {
 	api.get(
 		"/staff/pass-types",
 		{ config, schema: { summary: "List all pass types", response: passTypes } },
-		({ caller }) => listPassTypes(context.db.sql, [caller.community.id]),
+		({ caller }) => listPassTypes(context.db.sql, caller.community.id),
 	);
 
 	api.post(

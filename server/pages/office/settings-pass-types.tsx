@@ -97,7 +97,7 @@ export function passTypeForms(site: Site, context: Context, view: View): void {
 	});
 
 	site.form(`${TYPES}/:id`, view, async ({ caller, id, typed }) => {
-		const types = await listPassTypes(context.db.sql, [caller.community.id]);
+		const types = await listPassTypes(context.db.sql, caller.community.id);
 		const type = types.find((type) => type.id === id);
 		if (!type) throw notFound();
 		const edits = readEdits(

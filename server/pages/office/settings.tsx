@@ -101,7 +101,7 @@ export function settingsPages(site: Site, context: Context): void {
 		return (
 			<Shell title="Settings" section="Settings">
 				<CommunityForm community={community} nowMs={context.clock()} />
-				<PassTypes types={await listPassTypes(context.db.sql, [community.id])} />
+				<PassTypes types={await listPassTypes(context.db.sql, community.id)} />
 				{context.channels.mail && <OwnMail {...account} />}
 			</Shell>
 		);

@@ -24,14 +24,18 @@ export function showNewLinkAt(
 /** The link that `showNewLinkAt` was given, for as long as it works. */
 export async function viewNewLink(
 	context: Context,
-	{ request, query, caller }: PageContext,
+	{ request, id, query, caller }: PageContext,
 	realm: Realm,
 ): Promise<VNode | null> {
 	const { db, clock, channels } = context;
 	const token = query.link && newLinkCookie.read(context, request);
 	if (!token) return null;
 	const link = await findLink(db.sql, realm, token, clock());
-	if (!link?.usable || link.accountId !== query.link || link.communityId !== caller.community.id)
+	if (
+		!link?.usable ||
+		link.accountId !== (id || query.link) ||
+		link.communityId !== caller.community.id
+	)
 		return null;
 
 	const isInvitation = link.status === "invited";
