@@ -13,7 +13,7 @@ export const { PASSWORD } = standIn;
 export const NOW = "2027-03-10T17:38:00Z";
 export const TODAY = "2027-03-10";
 
-const WEB_ROOT = resolve(
+export const WEB_ROOT = resolve(
 	process.env.WEB_ROOT || fileURLToPath(new URL("../../dist/web", import.meta.url)),
 );
 

@@ -45,6 +45,12 @@ export const world = {
 		Object.assign(world, await order("describe"));
 	},
 	stop: () => order("stop"),
+	/** Any texting channel turns the stand-in's recorders off, and no test here reaches this one. */
+	async restartWithoutMail() {
+		await world.stop();
+		const TEXT_CHANNEL_SECRET = `whsec_${"A".repeat(44)}`;
+		await world.start({ env: { TEXT_CHANNEL_URL: world.url, TEXT_CHANNEL_SECRET } });
+	},
 	invite: () => order("invite"),
 	addResident: (person: object): Promise<string> => order("addResident", person),
 	setClock: (time: string) => order("setClock", time),
