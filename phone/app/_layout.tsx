@@ -47,6 +47,9 @@ export default function RootLayout(): ReactNode {
 					<Stack.Screen name="earlier" />
 					<Stack.Screen name="pass/[id]" />
 					<Stack.Screen name="cancel/[id]" />
+					<Stack.Screen name="party/[id]" />
+					<Stack.Screen name="cancel-party/[id]" />
+					<Stack.Screen name="guest/[id]" />
 					<Stack.Screen name="request-deletion" />
 					<Stack.Screen name="sign-out" />
 				</Stack.Protected>
