@@ -25,6 +25,7 @@ test.describe("the service worker", () => {
 		await installed(page);
 		const devtools = await context.newCDPSession(page);
 		await devtools.send("Network.clearBrowserCache");
+		await devtools.detach();
 		await context.setOffline(true);
 		await page.reload();
 

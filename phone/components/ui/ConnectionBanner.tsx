@@ -14,7 +14,8 @@ export function ConnectionBanner(): ReactNode {
 	const { t, locale, moment } = useWording();
 	const { text } = useColors();
 	const online = useAppState((app) => app.online);
-	const stale = useSyncStatus((sync) => sync.unreachable) || !online;
+	const failure = useSyncStatus((sync) => sync.failure);
+	const stale = !online || failure !== null;
 	const updatedAtMs = useLastUpdate(({ atMs }) => (stale ? atMs : null));
 	if (!stale) return null;
 
@@ -22,7 +23,7 @@ export function ConnectionBanner(): ReactNode {
 		<View style={[styles.banner, { backgroundColor: text }]}>
 			<Alert
 				tone="page"
-				message={online ? problemMessage("unavailable", locale) : t("home.offline")}
+				message={online && failure ? problemMessage(failure, locale) : t("home.offline")}
 			/>
 			{updatedAtMs !== null && (
 				<AppText size="small" tone="page">

@@ -36,6 +36,6 @@ export function Waiting({ failure, onRetry }: Props): ReactNode {
 /** For what the app fetches by itself after signing in. */
 export function WaitingForSync(): ReactNode {
 	const online = useAppState((app) => app.online);
-	const unreachable = useSyncStatus((sync) => sync.unreachable);
-	return <Waiting failure={online && !unreachable ? null : "unavailable"} onRetry={refreshNow} />;
+	const failure = useSyncStatus((sync) => sync.failure);
+	return <Waiting failure={online ? failure : "unavailable"} onRetry={refreshNow} />;
 }

@@ -45,8 +45,6 @@ export const refreshAccount = latestOnly(
 	},
 );
 
-export const syncAccount = refreshAccount;
-
 const settingChange = retriedAction<MeChanges>({
 	kind: "change-setting",
 	input: meChangesSchema,
