@@ -1,7 +1,15 @@
 // Generates the native projects from a copy of phone/, and checks what a store build would ship.
 import assert from "node:assert/strict";
 import { execFileSync } from "node:child_process";
-import { cpSync, existsSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from "node:fs";
+import {
+	cpSync,
+	existsSync,
+	mkdtempSync,
+	readFileSync,
+	rmSync,
+	symlinkSync,
+	writeFileSync,
+} from "node:fs";
 import { tmpdir } from "node:os";
 import { basename, join } from "node:path";
 import { packages } from "../package-lock.json";
@@ -16,21 +24,36 @@ process.once("exit", () => rmSync(workspace, { recursive: true }));
 const app = join(workspace, "phone");
 cpSync(join(ROOT, "phone"), app, {
 	recursive: true,
-	filter: (path) => !["android", "ios", ".expo"].includes(basename(path)),
+	filter: (path) => !/^(android|ios|dist|\.expo|\.env.*)$/.test(basename(path)),
 });
 symlinkSync(join(ROOT, "node_modules"), join(workspace, "node_modules"));
-execFileSync(join(ROOT, "node_modules/.bin/expo"), ["prebuild", "--no-install"], {
-	cwd: app,
-	stdio: "inherit",
-	env: {
-		...process.env,
-		CI: "1",
-		EXPO_OFFLINE: "1",
-		EXPO_NO_TELEMETRY: "1",
-		GUEST_PASS_URL: `https://${HOST}`,
-		GUEST_PASS_APP_ID: APP_ID,
-	},
-});
+
+const env = { ...process.env, CI: "1", EXPO_OFFLINE: "1", EXPO_NO_TELEMETRY: "1" };
+
+const run = (script: string, ...args: string[]): unknown =>
+	execFileSync(process.execPath, [join(ROOT, "node_modules", script), ...args], {
+		cwd: app,
+		stdio: "pipe",
+		env,
+	});
+
+// Xcode and Gradle bundle a release with this command, and embed its settings with getAppConfig.
+const release = [
+	"export:embed",
+	"--platform",
+	"ios",
+	"--dev",
+	"false",
+	"--bundle-output",
+	"main.js",
+];
+assert.throws(() => run("expo/bin/cli", ...release), /A release needs GUEST_PASS_URL/);
+writeFileSync(
+	join(app, ".env"),
+	`GUEST_PASS_URL=https://${HOST}\nGUEST_PASS_APP_ID=${APP_ID}\nGUEST_PASS_BUILD_NUMBER=42\n`,
+);
+run("expo-constants/scripts/getAppConfig.js", app, app);
+run("expo/bin/cli", "prebuild", "--no-install");
 
 const read = (path: string): string => readFileSync(join(app, path), "utf8");
 
@@ -50,14 +73,18 @@ function mergedPermissions(manifest: string): string[] {
 	return [...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name)).sort();
 }
 
+expectIn("app.config", `"serverAddress":"https://${HOST}"`);
+
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";
 assert.deepEqual(mergedPermissions(read(MANIFEST)), PERMISSIONS);
 expectIn(MANIFEST, 'allowBackup="false"', 'scheme="guestpass"', `host="${HOST}"`, "autoVerify");
-expectIn("android/app/build.gradle", `applicationId '${APP_ID}'`);
+expectIn("android/app/build.gradle", `applicationId '${APP_ID}'`, "versionCode 42");
+expectIn(MANIFEST, 'pathPrefix="/app/pass/"', 'pathPrefix="/app/party/"');
 
 const IOS = "ios/GuestPass";
 assert.deepEqual(read(`${IOS}/Info.plist`).match(/\w+UsageDescription/g), null);
 expectIn(`${IOS}/Info.plist`, "<string>guestpass</string>", "PublicSans_400Regular.ttf");
+expectIn(`${IOS}/Info.plist`, "UIApplicationSceneManifest", "<string>42</string>");
 expectIn(`${IOS}/GuestPass.entitlements`, `applinks:${HOST}`);
 expectIn(`${IOS}.xcodeproj/project.pbxproj`, APP_ID);
 
