@@ -45,6 +45,8 @@ async function worldWithLeavers() {
 	async function eraseLeavers() {
 		for (const { id } of requests)
 			await world.office.post(`/staff/deletion-requests/${id}/complete`);
+		// Each address is kept until it has been told.
+		await expect.poll(() => world.sql.selectFrom("outbox").select("id").execute()).toEqual([]);
 	}
 	return { ...world, database, kept, eraseLeavers, db: world.service.context.db };
 }
