@@ -6,7 +6,7 @@ const MOST_IN_A_BATCH = 32;
 const MOST_BATCHES_AT_ONCE = 2;
 
 /** Gives one outcome for each item, in order. A `Problem` refuses that item alone. */
-type BatchWork<Item, Result> = (context: Context, items: Item[]) => Promise<(Result | Problem)[]>;
+type ReadMany<Item, Result> = (context: Context, items: Item[]) => Promise<(Result | Problem)[]>;
 
 interface Call<Item, Result> {
 	item: Item;
@@ -15,14 +15,11 @@ interface Call<Item, Result> {
 }
 
 class Batcher<Item, Result> {
-	#waiting: Call<Item, Result>[] = [];
+	readonly #waiting: Call<Item, Result>[] = [];
 	#running = 0;
 	#scheduled = false;
 
-	constructor(
-		private readonly work: (items: Item[]) => Promise<(Result | Problem)[]>,
-		private readonly keepApart?: (item: Item) => string,
-	) {}
+	constructor(private readonly read: (items: Item[]) => Promise<(Result | Problem)[]>) {}
 
 	add(item: Item): Promise<Result> {
 		return new Promise((resolve, reject) => {
@@ -38,28 +35,15 @@ class Batcher<Item, Result> {
 		this.#scheduled = true;
 		setImmediate(() => {
 			this.#scheduled = false;
-			void this.#run(this.#take());
+			if (this.#waiting.length > 0) void this.#run(this.#waiting.splice(0, MOST_IN_A_BATCH));
 		});
-	}
-
-	#take(): Call<Item, Result>[] {
-		const { keepApart } = this;
-		if (!keepApart) return this.#waiting.splice(0, MOST_IN_A_BATCH);
-		const taken = new Map<string, Call<Item, Result>>();
-		this.#waiting = this.#waiting.filter((call) => {
-			const key = keepApart(call.item);
-			const fits = taken.size < MOST_IN_A_BATCH && !taken.has(key);
-			if (fits) taken.set(key, call);
-			return !fits;
-		});
-		return [...taken.values()];
 	}
 
 	async #run(calls: Call<Item, Result>[]): Promise<void> {
 		this.#running++;
 		this.#schedule();
 		try {
-			const outcomes = await this.work(calls.map(({ item }) => item));
+			const outcomes = await this.read(calls.map(({ item }) => item));
 			calls.forEach(({ resolve, reject }, index) => {
 				const outcome = outcomes[index] as Result | Problem;
 				if (outcome instanceof Problem) reject(outcome);
@@ -67,8 +51,8 @@ class Batcher<Item, Result> {
 			});
 		} catch (error) {
 			// In an outage, those still waiting would each sit out a time limit before hearing the same.
-			if (error instanceof DatabaseUnavailable) calls.push(...this.#waiting.splice(0));
-			calls.forEach(({ reject }) => reject(error));
+			const alsoFailed = error instanceof DatabaseUnavailable ? this.#waiting.splice(0) : [];
+			for (const { reject } of [...calls, ...alsoFailed]) reject(error);
 		}
 		this.#running--;
 		this.#schedule();
@@ -76,17 +60,15 @@ class Batcher<Item, Result> {
 }
 
 /**
- * Lets calls that arrive together share their queries and their commit. Nothing is cached: a batch
- * starts after all of its calls were made. Items with the same `keepApart` key never share one.
+ * Lets reads that arrive together share their queries. Nothing is cached: a batch starts after all
+ * of its calls were made. It is not for writes, where one caller's trouble would become everyone's.
  */
 export function batched<Item, Result>(
-	work: BatchWork<Item, Result>,
-	keepApart?: (item: Item) => string,
+	read: ReadMany<Item, Result>,
 ): (context: Context, item: Item) => Promise<Result> {
 	const batchers = new WeakMap<Context, Batcher<Item, Result>>();
 	return (context, item) => {
-		const batcher =
-			batchers.get(context) ?? new Batcher((items) => work(context, items), keepApart);
+		const batcher = batchers.get(context) ?? new Batcher((items) => read(context, items));
 		batchers.set(context, batcher);
 		return batcher.add(item);
 	};

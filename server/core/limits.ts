@@ -34,8 +34,6 @@ export interface Usage {
 	/** One unless given. */
 	amount?: number;
 }
-/** @deprecated */
-export type Tally = Usage;
 
 type CounterKey = Pick<CounterRow, "subject" | "scope">;
 

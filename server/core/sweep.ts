@@ -10,6 +10,7 @@ const EXPIRING = [
 	["passwordLinks", "tokenHash"],
 	["knownAddresses", "accountId"],
 	["knownDevices", "tokenHash"],
+	["mailPauses", "subjectId"],
 	["counters", "subject"],
 ] as const;
 

@@ -1,13 +1,11 @@
 import type { Engine, Sql } from "./engine";
 import { migrate } from "./migrate";
-import { together } from "./prepared";
 import type { Signals } from "./signals";
 
 const MOST_ATTEMPTS = 10;
 
 export interface Transaction {
 	sql: Sql;
-	together: typeof together;
 	/** Wakes whoever waits on this topic, once the transaction has committed. */
 	signal(topic: string): void;
 	/** Asks that no trace of what this transaction erases stay in the database's files. */
@@ -61,7 +59,6 @@ export async function openDatabase(location: string): Promise<Database> {
 				const result = await engine.sql.transaction().execute((sql) =>
 					work({
 						sql,
-						together,
 						signal: (topic) => topics.add(topic),
 						schedulePurge: () => engine.schedulePurge(sql),
 					}),

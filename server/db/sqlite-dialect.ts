@@ -39,24 +39,42 @@ function translating<Result>(call: () => Result): Result {
 	}
 }
 
-/** Prepares a statement, and carries booleans in and out, since SQLite has only 0 and 1. */
-function prepare(file: BetterSqlite.Database, text: string): SqliteStatement {
-	const statement = translating(() => file.prepare<unknown[], Row>(text));
-	const columns = statement.reader ? statement.columns() : [];
-	const booleans = columns.filter(({ type }) => type === "boolean").map(({ name }) => name);
-	const read = (row: Row): Row => {
-		for (const name of booleans) if (row[name] !== null) row[name] = row[name] === 1;
+/** Turns lists of values into rows, which is quicker than the library's way for wide tables. */
+function rowReader(columns: BetterSqlite.ColumnDefinition[]): (values: unknown[]) => Row {
+	const blank: Row = Object.fromEntries(columns.map(({ name }) => [name, null]));
+	return (values) => {
+		const row = { ...blank };
+		columns.forEach(({ name, type }, index) => {
+			const value = values[index];
+			if (value !== null) row[name] = type === "boolean" ? value === 1 : value;
+		});
 		return row;
 	};
-	const bind = (values: readonly unknown[]): unknown[] =>
-		values.map((value) => (typeof value === "boolean" ? Number(value) : value));
-	const all = (values: readonly unknown[]): Row[] =>
-		translating(() => statement.all(bind(values)).map(read));
+}
+
+/** Prepares a statement, and carries booleans in and out, since SQLite has only 0 and 1. */
+function prepare(file: BetterSqlite.Database, text: string): SqliteStatement {
+	const statement = translating(() => file.prepare<unknown[], unknown[]>(text));
+	if (statement.reader) statement.raw();
+	let shape: { width: number; read: (values: unknown[]) => Row } | undefined;
+
+	function bind(values: readonly unknown[]): unknown[] {
+		return values.map((value) => (typeof value === "boolean" ? Number(value) : value));
+	}
+	function all(parameters: readonly unknown[]): Row[] {
+		return translating(() => statement.all(bind(parameters))).map((values) => {
+			// A migration can widen a `select *` that is already prepared.
+			if (shape?.width !== values.length) {
+				shape = { width: values.length, read: rowReader(statement.columns()) };
+			}
+			return shape.read(values);
+		});
+	}
 	return {
 		reader: statement.reader,
 		all,
-		iterate: (values) => all(values).values(),
-		run: (values) => translating(() => statement.run(bind(values))),
+		iterate: (parameters) => all(parameters).values(),
+		run: (parameters) => translating(() => statement.run(bind(parameters))),
 	};
 }
 

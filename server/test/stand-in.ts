@@ -43,7 +43,7 @@ export async function startStandIn({ now, webRoot, env = {}, database: location 
 	const texts = {
 		received: [] as Text[],
 		tries: 0,
-		/** `refuse` fails a text at once. `fail` is an outage, which is retried for 60 seconds. */
+		/** `refuse` fails a text at once. `fail` is an outage, so it reads failed after 60 seconds. */
 		mode: "accept" as "accept" | "refuse" | "fail",
 	};
 	const mail: Mail[] = [];
