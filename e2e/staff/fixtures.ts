@@ -9,7 +9,7 @@ const inPages = (path: string) =>
 export const MARKUP = "<b>Al</b> & Sons";
 
 /** The staff pages, by the names that a screen reader gives their parts. */
-class Staff {
+export class Staff {
 	constructor(readonly page: Page) {}
 
 	button(name: string) {
@@ -60,6 +60,12 @@ class Staff {
 		await expect(this.verdict).toHaveText("Admitted");
 	}
 
+	async typeReason(guestName: string, reason: string) {
+		await this.row(guestName).last().getByText("Deny", { exact: true }).click();
+		await expect(this.row(guestName).last().getByLabel("Reason")).toBeFocused();
+		await this.page.keyboard.type(reason);
+	}
+
 	async previewRoster(csv: string) {
 		const file = { name: "roster.csv", mimeType: "text/csv", buffer: Buffer.from(csv) };
 		await this.field("Roster file").setInputFiles(file);
@@ -67,8 +73,16 @@ class Staff {
 	}
 }
 
-export const test = base.extend<{ staff: Staff }, { script: void }>({
+export const test = base.extend<{ staff: Staff; colleague: Staff }, { script: void }>({
 	staff: ({ page }, use) => use(new Staff(page)),
+	/** A second member of the office, Pat Lee, with Approvals open in a browser of their own. */
+	async colleague({ browser, baseURL, viewport, community }, use) {
+		const context = await browser.newContext({ baseURL, viewport });
+		const colleague = new Staff(await context.newPage());
+		await colleague.signIn((await community.addStaff("office", "Pat Lee")).email, "/office");
+		await use(colleague);
+		await context.close();
+	},
 	script: [
 		async ({}, use) => {
 			await build({

@@ -1,67 +1,141 @@
-import { cleanName } from "@guest-pass/rules";
+import { cleanName, problemMessage } from "@guest-pass/rules";
 import type { VNode } from "preact";
+import * as z from "zod";
 import { type Context, todayIn } from "../../core/context";
-import { parseFields } from "../../core/problem";
-import { decide, denialSchema, listAwaitingApproval } from "../../passes/office";
+import { parseFields, Problem } from "../../core/problem";
+import { addressText } from "../../http/api";
+import { decideParty, type PartyDecision } from "../../parties/office";
+import { type Decision, decide, denialSchema } from "../../passes/decisions";
 import { readStaffPass, type StaffPass } from "../../passes/staff-view";
-import { Disclosure, Field, Form } from "../parts/form";
-import { Row } from "../parts/list";
-import { PassFacts } from "../parts/pass";
-import { Shell } from "../parts/shell";
+import { Document } from "../parts/document";
 import type { PageContext } from "../parts/page-context";
-import type { Site } from "../staff/site";
+import { Shell } from "../parts/shell";
+import type { Action, Site } from "../staff/site";
+import { PartyRow, RequestRow, wordUrgency } from "./request-rows";
+import { listRequests, readRequested, wordOutcome } from "./requests";
+import { versionOf } from "./version";
 
-function Request({ pass, today }: { pass: StaffPass; today: string }): VNode {
-	const deny = `/office/passes/${pass.id}/deny`;
-	const decisions = (
-		<>
-			<Form action={`/office/passes/${pass.id}/approve`} submit="Approve" about={pass.guestName} />
-			<Disclosure summary="Deny" action={deny}>
-				<Form action={deny} submit="Deny pass" about={pass.guestName} look="button">
-					<Field name="reason" label="Reason" hint="The resident will see this." />
-				</Form>
-			</Disclosure>
-		</>
-	);
-	return (
-		<Row id={`pass-${pass.id}`} title={pass.guestName} aside={decisions}>
-			<PassFacts pass={pass} today={today} />
-		</Row>
-	);
+const CHANGED = "Changed since. See the end of the list.";
+const DECIDED = {
+	approved: "Approved the pass",
+	denied: "Denied the pass",
+	cancelled: "Cancelled the pass",
+	change_approved: "Approved the change",
+	change_denied: "Denied the change",
+} as const;
+
+const outcomesQuery = z.object({ requests: addressText.max(8000).default("") });
+
+function titleFor(requests: StaffPass[][], today: string): string {
+	if (requests.length === 0) return "Approvals";
+	const urgent = requests.filter(([soonest]) => wordUrgency(soonest!, today)).length;
+	return `(${requests.length}) Approvals${urgent > 0 ? `, ${urgent} by tomorrow` : ""}`;
+}
+
+function reasonIn({ typed }: PageContext): { reason: string } {
+	return parseFields(denialSchema, { reason: typed.reason });
+}
+
+/** Words a decision that came too late as one that was not saved, with what happened first. */
+function unlessTooLate(
+	action: Action,
+	explain: (ctx: PageContext, refusal: string) => Promise<string>,
+): Action {
+	return (ctx) =>
+		action(ctx).catch(async (error: unknown) => {
+			if (!(error instanceof Problem) || error.status !== 409) throw error;
+			throw new Problem(409, error.code, {
+				detail: await explain(ctx, problemMessage(error.code, "en")),
+			});
+		});
 }
 
 export function approvalPages(site: Site, context: Context): void {
-	async function wordDecision({ caller, query }: PageContext): Promise<string | undefined> {
-		if (!query.decided) return undefined;
-		const id = cleanName(query.decided);
-		const { guestName, status } = await readStaffPass(context, context.db.sql, caller.account, id);
-		if (status === "ready") return `Approved the pass for ${guestName}.`;
-		return status === "denied" ? `Denied the pass for ${guestName}.` : undefined;
+	function today({ caller }: PageContext): string {
+		return todayIn(caller.community, context.clock());
+	}
+
+	function readPass({ caller }: PageContext, id: string): Promise<StaffPass> {
+		return readStaffPass(context, context.db.sql, caller.account, cleanName(id));
+	}
+
+	async function wordDecided(ctx: PageContext): Promise<string | undefined> {
+		if (!ctx.query.decided) return undefined;
+		const { guestName, decision } = await readPass(ctx, ctx.query.decided);
+		return decision ? `${DECIDED[decision]} for ${guestName}.` : undefined;
 	}
 
 	async function view(ctx: PageContext): Promise<VNode> {
-		const passes = await listAwaitingApproval(context, ctx.caller);
-		const today = todayIn(ctx.caller.community, context.clock());
+		const requests = await listRequests(context, ctx.caller);
+		const date = today(ctx);
 		return (
-			<Shell title="Approvals" section="Approvals" notice={await wordDecision(ctx)}>
+			<Shell
+				title={titleFor(requests, date)}
+				heading="Approvals"
+				section="Approvals"
+				notice={await wordDecided(ctx)}
+			>
 				<ul id="approvals" class="rows">
-					{passes.map((pass) => (
-						<Request pass={pass} today={today} />
-					))}
+					{requests.map((passes) =>
+						passes[0]!.partyId ? (
+							<PartyRow passes={passes} today={date} />
+						) : (
+							<RequestRow pass={passes[0]!} today={date} />
+						),
+					)}
 				</ul>
 				<p class="empty">Nothing is waiting. New requests appear here by themselves.</p>
 			</Shell>
 		);
 	}
 
+	async function explainPass(ctx: PageContext, refusal: string): Promise<string> {
+		const pass = await readPass(ctx, ctx.id);
+		const outcome = wordOutcome(pass, ctx.typed.request ?? "", today(ctx));
+		return `Your decision on ${pass.guestName} wasn't saved. ${outcome ?? refusal}`;
+	}
+
+	function offerPassDecision(path: string, decision: (ctx: PageContext) => Decision): void {
+		const action: Action = async (ctx) => {
+			await decide(context, ctx.caller, ctx.id, { ...decision(ctx), version: versionOf(ctx) });
+			return `/office?decided=${ctx.id}`;
+		};
+		site.form(`/office/passes/:id/${path}`, view, unlessTooLate(action, explainPass));
+	}
+
+	function offerPartyDecision(path: string, decision: (ctx: PageContext) => PartyDecision): void {
+		const action: Action = async (ctx) => {
+			await decideParty(context, ctx.caller, ctx.id, { ...decision(ctx), version: versionOf(ctx) });
+			return "/office?done=saved";
+		};
+		const explain = async (): Promise<string> =>
+			"Your decision wasn't saved, since the party has changed. Look at it again.";
+		site.form(`/office/parties/:id/${path}`, view, unlessTooLate(action, explain));
+	}
+
 	site.page("/office", view);
 	site.page("/office/", view);
-	site.form("/office/passes/:id/approve", view, async ({ caller, id }) => {
-		await decide(context, caller, id, { action: "approve" });
-		return `/office?decided=${id}`;
-	});
-	site.form("/office/passes/:id/deny", view, async ({ caller, id, typed }) => {
-		await decide(context, caller, id, { action: "deny", ...parseFields(denialSchema, typed) });
-		return `/office?decided=${id}`;
+	offerPassDecision("approve", () => ({ action: "approve" }));
+	offerPassDecision("deny", (ctx) => ({ action: "deny", ...reasonIn(ctx) }));
+	offerPassDecision("change/approve", () => ({ action: "approveChange" }));
+	offerPassDecision("change/deny", (ctx) => ({ action: "denyChange", ...reasonIn(ctx) }));
+	offerPartyDecision("approve", () => ({ action: "approve" }));
+	offerPartyDecision("deny", (ctx) => ({ action: "deny", ...reasonIn(ctx) }));
+
+	// The script asks this about the rows on show that have left the list.
+	site.page("/office/outcomes", async (ctx) => {
+		const keys = parseFields(outcomesQuery, ctx.query).requests.split(",");
+		const passes = await readRequested(context, ctx.caller, keys);
+		return (
+			<Document title="Outcomes">
+				<ol id="outcomes">
+					{passes.map((pass, index) => (
+						<li>
+							{pass ? (wordOutcome(pass, keys[index]!, today(ctx)) ?? CHANGED) : "No longer waits."}
+						</li>
+					))}
+				</ol>
+			</Document>
+		);
 	});
 }

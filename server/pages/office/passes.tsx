@@ -2,7 +2,8 @@ import { formatCode, isUpcoming, PASS_STATUSES, statusOn, translator } from "@gu
 import type { VNode } from "preact";
 import { type Context, todayIn } from "../../core/context";
 import { parseFields } from "../../core/problem";
-import { decide, searchPasses } from "../../passes/office";
+import { decide } from "../../passes/decisions";
+import { searchPasses } from "../../passes/office";
 import { passSearchQuery } from "../../passes/office-routes";
 import { readStaffPass, type StaffPass } from "../../passes/staff-view";
 import { PassChip } from "../parts/chip";
@@ -12,6 +13,8 @@ import { formatMoment, nameOrErased, PassFacts } from "../parts/pass";
 import { Shell } from "../parts/shell";
 import { usePageContext, type PageContext } from "../parts/page-context";
 import type { Site } from "../staff/site";
+import { reasonOf, wordDecision } from "./requests";
+import { versionOf } from "./version";
 
 const PASSES = "/office/passes";
 const STATUS_CHOICES = {
@@ -20,12 +23,6 @@ const STATUS_CHOICES = {
 		PASS_STATUSES.map((status) => [status, translator("en")(`status.${status}`)]),
 	),
 };
-
-function wordDecision({ decidedBy, endedAs }: StaffPass): string | null {
-	if (!decidedBy) return null;
-	if (endedAs === "denied") return `Denied by ${decidedBy}`;
-	return `${endedAs === "cancelled_by_office" ? "Cancelled" : "Approved"} by ${decidedBy}`;
-}
 
 interface PassRowProps {
 	pass: StaffPass;
@@ -57,7 +54,8 @@ export function PassRow({ pass, today, back }: PassRowProps): VNode {
 				of={[
 					pass.code && `Code ${formatCode(pass.code)}`,
 					wordDecision(pass),
-					pass.denyReason,
+					reasonOf(pass),
+					pass.pendingChange && "A change is awaiting approval",
 					pass.lastEntryAt && `Last admitted ${formatMoment(pass.lastEntryAt, caller)}`,
 				]}
 			/>
@@ -100,7 +98,7 @@ export function passPages(site: Site, context: Context): void {
 					<Form
 						action={`${PASSES}/${pass.id}/cancel`}
 						submit="Yes, cancel pass"
-						hidden={{ back }}
+						hidden={{ back, version: String(pass.version) }}
 					/>
 					<a class="link" href={back}>
 						Keep the pass
@@ -112,7 +110,7 @@ export function passPages(site: Site, context: Context): void {
 
 	site.page(`${PASSES}/:id/cancel`, viewCancel);
 	site.form(`${PASSES}/:id/cancel`, viewCancel, async (ctx) => {
-		await decide(context, ctx.caller, ctx.id, { action: "cancel" });
+		await decide(context, ctx.caller, ctx.id, { action: "cancel", version: versionOf(ctx) });
 		return `${wayBack(ctx)}?done=cancelled`;
 	});
 }

@@ -25,10 +25,18 @@ export function partyTitle({ partyId, partyName, host }: StaffPass): string | nu
 	return partyId && (partyName || `${nameOrErased(host.displayName)}'s party`);
 }
 
-export function PassFacts({ pass, today }: { pass: StaffPass; today: string }): VNode {
+interface PassFactsProps {
+	pass: StaffPass;
+	today: string;
+	withoutDates?: boolean;
+}
+
+export function PassFacts({ pass, today, withoutDates }: PassFactsProps): VNode {
+	const dates = !withoutDates && formatDateRange(pass, "en", today);
+	const party = pass.partyName ? `Party: ${pass.partyName}` : partyTitle(pass);
 	return (
 		<>
-			<Facts of={[pass.passTypeLabel, formatDateRange(pass, "en", today), partyTitle(pass)]} />
+			<Facts of={[pass.passTypeLabel, dates, party]} />
 			<Facts of={hostFacts(pass.host)} />
 			{pass.note && <p class="note">{pass.note}</p>}
 		</>

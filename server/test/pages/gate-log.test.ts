@@ -31,6 +31,27 @@ test("an entry keeps the host and unit of its moment", async () => {
 	expect(await namesIn("unit=40")).toEqual(["Mei Chen"]);
 });
 
+test("an entry keeps the name that the guest entered under", async () => {
+	const { id } = await site.sendPass("Priya Nair", "houseGuest");
+	await site.community.office.post(`/staff/passes/${id}/admit`);
+	await site.resident.patch(`/passes/${id}`, { guestName: "Sam Roe" });
+	expect(await namesIn("q=priya")).toEqual(["Priya Nair"]);
+	expect(await namesIn("q=sam")).toEqual([]);
+});
+
+test("erasing a resident leaves their entries with no name, and their neighbour's whole", async () => {
+	await admit("Dana Ruiz");
+	await admit("Mei Chen", await site.community.addResident({ displayName: "Lee Park", unit: "3" }));
+	const { id } = await site.resident.post("/deletion-requests");
+	await site.community.office.post(`/staff/deletion-requests/${id}/complete`);
+	expect(await entries()).toMatchObject([
+		{ guestName: "Mei Chen", host: { unit: "3" } },
+		{ guestName: "", host: { displayName: "", unit: "" } },
+	]);
+	const stored = await site.server.sql.selectFrom("entries").selectAll().execute();
+	expect(JSON.stringify(stored)).not.toMatch(/ruiz|pe[nñ]a|"12b"/i);
+});
+
 test("the unit filter takes the whole unit, however it is written", async () => {
 	for (const unit of ["12", "112", "212", "B-204"])
 		await admit(`Guest of ${unit}`, await site.community.addResident({ unit }));

@@ -154,3 +154,39 @@ test("names that find nothing do not count as guesses at a code", async () => {
 	await Promise.all(Array.from({ length: 61 }, () => check("ZZZZZZZZ")));
 	expect((await check(code)).text).toContain("Not checkedToo many tries.");
 });
+
+test("on a day off, the gate says when the pass next works", async () => {
+	const { id, code } = await site.sendPass("Priya Nair", "houseGuest", { weekdays: [1, 3] });
+	site.server.clock.set("2027-03-11T18:00:00Z");
+	await site.office.signIn(site.community.officeEmail);
+	const { office } = site.community;
+	expect((await check(code)).text).toMatch(
+		/Not valid todayNext works Mon, Mar 15.*DatesMon, Wed, Mar 10–17/,
+	);
+	expect(await office.get(`/staff/codes/${code}`)).toMatchObject({
+		verdict: "not_yet",
+		nextDate: "2027-03-15",
+	});
+	expect(await office.get("/staff/expected")).toEqual([]);
+	expect((await site.office.post(`/gate/passes/${id}/admit`)).text).toMatch(
+		/Not admitted.*Next works Mon, Mar 15/,
+	);
+});
+
+test("a party guest is found by name, with whose party it is", async () => {
+	const { passes } = await site.resident.post("/parties", {
+		name: "Mia's 5th",
+		guests: [{ guestName: "Abe Cole" }, { guestName: "Bea Diaz" }],
+		passTypeId: site.community.types.dayVisitor.id,
+		startDate: "2027-03-10",
+	});
+	expect((await check("diaz")).text).toMatch(/1 matching.*Bea Diaz.*Party: Mia's 5thHost Ana Peña/);
+	expect((await check(passes[1].code)).text).toContain("HostAna PeñaUnit12BPartyMia's 5th");
+});
+
+test("a guest whose extra days await approval is told so", async () => {
+	const { id } = await site.sendPass("Bay Pools", "contractor", { startDate: "2027-03-11" });
+	const { code } = await site.community.office.post(`/staff/passes/${id}/approve`);
+	await site.resident.patch(`/passes/${id}`, { startDate: "2027-03-10" });
+	expect((await check(code)).text).toMatch(/Not valid yet.*A change to it is awaiting approval/);
+});
