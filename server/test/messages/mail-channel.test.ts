@@ -1,4 +1,5 @@
 import { createServer } from "node:net";
+import { SMTPServer } from "smtp-server";
 import { describe, expect, test } from "vitest";
 import { createMailChannel, requiresTls } from "../../messages/mail-channel";
 import { PASSWORD, tokenOf } from "../stand-in";
@@ -179,6 +180,30 @@ test("where TLS is needed, a server without STARTTLS is sent nothing", async () 
 	await expect(send(MAIL, new AbortController().signal)).rejects.toThrow("ETLS STARTTLS");
 	expect(steps).toEqual([]);
 });
+
+test.each(["smtp", "smtps"])(
+	"%s:// signs in over TLS, to a certificate that it trusts",
+	async (scheme) => {
+		const signIns = [];
+		const smtp = new SMTPServer({
+			secure: scheme === "smtps",
+			disableReverseLookup: true,
+			onAuth({ username, password }, { secure }, done) {
+				signIns.push({ password, secure });
+				done(null, { user: username });
+			},
+		});
+		smtp.on("error", () => {});
+		const url = `${scheme}://passes:p%40ss@127.0.0.1:${(await listen(smtp.server)).port}`;
+		const send = (query: string) =>
+			createMailChannel(url + query, "passes@example.com")(MAIL, new AbortController().signal);
+		// The receiver's built-in certificate is signed by no one.
+		await expect(send("")).rejects.toThrow("The mail server failed");
+		expect(signIns).toEqual([]);
+		await send("?tls.rejectUnauthorized=false");
+		expect(signIns).toEqual([{ password: "p@ss", secure: true }]);
+	},
+);
 
 test("the mail that an erasure is done leaves no address behind", async () => {
 	const { resident, office, sql, ...world } = await openWithReceivers();
