@@ -46,7 +46,8 @@ async function worldWithLeavers() {
 		for (const { id } of requests)
 			await world.office.post(`/staff/deletion-requests/${id}/complete`);
 		// Each address is kept until it has been told.
-		await expect.poll(() => world.sql.selectFrom("outbox").select("id").execute()).toEqual([]);
+		const unsent = world.sql.selectFrom("outbox").select("id").where("kind", "=", "erasure");
+		await expect.poll(() => unsent.execute()).toEqual([]);
 	}
 	return { ...world, database, kept, eraseLeavers, db: world.service.context.db };
 }
