@@ -1,6 +1,6 @@
 import * as z from "zod";
-import { community as english } from "../catalogs/en/community";
-import { type Locale, LOCALES, translator } from "../locales";
+import * as catalogs from "../catalogs";
+import { type Locale, LOCALES } from "../locales";
 import { calendarDate, instant } from "./common";
 
 // A field with a default is one that an older server does not send.
@@ -58,13 +58,13 @@ export const passTypeSchema = z.object({
 });
 export type PassType = z.infer<typeof passTypeSchema>;
 
-export const DEFAULT_PASS_TYPE_LABELS = english.defaultPassTypes;
+export const DEFAULT_PASS_TYPE_LABELS = catalogs.en.translation.defaultPassTypes;
 
 /** A default type's label in the reader's language. One that the office wrote stays as it is. */
 export function localPassTypeLabel(label: string, locale: Locale): string {
 	const keys = Object.keys(DEFAULT_PASS_TYPE_LABELS) as (keyof typeof DEFAULT_PASS_TYPE_LABELS)[];
 	const key = keys.find((key) => DEFAULT_PASS_TYPE_LABELS[key] === label);
-	return key ? translator(locale)(`defaultPassTypes.${key}`) : label;
+	return key ? catalogs[locale].translation.defaultPassTypes[key] : label;
 }
 
 export const deletionRequestSchema = z.object({

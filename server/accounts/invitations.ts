@@ -63,19 +63,25 @@ export async function resendFailedInvitations(
 	for (let start = 0; start < unreached.length; start += RESENT_AT_A_TIME) {
 		const ids = unreached.slice(start, start + RESENT_AT_A_TIME).map(({ id }) => id);
 		resent += await context.db.transact(async (tx) => {
-			const locked = await selectUnreached(tx.sql, community.id)
+			await tx.sql
+				.selectFrom("accounts")
 				.select("id")
 				.where("id", "in", ids)
 				.orderBy("id")
 				.forNoKeyUpdate()
 				.execute();
+			// Read again under the locks, since a colleague may have just resent them.
+			const stillUnreached = await selectUnreached(tx.sql, community.id)
+				.select("id")
+				.where("id", "in", ids)
+				.execute();
 			await mailInvitations(
 				context,
 				tx,
 				"invitation",
-				locked.map(({ id }) => id),
+				stillUnreached.map(({ id }) => id),
 			);
-			return locked.length;
+			return stillUnreached.length;
 		});
 		// SQLite's calls never yield, so the gate would otherwise wait for the whole list.
 		await nextTurn();

@@ -298,13 +298,13 @@ describe("set-password links", () => {
 	test("forgot password always answers 202, and mails at most 5 an hour", async () => {
 		const { community, post, mail, sql } = await openAccounts();
 		const { email } = await community.invite();
-		const answers = await times(9, (index) =>
-			post("forgot-password", { email: index ? email : "nobody@example.com" }),
-		);
-		expect(new Set(answers.map(({ status }) => status))).toEqual(new Set([202]));
-		await eventually(async () =>
-			expect(await sql.selectFrom("outbox").selectAll().execute()).toEqual([]),
-		);
+		for (const asked of ["nobody@example.com", ...Array(8).fill(email)]) {
+			expect((await post("forgot-password", { email: asked })).status).toBe(202);
+			// A new invitation would replace one that still waits.
+			await eventually(async () =>
+				expect(await sql.selectFrom("outbox").selectAll().execute()).toEqual([]),
+			);
+		}
 		expect(
 			mail.filter(({ to, subject }) => to === email && subject.includes("invites you")),
 		).toHaveLength(1 + 5);
