@@ -34,6 +34,7 @@ const run = (script: string, ...args: string[]): unknown =>
 	execFileSync(process.execPath, [join(ROOT, "node_modules", script), ...args], {
 		cwd: app,
 		stdio: "pipe",
+		encoding: "utf8",
 		env,
 	});
 
@@ -52,7 +53,7 @@ writeFileSync(
 	join(app, ".env"),
 	`GUEST_PASS_URL=https://${HOST}\nGUEST_PASS_APP_ID=${APP_ID}\nGUEST_PASS_BUILD_NUMBER=42\n`,
 );
-run("expo-constants/scripts/getAppConfig.js", app, app);
+run("expo-constants/scripts/getAppConfig.js", app, workspace);
 run("expo/bin/cli", "prebuild", "--no-install");
 
 const read = (path: string): string => readFileSync(join(app, path), "utf8");
@@ -73,7 +74,7 @@ function mergedPermissions(manifest: string): string[] {
 	return [...new Set(tags.map(nameOf))].filter((name) => !removed.includes(name)).sort();
 }
 
-expectIn("app.config", `"serverAddress":"https://${HOST}"`);
+expectIn("../app.config", `"serverAddress":"https://${HOST}"`);
 
 const MANIFEST = "android/app/src/main/AndroidManifest.xml";
 assert.deepEqual(mergedPermissions(read(MANIFEST)), PERMISSIONS);
