@@ -81,19 +81,14 @@ function planFor(
 }
 
 /** Holds back from an approved pass what the office has not seen: a new name, and added days. */
-function planForApproved(
-	pass: Changeable,
-	change: PassChange,
-	asked: PassTerms,
-	addsADay: boolean,
-): ChangePlan {
+function planForApproved(pass: Changeable, asked: PassTerms, addsADay: boolean): ChangePlan {
 	const terms = { ...asked, guestName: pass.guestName, ...(addsADay && scheduleOf(pass)) };
-	const { guestName, startDate, endDate, weekdays } = change;
-	if ([guestName, startDate, endDate, weekdays].every((field) => field === undefined)) {
-		return planFor(pass, terms, pass.pendingChange);
-	}
 	const waits = addsADay || asked.guestName !== pass.guestName;
 	return planFor(pass, terms, waits ? { guestName: asked.guestName, ...scheduleOf(asked) } : null);
+}
+
+function leavesNameAndDays({ guestName, startDate, endDate, weekdays }: PassChange): boolean {
+	return [guestName, startDate, endDate, weekdays].every((field) => field === undefined);
 }
 
 /** The one check of a change to an open pass, run by the form and by the server. */
@@ -130,10 +125,9 @@ export function planChange(
 		textRequested: mobile.value !== null && (change.textRequested ?? pass.textRequested),
 		note: note.value,
 	};
-	if (pass.status === "ready" && (passType?.requiresApproval ?? true)) {
-		return { ok: true, value: planForApproved(pass, change, asked, addsADay) };
-	}
-	return { ok: true, value: planFor(pass, asked, null) };
+	if (leavesNameAndDays(change)) return { ok: true, value: planFor(pass, asked, pass.pendingChange) };
+	const isApproved = pass.status === "ready" && (passType?.requiresApproval ?? true);
+	return { ok: true, value: isApproved ? planForApproved(pass, asked, addsADay) : planFor(pass, asked, null) };
 }
 
 /** What approving a waiting change does. Null if time, or the guest's entry, has overtaken it. */

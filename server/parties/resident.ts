@@ -122,11 +122,14 @@ export function changeParty(
 		await saveParty(tx, id, terms);
 
 		const movesDates = change.startDate !== undefined || change.endDate !== undefined;
+		// A past start may stay, and guests who were added since then keep their own.
+		const startStays = change.startDate === party.startDate && party.startDate < policy.today;
+		const forEachPass = startStays ? { ...change, startDate: undefined } : change;
 		const edits = party.passes.map((pass) => {
 			if (!isUpcoming(pass, policy.today)) return { pass, changes: { partyName: terms.name } };
 			// New dates replace a waiting change, and must not lose the name that it asks for.
 			const guestName = movesDates ? passView(context, pass).pendingChange?.guestName : undefined;
-			const { changes } = planEdit(context, pass, { ...change, guestName }, policy);
+			const { changes } = planEdit(context, pass, { ...forEachPass, guestName }, policy);
 			return { pass, changes: { ...changes, partyName: terms.name } };
 		});
 		return withPasses({ ...party, ...terms }, await applyEdits(context, tx, edits));
