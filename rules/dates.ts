@@ -42,10 +42,6 @@ export function overlaps(one: DateRange, other: DateRange): boolean {
 	return one.startDate <= other.endDate && other.startDate <= one.endDate;
 }
 
-export function covers({ startDate, endDate }: DateRange, date: CalendarDate): boolean {
-	return startDate <= date && date <= endDate;
-}
-
 function countDays(reported: CommunityDay, nowMs: number): CommunityDay {
 	const endsAtMs = Date.parse(reported.dayEndsAt);
 	const days = nowMs < endsAtMs ? 0 : Math.floor((nowMs - endsAtMs) / DAY_MS) + 1;

@@ -69,7 +69,7 @@ export function editGuest(
 ): Promise<Guest> {
 	return db.transact(async (tx) => {
 		const guest = await lockOwnGuest(tx, account.id, id);
-		const passTypes = await listPassTypes(tx.sql, [community.id]);
+		const passTypes = await listPassTypes(tx.sql, community.id);
 		const checked = checkedValue(checkGuestEdit(guest, edit, { ...community, passTypes }));
 		const lastPassTypeId = checked.lastPassTypeId ?? guest.lastPassTypeId;
 		const changes = { ...checked, lastPassTypeId, nameKey: nameKey(checked.name) };

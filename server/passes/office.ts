@@ -1,9 +1,10 @@
 import { OPEN_STATUSES, PASS_STATUSES, type PassStatus } from "@guest-pass/rules";
+import { unitsNamedBy } from "../accounts/units";
 import { type Caller, type Context, todayIn } from "../core/context";
 import { readHistory } from "../db/history";
-import { mapPage, type Page, type PageRequest } from "../db/paging";
+import { mapPage, newestFirst, type Page, type PageRequest, readRows, toPage } from "../db/paging";
 import { bySoonestStart } from "./resident";
-import { matchesSearch, selectHostedPasses, type StaffPass, staffPassView } from "./staff-view";
+import { type HostedPass, matchesSearch, selectHostedPasses, type StaffPass, staffPassView } from "./staff-view";
 
 export { decide, denialSchema } from "./decisions";
 
@@ -12,21 +13,43 @@ interface PassSearch extends PageRequest {
 	q?: string | undefined;
 }
 
+// Begins the cursor of a page that ends among the passes of a unit that the search names.
+const AT_HOME = "home:";
+
+/** Newest first, after the passes of a unit that the search names. */
 export async function searchPasses(
 	context: Context,
 	{ community }: Caller,
-	{ status, q, ...page }: PassSearch,
+	{ status, q, after, limit }: PassSearch,
 ): Promise<Page<StaffPass>> {
 	const { sql } = context.db;
-	const history = {
-		table: "passes",
-		communityId: community.id,
-		statuses: status ? [status] : PASS_STATUSES,
-		search: q ? matchesSearch(q) : null,
-	} as const;
-	return mapPage(await readHistory(sql, selectHostedPasses(sql), history, page), (pass) =>
-		staffPassView(context, pass),
-	);
+	const statuses = status ? [status] : PASS_STATUSES;
+	const units = q ? await unitsNamedBy(sql, community.id, q) : [];
+	const atHome = units.length > 0 && (!after || after.startsWith(AT_HOME));
+
+	const ofHome = selectHostedPasses(sql)
+		.where("accounts.communityId", "=", community.id)
+		.where("accounts.unit", "in", units)
+		.where("passes.status", "in", statuses);
+	const first = atHome
+		? await readRows(ofHome, newestFirst("passes"), { after: after?.slice(AT_HOME.length), limit })
+		: [];
+	const readOthers = (): Promise<Page<HostedPass>> =>
+		readHistory(
+			sql,
+			selectHostedPasses(sql).where("accounts.unit", "not in", units),
+			{ table: "passes", communityId: community.id, statuses, search: q ? matchesSearch(q) : null },
+			{ after: atHome ? undefined : after, limit },
+		);
+
+	let page: Page<HostedPass>;
+	if (first.length === 0) page = await readOthers();
+	else {
+		const others = first.length > limit ? [] : (await readOthers()).items;
+		page = toPage([...first, ...others], "createdAt", limit);
+		if (page.next && first.length >= limit) page.next = AT_HOME + page.next;
+	}
+	return mapPage(page, (pass) => staffPassView(context, pass));
 }
 
 /** The passes that the office can still approve, soonest start first. */
