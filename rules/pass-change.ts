@@ -125,9 +125,13 @@ export function planChange(
 		textRequested: mobile.value !== null && (change.textRequested ?? pass.textRequested),
 		note: note.value,
 	};
-	if (leavesNameAndDays(change)) return { ok: true, value: planFor(pass, asked, pass.pendingChange) };
+	if (leavesNameAndDays(change))
+		return { ok: true, value: planFor(pass, asked, pass.pendingChange) };
 	const isApproved = pass.status === "ready" && (passType?.requiresApproval ?? true);
-	return { ok: true, value: isApproved ? planForApproved(pass, asked, addsADay) : planFor(pass, asked, null) };
+	return {
+		ok: true,
+		value: isApproved ? planForApproved(pass, asked, addsADay) : planFor(pass, asked, null),
+	};
 }
 
 /** What approving a waiting change does. Null if time, or the guest's entry, has overtaken it. */

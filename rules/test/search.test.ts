@@ -36,7 +36,10 @@ test("any part of a name finds it, also through a key that the first release sto
 	fc.assert(
 		fc.property(anyName, fc.nat(13), fc.nat(13), (name, from, length) => {
 			expect(finds(name.slice(from, from + length), name)).toBe(true);
-			const releasedKey = nameKey(name).normalize("NFD").replace(/[\u0300-\u036f]/g, "").normalize("NFC");
+			const releasedKey = nameKey(name)
+				.normalize("NFD")
+				.replace(/[\u0300-\u036f]/g, "")
+				.normalize("NFC");
 			expect(searchKey(releasedKey)).toBe(searchKey(name));
 		}),
 		{ seed: 4, numRuns: 2000 },
@@ -44,7 +47,9 @@ test("any part of a name finds it, also through a key that the first release sto
 });
 
 test("a unit is the same however it is written, and no part of another", () => {
-	expect(new Set(["B-204", "b204", "Unit B 204", "#B 204", "Apt. B-204"].map(unitKey)).size).toBe(1);
+	expect(new Set(["B-204", "b204", "Unit B 204", "#B 204", "Apt. B-204"].map(unitKey)).size).toBe(
+		1,
+	);
 	expect(unitKey("Unit 12")).toBe(unitKey("12"));
 	expect(unitKey("112")).not.toBe(unitKey("12"));
 });

@@ -51,7 +51,9 @@ describe("names", () => {
 	test("a long run of accents is never normalised, and keeps its length for the limit to refuse", () => {
 		const normalize = vi.spyOn(String.prototype, "normalize");
 		onTestFinished(() => normalize.mockRestore());
-		const runs = ["\u0301\u0316", "\u0301\u200b\u0316", "\uff9e\u0301"].map((marks) => `a${marks.repeat(500)}`);
+		const runs = ["\u0301\u0316", "\u0301\u200b\u0316", "\uff9e\u0301"].map(
+			(marks) => `a${marks.repeat(500)}`,
+		);
 		for (const read of [cleanName, cleanNote, nameKey, searchKey, readCode]) runs.forEach(read);
 		expect(normalize.mock.contexts.filter((text) => /\p{M}{31}/u.test(String(text)))).toEqual([]);
 		expect(cleanName(runs[0])).toHaveLength(1001);

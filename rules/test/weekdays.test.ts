@@ -100,7 +100,10 @@ test.each([
 	[[6, 7], "Sat, Sun", "sáb, dom"],
 	[[1, 2, 3, 5], "Mon–Wed, Fri", "lun–mié, vie"],
 ])("%j reads as %s", (weekdays: any, english, spanish) => {
-	expect([formatWeekdays(weekdays, "en"), formatWeekdays(weekdays, "es")]).toEqual([english, spanish]);
+	expect([formatWeekdays(weekdays, "en"), formatWeekdays(weekdays, "es")]).toEqual([
+		english,
+		spanish,
+	]);
 });
 
 test("weekdays come before the dates, unless there is one date", () => {

@@ -1,12 +1,19 @@
 import { OPEN_STATUSES, PASS_STATUSES, type PassStatus } from "@guest-pass/rules";
 import { unitsNamedBy } from "../accounts/units";
 import { type Caller, type Context, todayIn } from "../core/context";
+import type { Sql } from "../db/engine";
 import { readHistory } from "../db/history";
 import { mapPage, newestFirst, type Page, type PageRequest, readRows, toPage } from "../db/paging";
 import { bySoonestStart } from "./resident";
-import { type HostedPass, matchesSearch, selectHostedPasses, type StaffPass, staffPassView } from "./staff-view";
+import {
+	type HostedPass,
+	matchesSearch,
+	selectHostedPasses,
+	type StaffPass,
+	staffPassView,
+} from "./staff-view";
 
-export { decide, denialSchema } from "./decisions";
+export { decide } from "./decisions";
 
 interface PassSearch extends PageRequest {
 	status?: PassStatus | undefined;
@@ -16,39 +23,45 @@ interface PassSearch extends PageRequest {
 // Begins the cursor of a page that ends among the passes of a unit that the search names.
 const AT_HOME = "home:";
 
+async function readMatches(
+	sql: Sql,
+	communityId: string,
+	{ status, q, after, limit }: PassSearch,
+): Promise<Page<HostedPass>> {
+	const statuses = status ? [status] : PASS_STATUSES;
+	const units = q ? await unitsNamedBy(sql, communityId, q) : [];
+	const history = {
+		table: "passes",
+		communityId,
+		statuses,
+		search: q ? matchesSearch(q) : null,
+	} as const;
+	const ofOthers = selectHostedPasses(sql).where("accounts.unit", "not in", units);
+	if (units.length === 0 || (after && !after.startsWith(AT_HOME))) {
+		return readHistory(sql, ofOthers, history, { after, limit });
+	}
+
+	const ofHome = selectHostedPasses(sql)
+		.where("accounts.communityId", "=", communityId)
+		.where("accounts.unit", "in", units)
+		.where("passes.status", "in", statuses);
+	const home = await readRows(ofHome, newestFirst("passes"), {
+		after: after?.slice(AT_HOME.length),
+		limit,
+	});
+	const others = home.length > limit ? null : await readHistory(sql, ofOthers, history, { limit });
+	if (others && home.length === 0) return others;
+	const { items, next } = toPage([...home, ...(others?.items ?? [])], "createdAt", limit);
+	return { items, next: next && home.length >= limit ? AT_HOME + next : next };
+}
+
 /** Newest first, after the passes of a unit that the search names. */
 export async function searchPasses(
 	context: Context,
 	{ community }: Caller,
-	{ status, q, after, limit }: PassSearch,
+	search: PassSearch,
 ): Promise<Page<StaffPass>> {
-	const { sql } = context.db;
-	const statuses = status ? [status] : PASS_STATUSES;
-	const units = q ? await unitsNamedBy(sql, community.id, q) : [];
-	const atHome = units.length > 0 && (!after || after.startsWith(AT_HOME));
-
-	const ofHome = selectHostedPasses(sql)
-		.where("accounts.communityId", "=", community.id)
-		.where("accounts.unit", "in", units)
-		.where("passes.status", "in", statuses);
-	const first = atHome
-		? await readRows(ofHome, newestFirst("passes"), { after: after?.slice(AT_HOME.length), limit })
-		: [];
-	const readOthers = (): Promise<Page<HostedPass>> =>
-		readHistory(
-			sql,
-			selectHostedPasses(sql).where("accounts.unit", "not in", units),
-			{ table: "passes", communityId: community.id, statuses, search: q ? matchesSearch(q) : null },
-			{ after: atHome ? undefined : after, limit },
-		);
-
-	let page: Page<HostedPass>;
-	if (first.length === 0) page = await readOthers();
-	else {
-		const others = first.length > limit ? [] : (await readOthers()).items;
-		page = toPage([...first, ...others], "createdAt", limit);
-		if (page.next && first.length >= limit) page.next = AT_HOME + page.next;
-	}
+	const page = await readMatches(context.db.sql, community.id, search);
 	return mapPage(page, (pass) => staffPassView(context, pass));
 }
 

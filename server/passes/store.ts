@@ -10,8 +10,6 @@ import { queueTexts } from "../messages/texts";
 import { noticeColumns } from "./notices";
 import type { LabelledPass } from "./view";
 
-export { guestLink, type LabelledPass, passView } from "./view";
-
 const UNTIL_DISMISSED = "9999-12-31";
 
 export function selectPasses(

@@ -147,7 +147,10 @@ describe("a sent party", () => {
 			note: "Pool",
 			guestId: party.passes[0].guestId,
 		});
-		const longer = await resident.patch(`/parties/${party.id}`, { startDate: "2027-03-10", endDate: "2027-03-13" });
+		const longer = await resident.patch(`/parties/${party.id}`, {
+			startDate: "2027-03-10",
+			endDate: "2027-03-13",
+		});
 		expect(longer.passes[3]).toMatchObject({ startDate: "2027-03-11", endDate: "2027-03-13" });
 		clock.advance(3 * DAY);
 		expect(await add(party, named("Dee Fox"))).toMatchObject(refusal(409, "expired"));
@@ -252,7 +255,11 @@ describe("the office and a party", () => {
 
 test("erasure leaves nothing of a party, a change, a standing note or a key", async () => {
 	const { sendCrew, decide, resident, office, sql, add } = await openWithParties();
-	const crew = await sendCrew({ name: "Secret", note: "Secret", guests: named("Secret A", "Secret B") });
+	const crew = await sendCrew({
+		name: "Secret",
+		note: "Secret",
+		guests: named("Secret A", "Secret B"),
+	});
 	await decide(crew, "approve");
 	await add(crew, named("Secret C"), keyed("Secret"));
 	await resident.patch(`/guests/${crew.passes[0].guestId}`, { note: "Secret" });
@@ -263,7 +270,9 @@ test("erasure leaves nothing of a party, a change, a standing note or a key", as
 	const { id } = await resident.post("/deletion-requests");
 	await office.post(`/staff/deletion-requests/${id}/complete`);
 	for (const table of ["passes", "parties", "guests", "requestKeys"] as const) {
-		expect(JSON.stringify(await sql.selectFrom(table).selectAll().execute())).not.toMatch(/secret/i);
+		expect(JSON.stringify(await sql.selectFrom(table).selectAll().execute())).not.toMatch(
+			/secret/i,
+		);
 	}
 	expect(await office.get("/staff/passes?status=cancelled")).toHaveLength(2);
 });

@@ -6,15 +6,15 @@ import { openWorld } from "./world";
 const statusOf = (number: number): PassStatus =>
 	number % 97 === 0 ? "denied" : number % 3 === 0 || number > 1200 ? "used" : "expired";
 
-	async function pageThrough(office, query: string) {
-		const ids = [];
-		for (let next = `/staff/passes?${query}`; next;) {
-			const { body, headers } = await office.send("GET", next);
-			ids.push(...body.map(({ id }) => id));
-			next = /<(.+)>/.exec(headers.get("link") ?? "")?.[1];
-		}
-		return ids;
+async function pageThrough(office, query: string) {
+	const ids = [];
+	for (let next = `/staff/passes?${query}`; next;) {
+		const { body, headers } = await office.send("GET", next);
+		ids.push(...body.map(({ id }) => id));
+		next = /<(.+)>/.exec(headers.get("link") ?? "")?.[1];
 	}
+	return ids;
+}
 
 test("a long history gives each match once and in order, whatever the page size", async () => {
 	const { office, sql, send } = await openWorld();
@@ -57,12 +57,17 @@ test("a long history gives each match once and in order, whatever the page size"
 test("a whole unit lists its own home's passes first, whatever the page size", async () => {
 	const { office, community, dayPass } = await openWorld();
 	const ids = { "12": [], "112": [], "7": [] };
-	const hosts = await Promise.all(Object.keys(ids).map(async (unit) => [unit, await community.addResident({ unit })] as const));
+	const hosts = await Promise.all(
+		Object.keys(ids).map(async (unit) => [unit, await community.addResident({ unit })] as const),
+	);
 	for (let turn = 0; turn < 4; turn++) {
 		for (const [unit, host] of hosts) ids[unit].unshift((await host.post("/passes", dayPass())).id);
 	}
 	for (const limit of [1, 3, 4, 8, 50]) {
-		expect(await pageThrough(office, `q=Unit 12&limit=${limit}`)).toEqual([...ids[12], ...ids[112]]);
+		expect(await pageThrough(office, `q=Unit 12&limit=${limit}`)).toEqual([
+			...ids[12],
+			...ids[112],
+		]);
 	}
 	expect(await pageThrough(office, "q=pena, dana 7")).toEqual(ids[7]);
 });

@@ -56,6 +56,9 @@ export const extendPasses: Migration = async (db, text) => {
 		sql`alter table passes add column "decidedAt" ${text}`,
 		sql`alter table passes add column "noticeVersion" integer not null default 0`,
 		sql`alter table passes add column "renewalDismissed" boolean not null default false`,
+		sql`update passes set decision = case "endedAs"
+			when 'denied' then 'denied' when 'cancelled_by_office' then 'cancelled' else 'approved'
+		end where "decidedBy" is not null`,
 		sql`create index "passesByParty" on passes ("partyId") where "partyId" is not null`,
 		sql`create index "passesWithChanges" on passes ("communityId")
 			where "pendingChange" is not null`,
