@@ -80,7 +80,7 @@ export class Courier<Kind extends MessageKind> {
 		const { kind, atOnce, timeoutMs } = this.delivery;
 		const except = [...this.#underWay.keys()];
 		const count = atOnce - except.length;
-		if (count === 0) return;
+		if (count <= 0) return;
 		for (const message of await claim(db.sql, { kind, count, except, nowMs: clock() })) {
 			const controller = new AbortController();
 			const timeout = setTimeout(

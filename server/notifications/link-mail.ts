@@ -1,7 +1,7 @@
 import { translator } from "@guest-pass/rules";
 import { lockAccount } from "../accounts/accounts";
 import { makeLink } from "../accounts/password-links";
-import { instant } from "../core/clock";
+import { instant, MINUTE_MS } from "../core/clock";
 import type { Context } from "../core/context";
 import type { OutboxRow } from "../db/tables";
 import type { Delivery } from "../messages/delivery";
@@ -31,6 +31,8 @@ function compose(context: Context, { topic, subjectId }: OutboxRow<Kind>): Promi
 export function linkMailDelivery(kind: Kind): Delivery<Kind> {
 	return {
 		...mailDelivery(kind, compose),
+		// Each try makes a link, and a roster can hold thousands.
+		...(kind === "invitation" && { longestPauseMs: 15 * MINUTE_MS }),
 		lock: lockAccount,
 		async record({ clock }, { sql }, { topic, subjectId }, outcome) {
 			if (topic !== "invitation") return;

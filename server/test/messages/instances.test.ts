@@ -1,8 +1,8 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { dirname, join } from "node:path";
 import { expect, onTestFinished, test } from "vitest";
-import { createTestDatabase } from "../databases";
+import { createTestDatabase, POSTGRES_URL } from "../databases";
 import { startStandIn } from "../stand-in";
 import { eventually, MINUTE, TEXTED, times } from "../world";
 import { held, openWithReceivers } from "./receivers";
@@ -22,7 +22,7 @@ async function openShared() {
 		onTestFinished(() => other.stop());
 		return other;
 	}
-	return { ...world, startAnother };
+	return { ...world, folder: dirname(file), startAnother };
 }
 
 test("the office's pause holds on a second instance, and on one that starts later", async () => {
@@ -58,4 +58,23 @@ test("a text that a slow channel still holds is left alone by another instance",
 	answer.release();
 	await world.becomes(slow, "sent");
 	expect(channel.posts).toHaveLength(2);
+});
+
+test.skipIf(POSTGRES_URL)("an erased address leaves SQLite's files after a late mail", async () => {
+	const { resident, folder, smtp, ...world } = await openShared();
+	const { db } = world.service.context;
+	const holdsAddress = () =>
+		readdirSync(folder).some((name) => readFileSync(join(folder, name)).includes(resident.email));
+	smtp.answer = () => "421 Closed";
+	const request = await resident.post("/deletion-requests");
+	await world.office.post(`/staff/deletion-requests/${request.id}/complete`);
+	await world.idle();
+	await db.purge();
+	expect(holdsAddress()).toBe(true);
+
+	smtp.answer = () => undefined;
+	await world.elapse(MINUTE);
+	expect(smtp.to(resident.email)).toHaveLength(1);
+	await db.purge();
+	expect(holdsAddress()).toBe(false);
 });
