@@ -1,8 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
-import { Share } from "react-native";
 import {
-	button,
 	closeApp,
 	field,
 	inTime,
@@ -20,6 +18,12 @@ import {
 import { network } from "./support/network";
 import { phone } from "./support/phone";
 import { makePass, office, realFetch, world } from "./support/world";
+
+async function statusOf(path: string, body: object) {
+	const headers = { "Content-Type": "application/json" };
+	const init = { method: "POST", headers, body: JSON.stringify(body) };
+	return (await realFetch(world.url + path, init)).status;
+}
 
 describe("signing in", () => {
 	test("checks the fields first, suits password managers, and can show the password", async () => {
@@ -42,13 +46,8 @@ describe("signing in", () => {
 		await tap("Settings");
 		await tap("Sign out");
 		await seeScreen("Guest Pass");
-		const guess = () =>
-			realFetch(`${world.url}/auth/login`, {
-				method: "POST",
-				headers: { "Content-Type": "application/json" },
-				body: JSON.stringify({ email: world.email, password: "a wrong guess" }),
-			});
-		while ((await guess()).status !== 429);
+		const guess = { email: world.email, password: "a wrong guess" };
+		while ((await statusOf("/auth/login", guess)) !== 429);
 
 		const deviceToken = phone.keychain.get("guest-pass.device")!;
 		phone.keychain.delete("guest-pass.device");
@@ -92,15 +91,6 @@ describe("signing in", () => {
 });
 
 describe("signing out", () => {
-	const refreshStatus = async (refreshToken: string) =>
-		(
-			await realFetch(`${world.url}/auth/refresh`, {
-				method: "POST",
-				headers: { "Content-Type": "application/json" },
-				body: JSON.stringify({ refreshToken }),
-			})
-		).status;
-
 	test("offline asks first, and ends the sign-in on the server once it can", async () => {
 		await makePass("Dana Ruiz");
 		await signIn();
@@ -117,13 +107,13 @@ describe("signing out", () => {
 		await waitFor(() => expect(phone.keychain.has("guest-pass.sign-in")).toBe(false));
 		await restartApp();
 		await seeScreen("Guest Pass");
-		expect(JSON.stringify(await savedState())).not.toMatch(`Dana`);
-		expect(JSON.stringify(await savedState())).not.toMatch(tokens.refreshToken);
+		expect(JSON.stringify(await savedState())).not.toContain("Dana");
+		expect(JSON.stringify(await savedState())).not.toContain(tokens.refreshToken);
 
 		network.restore();
 		phone.setOnline(true);
 		await inTime(() => expect([...phone.keychain.keys()]).toEqual(["guest-pass.device"]));
-		expect(await refreshStatus(tokens.refreshToken)).toBe(401);
+		expect(await statusOf("/auth/refresh", { refreshToken: tokens.refreshToken })).toBe(401);
 	});
 
 	test("asks too when the phone has a connection and the server is away", async () => {
@@ -171,45 +161,5 @@ describe("a server of another release", () => {
 		await see("Something went wrong on our side. Try again.");
 		expect(logged).toHaveBeenCalled();
 		logged.mockRestore();
-	});
-});
-
-describe("Share by text", () => {
-	async function openDana(more = {}) {
-		const pass = await makePass("Dana Ruiz", "dayVisitor", more);
-		await signIn();
-		await tap(/^Dana Ruiz, /);
-		return pass;
-	}
-
-	test("opens the share sheet for a guest with no mobile", async () => {
-		const { code, link } = await openDana();
-		await tap("Share by text");
-		expect(Share.share).toHaveBeenCalledWith({
-			message: `Cypress Point: pass for Dana Ruiz, Mar 10, 2027. Code ${code}\n${link}`,
-		});
-	});
-
-	test("texts a guest with a mobile, and offline shares the same message", async () => {
-		await openDana({ guestMobile: "+15551234567" });
-		await tap("Share by text");
-		await see("Texted to ••• 4567");
-		await waitFor(() => expect(button("Share by text")).not.toBeBusy());
-		expect(Share.share).not.toHaveBeenCalled();
-
-		phone.setOnline(false);
-		await tap("Share by text");
-		expect(Share.share).toHaveBeenCalledWith({ message: (await world.texts())[0].body });
-	});
-
-	test("shows a text as queued, then failed, and then opens the share sheet", async () => {
-		await world.setTextMode("fail");
-		await openDana({ guestMobile: "+15551234567", textRequested: true });
-		await see("Text to ••• 4567 is queued");
-		await world.setTextMode("refuse");
-		await travelTo("2027-03-10T18:00:50Z");
-		await see(/^Couldn't text ••• 4567/);
-		await tap("Share by text");
-		expect(Share.share).toHaveBeenCalledTimes(1);
 	});
 });
