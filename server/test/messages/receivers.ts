@@ -70,7 +70,7 @@ export async function mailReceiver() {
 		inbox: [] as any[],
 		/** The mails whose content arrived, whether or not they were then accepted. */
 		offered: 0,
-		answer: (_step: Step, _address: string): Refusal | Promise<Refusal> => undefined,
+		answer: (() => undefined) as (step: Step, address: string) => Refusal | Promise<Refusal>,
 		to: (email: string) => receiver.inbox.filter(({ recipient }) => recipient === email),
 	};
 	async function verdict(step: Step, address: string) {

@@ -32,7 +32,7 @@ test("a text is tried again under one id after a lost connection, 408, 429 and 5
 	const answers = ["hang up", 408, 429, 503] as const;
 	channel.answer = () => answers[channel.posts.length - 1] ?? 202;
 	const pass = await world.send(world.dayPass(TEXTED));
-	for (const _ of answers) await world.elapse(5 * SECOND);
+	for (let tries = 0; tries < answers.length; tries++) await world.elapse(5 * SECOND);
 	await world.becomes(pass, "sent");
 	expect(channel.posts).toHaveLength(5);
 	expect(channel.ids().size).toBe(1);
