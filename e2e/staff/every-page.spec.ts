@@ -53,6 +53,8 @@ test("the office's pages about passes", async ({ staff, page, community, househo
 	await inspect(page, "Fill this in.");
 	await visit(page, `/office/passes/${id}/cancel`, `Cancel the pass for ${MARKUP}?`);
 	await household.deny({ id }, MARKUP);
+	await visit(page, `/office/passes/${id}/cancel`, "This pass has already ended");
+	await visit(page, "/office/log?from=2027-03-10&to=2027-03-09", "can't be before");
 	await visit(page, "/office/passes", `Denied by Office · ${MARKUP}`);
 	await visit(page, `/office/log?q=${encodeURIComponent(MARKUP)}`, `Host ${MARKUP}`);
 	await expect(staff.field("Guest, host, unit or code")).toHaveValue(MARKUP);
@@ -61,6 +63,31 @@ test("the office's pages about passes", async ({ staff, page, community, househo
 	await staff.row(MARKUP).getByText("Change").click();
 	await expect(staff.field("Label")).toHaveValue(MARKUP);
 	await inspect(page, "Offered to residents");
+});
+
+test("a change, a party and their outcomes in Approvals", async ({
+	staff,
+	page,
+	community,
+	resident,
+	household,
+}) => {
+	const pass = await household.approve(await household.invite(MARKUP, { type: "contractor" }));
+	await resident.patch(`/passes/${pass.id}`, { guestName: `${MARKUP} 2`, endDate: "2027-04-02" });
+	const party = await resident.post("/parties", {
+		name: MARKUP,
+		guests: [{ guestName: MARKUP }, { guestName: "Bea Diaz" }],
+		passTypeId: community.types.contractor.id,
+		startDate: "2027-03-11",
+		endDate: "2027-03-11",
+	});
+	await staff.signIn((await community.addStaff("office", MARKUP)).email, "/office");
+	await page.getByText("Guest by guest").click();
+	await staff.typeReason("Bea Diaz", MARKUP);
+	await inspect(page, "Asked for");
+	await household.deny(party.passes[0], MARKUP.repeat(10));
+	await household.approve(party.passes[1]);
+	await inspect(page, `Denied by Office: ${MARKUP}`);
 });
 
 test("the office's pages about people", async ({ staff, page, community, resident, household }) => {
@@ -73,6 +100,8 @@ test("the office's pages about people", async ({ staff, page, community, residen
 	await visit(page, "/office/staff", "Invite a member of staff");
 	await expect(staff.row(MARKUP)).toHaveCount(1);
 	await visit(page, "/office/deletions", `Unit ${MARKUP}`);
+	await community.office.post(`/staff/residents/${resident.id}/deactivate`);
+	await visit(page, `/office/residents/${resident.id}`, "Reactivate");
 
 	await page.goto("/office/invite");
 	await staff.field("Name").fill(MARKUP);

@@ -88,10 +88,23 @@ export function passPages(site: Site, context: Context): void {
 		const { account, community } = ctx.caller;
 		const pass = await readStaffPass(context, context.db.sql, account, ctx.id);
 		const back = wayBack(ctx);
+		const today = todayIn(community, context.clock());
+		if (!isUpcoming(pass, today)) {
+			return (
+				<Shell title="This pass has already ended" section="Passes">
+					<ul class="rows">
+						<PassRow pass={pass} today={today} back={back} />
+					</ul>
+					<a class="link" href={back}>
+						Go back
+					</a>
+				</Shell>
+			);
+		}
 		return (
 			<Shell title={`Cancel the pass for ${nameOrErased(pass.guestName)}?`} section="Passes">
 				<div>
-					<PassFacts pass={pass} today={todayIn(community, context.clock())} />
+					<PassFacts pass={pass} today={today} />
 				</div>
 				<p>The gate will refuse it, and the resident will see that the office cancelled it.</p>
 				<div class="actions">

@@ -56,7 +56,7 @@ function Comparison({ pass, today }: RowProps): VNode {
 	return (
 		<table class="change">
 			<tr class="dim">
-				<th scope="col">Approved</th>
+				<th scope="col">As approved</th>
 				<th scope="col">Asked for</th>
 			</tr>
 			{lines.map(([before, after]) => (
@@ -73,16 +73,21 @@ function Asked({ pass }: { pass: StaffPass }): VNode {
 	return <Facts of={[`Asked ${formatMoment(askedAt(pass), usePageContext().caller)}`]} />;
 }
 
-export function RequestRow({ pass, today }: RowProps): VNode {
+/** `nameOnly` is for a guest whose party's row says all the rest. */
+export function RequestRow({ pass, today, nameOnly }: RowProps & { nameOnly?: boolean }): VNode {
 	const request = requestKey(pass);
 	const isChange = pass.pendingChange !== null;
 	return (
 		<li data-request={request}>
 			<div class="about">
 				<p class="name">{pass.guestName}</p>
-				{isChange && <Comparison pass={pass} today={today} />}
-				<PassFacts pass={pass} today={today} withoutDates={isChange} />
-				<Asked pass={pass} />
+				{!nameOnly && (
+					<>
+						{isChange && <Comparison pass={pass} today={today} />}
+						<PassFacts pass={pass} today={today} withoutDates={isChange} />
+						<Asked pass={pass} />
+					</>
+				)}
 			</div>
 			<Decision
 				path={`/office/passes/${pass.id}${isChange ? "/change" : ""}`}
@@ -124,6 +129,7 @@ export function PartyRow({ passes, today }: { passes: StaffPass[]; today: string
 				<p class="name">{title}</p>
 				<Facts of={[guests, first.passTypeLabel, alike && wordDays(first, today)]} />
 				<Facts of={hostFacts(first.host)} />
+				{alike && <Facts of={passes.map(({ guestName }) => guestName)} />}
 				{alike && first.note && <p class="note">{first.note}</p>}
 				<Asked pass={first} />
 			</div>
@@ -141,7 +147,7 @@ export function PartyRow({ passes, today }: { passes: StaffPass[]; today: string
 					<summary class="link">Guest by guest</summary>
 					<ul class="rows">
 						{passes.map((pass) => (
-							<RequestRow pass={pass} today={today} />
+							<RequestRow pass={pass} today={today} nameOnly={alike} />
 						))}
 					</ul>
 				</details>

@@ -73,11 +73,22 @@ test("a party whose guests differ is shown guest by guest", async () => {
 		endDate: "2027-03-12",
 	});
 	const alike = await site.office.get("/office");
-	expect(alike.text).toContain("Ana Peña's party2 guests · Contractor · Mar 12");
+	expect(alike.text).toMatch(
+		/Ana Peña's party2 guests · Contractor · Mar 12Host.*Abe Cole · Bea Diaz/,
+	);
 	expect(alike.html).not.toContain("<details open");
 
 	await site.resident.patch(`/passes/${party.passes[1].id}`, { endDate: "2027-03-30" });
 	const unlike = await site.office.get("/office");
 	expect(unlike.text).toContain("2 guests · ContractorHost");
 	expect(unlike.html).toMatch(/<details open.*Bea Diaz.*Mar 12–30/);
+});
+
+test("cancelling a pass that a colleague has ended says who did", async () => {
+	const { id, version } = await site.sendPass("Bay Pools", "contractor");
+	const colleague = await site.community.addStaff("office", "Pat Lee");
+	await colleague.post(`/staff/passes/${id}/cancel`);
+	const { text } = await site.office.post(`/office/passes/${id}/cancel`, { version });
+	expect(text).toMatch(/already ended.*Cancelled by Pat Lee/);
+	expect(text).not.toContain("Yes, cancel");
 });
