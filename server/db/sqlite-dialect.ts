@@ -126,6 +126,9 @@ const withoutRowLocks: KyselyPlugin = {
 export function kyselyOn(file: BetterSqlite.Database): Sql {
 	const statements = new LRUCache<string, SqliteStatement>({
 		max: 500,
+		// A statement's memory grows with its text, and a party's insert is long.
+		maxSize: 500_000,
+		sizeCalculation: (_, text) => text.length,
 		memoMethod: (text) => prepare(file, text),
 	});
 	const database: SqliteDatabase = {

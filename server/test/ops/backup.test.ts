@@ -28,6 +28,11 @@ async function fillEveryTable(env: Env) {
 		const send = (n: number) => host.at(url).post("/passes", pass(`Zoë ${n}`, { note }));
 		await Promise.all(Array.from({ length: 260 }, (_, n) => send(n)));
 	}
+	const party = { ...pass(""), name: "Birthday", guests: [{ guestName: "Abe Cole" }] };
+	const host = await addResident("bo@example.com");
+	await host.at(url).post("/parties", party, { "idempotency-key": "party" });
+	const signIn = new URLSearchParams({ email: "office@example.com", password: PASSWORD });
+	await fetch(`${url}/office/sign-in`, { method: "POST", body: signIn, redirect: "manual" });
 	const person = { displayName: "Mei", email: "mei@example.com", unit: "007" };
 	await office.at(url).post("/staff/residents", person);
 	await resident.at(url).post("/deletion-requests");
@@ -36,6 +41,9 @@ async function fillEveryTable(env: Env) {
 	for (const statement of [
 		`insert into counters select "residentId", id, 1, ${never} from passes`,
 		`insert into outbox (id, kind, "subjectId", attempts, "firstTriedAt", "dueAt") select id, 'text', id, 0, null, ${never} from passes limit 1`,
+		`insert into "mailPauses" select id, 'requests', id, ${never} from accounts limit 1`,
+		`insert into "invitationMails" select id, 'sent', "createdAt" from accounts
+			where id not in (select "accountId" from "invitationMails") limit 1`,
 		`insert into entries (id, "communityId", "passId", "staffId", "idempotencyKey", "requestHash", "createdAt") select id, "communityId", id, "residentId", null, null, "createdAt" from passes limit 1`,
 	]) {
 		await query(env, statement);
