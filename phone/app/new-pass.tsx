@@ -1,28 +1,55 @@
-import { useFocusEffect } from "expo-router";
+import { useLocalSearchParams } from "expo-router";
 import type { ReactNode } from "react";
-import { NewPassForm } from "@/components/form/NewPassForm";
+import { ChangeForm, FormFromPass, GuestForm, PartyForm } from "@/components/form/FormSources";
+import { PassFormScreen } from "@/components/form/PassFormScreen";
+import { AppText } from "@/components/ui/AppText";
 import { Screen } from "@/components/ui/Screen";
 import { WaitingForSync } from "@/components/ui/Waiting";
-import { AppText } from "@/components/ui/AppText";
-import { afterPaint } from "@/device/after-paint";
+import type { FormPurpose } from "@/hooks/navigation";
 import { useWording } from "@/i18n/wording";
-import { refreshAccount, useAccount } from "@/stores/session/account";
-
-/** The form opens on the saved rules, and then follows if the office has changed them. */
-function checkRules(): () => void {
-	return afterPaint(() => refreshAccount().catch(() => {}));
-}
+import {
+	formForAddedGuests,
+	formForPartyChange,
+	formForSameDates,
+	formForSameGuest,
+} from "@/stores/draft/sources";
+import { useAccount } from "@/stores/session/account";
 
 export default function NewPass(): ReactNode {
 	const { t } = useWording();
-	const community = useAccount(({ me }) => me?.community);
+	const { purpose, id = "" } = useLocalSearchParams<Partial<FormPurpose>>();
+	const loaded = useAccount(({ me }) => me !== null);
 	const hasTypes = useAccount(({ passTypes }) => passTypes.length > 0);
-	useFocusEffect(checkRules);
+	const title = t("tabs.newPass");
 
-	if (community && hasTypes) return <NewPassForm community={community} />;
-	return (
-		<Screen title={t("tabs.newPass")} back>
-			{community ? <AppText size="title">{t("form.noTypes")}</AppText> : <WaitingForSync />}
-		</Screen>
-	);
+	if (loaded && purpose === "change")
+		return <ChangeForm key={id} id={id} title={t("form.changePass")} />;
+	if (loaded && purpose === "changeParty") {
+		return (
+			<PartyForm key={id} id={id} title={t("form.changeParty")} formFor={formForPartyChange} />
+		);
+	}
+	if (!loaded || !hasTypes) {
+		return (
+			<Screen title={title} back>
+				{loaded ? <AppText size="title">{t("form.noTypes")}</AppText> : <WaitingForSync />}
+			</Screen>
+		);
+	}
+
+	const key = `${purpose} ${id}`;
+	switch (purpose) {
+		case "guest":
+			return <GuestForm key={key} id={id} title={title} />;
+		case "sameGuest":
+			return <FormFromPass key={key} id={id} title={title} formFor={formForSameGuest} />;
+		case "sameDates":
+			return <FormFromPass key={key} id={id} title={title} formFor={formForSameDates} />;
+		case "addGuests":
+			return (
+				<PartyForm key={key} id={id} title={t("form.addGuests")} formFor={formForAddedGuests} />
+			);
+		default:
+			return <PassFormScreen title={title} />;
+	}
 }

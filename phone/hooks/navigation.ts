@@ -1,12 +1,15 @@
-import { router, useNavigation } from "expo-router";
+import { type Href, router, useNavigation } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 import { outcomeHaptic } from "@/device/haptics";
+import type { Outcome } from "@/stores/actions/keyed";
 import type { ActionResult } from "@/stores/actions/record";
-import type { Sent } from "@/stores/draft/sending";
 import { useSignIn } from "@/stores/session/sign-in";
 
-/** How Pass Detail was reached, when it was by sending. */
-export type Outcome = "sent" | "earlier" | "edited";
+/** What a form other than the blank one is opened for. `id` is the guest's, the pass's or the party's. */
+export type FormPurpose = {
+	purpose: "guest" | "sameGuest" | "sameDates" | "change" | "addGuests" | "changeParty";
+	id: string;
+};
 
 export function goHome(): void {
 	router.dismissTo("/");
@@ -21,15 +24,28 @@ export function openPass(id: string): void {
 	router.navigate({ pathname: "/pass/[id]", params: { id } });
 }
 
-export function openResult({ passId, partyId }: ActionResult): void {
-	if (partyId) router.navigate({ pathname: "/party/[id]", params: { id: partyId } });
-	else openPass(passId);
+export function openForm(params: FormPurpose): void {
+	router.navigate({ pathname: "/new-pass", params });
 }
 
-/** Opens the form directly above Home, whatever was open. There is only ever one form. */
-export function openForm(): void {
+function screenOf({ passId, partyId }: ActionResult, params: { sent?: "yes" } = {}): Href {
+	if (partyId) return { pathname: "/party/[id]", params: { id: partyId } };
+	return { pathname: "/pass/[id]", params: { id: passId, ...params } };
+}
+
+export function openResult(result: ActionResult): void {
+	router.navigate(screenOf(result));
+}
+
+/** Goes back to the pass or party that has been changed. */
+export function returnToResult(result: ActionResult): void {
+	router.dismissTo(screenOf(result));
+}
+
+/** Shows what has just been sent, with only Home behind it. */
+export function showSent(result: ActionResult): void {
 	if (router.canDismiss()) router.dismissAll();
-	router.push("/new-pass");
+	router.push(screenOf(result, { sent: "yes" }));
 }
 
 /** Gives a function that says whether the screen is in front. It stays the same as the screen opens. */
@@ -42,16 +58,24 @@ export function useIsInFront(): () => boolean {
 	return useCallback(() => latest.current.isFocused(), []);
 }
 
-/** Shows a pass that was just sent, with Home behind it, unless the resident has moved on. */
-export function useShowSent(): (sent: Sent, ifEarlier: Outcome) => void {
+type Start = (showsItself: (outcome: Outcome) => boolean) => Promise<Outcome | null>;
+
+/**
+ * Runs a keyed action from this screen, and calls `show` with its result if the resident is still
+ * here. Any other outcome is left to be told on whichever screen they are on.
+ */
+export function useKeyedAction(): (
+	start: Start,
+	show?: (result: ActionResult) => void,
+) => Promise<void> {
 	const isInFront = useIsInFront();
 	return useCallback(
-		({ pass, earlier }, ifEarlier) => {
-			outcomeHaptic(!earlier);
+		async (start, show) => {
+			// The second tap of a double tap can come after a quick reply has opened the next screen.
 			if (!isInFront()) return;
-			if (router.canDismiss()) router.dismissAll();
-			const outcome = earlier ? ifEarlier : "sent";
-			router.push({ pathname: "/pass/[id]", params: { id: pass.id, outcome } });
+			const outcome = await start(({ result }) => result !== undefined && isInFront());
+			if (outcome) outcomeHaptic(!outcome.problem);
+			if (outcome?.result && isInFront()) show?.(outcome.result);
 		},
 		[isInFront],
 	);

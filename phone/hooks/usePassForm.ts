@@ -1,99 +1,136 @@
-import {
-	type Community,
-	type DateRange,
-	type FieldError,
-	type PassType,
-	type ProblemCode,
-	readPhoneNumber,
-} from "@guest-pass/rules";
-import { useFocusEffect } from "expo-router";
-import { useCallback, useState } from "react";
+import type { FieldError } from "@guest-pass/rules";
+import { useEffect, useEffectEvent, useState } from "react";
+import { useStore } from "zustand";
 import { outcomeHaptic } from "@/device/haptics";
+import type { Outcome, ShowsItself } from "@/stores/actions/keyed";
+import { keepOpen, storeFor } from "@/stores/draft/draft";
+import type { Edit } from "@/stores/draft/edits";
+import { BLANK_FORM, type Form } from "@/stores/draft/form";
+import { actionOf, clearForm, editForm, sendForm } from "@/stores/draft/sending";
+import { placeErrors, type Submission, submissionOf } from "@/stores/draft/submission";
+import { type FormView, viewOf } from "@/stores/draft/view";
+import { usePassStore } from "@/stores/passes/passes";
 import { refreshAccount, useAccount } from "@/stores/session/account";
-import { currentDate, useToday } from "@/stores/session/day";
-import { clearDraft, datesOf, type Draft, useDraft } from "@/stores/draft/draft";
-import { useGuestStore } from "@/stores/guests/guests";
-import { readDraft, sendDraft, useDraftSending } from "@/stores/draft/send-draft";
-import { useIsInFront, useShowSent } from "./navigation";
+import { useToday } from "@/stores/session/day";
+import { returnToResult, showSent, useIsInFront, useKeyedAction } from "./navigation";
+import { useErrorInView } from "./useErrorInView";
 import { type FieldBinding, useFieldErrors } from "./useFieldErrors";
+import { useGuests } from "./useGuests";
 
 // A pick is complete when it is made. Typing is judged only once Send has been tried.
-const PICKED_FIELDS = ["passTypeId", "startDate", "endDate"];
+const PICKED_FIELDS = ["passTypeId", "startDate", "endDate", "weekdays", "guests"];
 
-export interface PassForm {
-	draft: Draft;
-	community: Community;
-	passType: PassType | undefined;
-	/** The days that the pass would cover. */
-	dates: DateRange;
-	/** The typed mobile, if it is a whole number. */
-	mobile: string | null;
-	sending: boolean;
-	/** A failure that belongs to no one field. */
-	refusal: ProblemCode | null;
-	bind(field: keyof Draft): FieldBinding;
+export interface PassForm extends ReturnType<typeof useErrorInView> {
+	fields: Form;
+	view: FormView;
+	submission: Submission;
+	isEdited: boolean;
+	/** While it is being sent. */
+	locked: boolean;
+	/** The field of the first error, once Send has been refused. */
+	firstError: string | undefined;
+	/** The line of a list that is open for typing. */
+	openLine: number | null;
+	setOpenLine(line: number | null): void;
+	bind(field: string): FieldBinding;
+	edit(change: Edit): void;
 	send(): Promise<void>;
 	clear(): void;
 }
 
-export function usePassForm(community: Community): PassForm {
+function lineOf(field: string | undefined): number | null {
+	const line = field?.match(/^guests\.(\d+)\./)?.[1];
+	return line === undefined ? null : Number(line);
+}
+
+/** Joins a screen to its form: the draft, or one that starts as `start`. */
+export function usePassForm(start: Form | undefined): PassForm {
 	const isInFront = useIsInFront();
-	const showSent = useShowSent();
-	const draft = useDraft();
-	const passTypes = useAccount((account) => account.passTypes);
-	const today = useToday();
-	const { sending, problem } = useDraftSending();
-	const [tried, setTried] = useState(false);
-	// The usual type depends on the saved guests, which may arrive after the form opens.
-	useGuestStore();
+	const run = useKeyedAction();
+	const [store] = useState(() => storeFor(start));
+	useEffect(() => keepOpen(store), [store]);
+	const fields = useStore(store);
+	// The view follows all of these.
+	useAccount();
+	useGuests();
+	usePassStore();
+	useToday();
 
-	const { request, passType, errors } = readDraft(draft, community, passTypes, today);
-	const dates = datesOf(draft, today);
-	/** A type that has become single-day has no end field to show its error under. */
-	const placed = (error: FieldError): FieldError =>
-		error.field === "endDate" && !passType?.multiDay ? { ...error, field: "startDate" } : error;
-	const fields = useFieldErrors([
-		...errors.filter(({ field }) => tried || PICKED_FIELDS.includes(field)),
-		...(problem?.fieldErrors ?? []).map(placed),
-	]);
-	const { focus } = fields;
-	// A form that was drawn ahead could not take the focus then.
-	useFocusEffect(useCallback(() => focus("guestName"), [focus]));
+	const [action, subject] = actionOf(fields);
+	const [awaiting, setAwaiting] = useState(false);
+	const locked = action.useSending(subject) || awaiting;
+	const [refusals, setRefusals] = useState(0);
+	const [openLine, setOpenLine] = useState<number | null>(
+		fields.target.kind === "addGuests" ? 0 : null,
+	);
+	/** What the server refused and the phone's own check did not. It stands until the next edit. */
+	const [refused, setRefused] = useState<{ fields: Form; errors: FieldError[] } | null>(null);
 
-	async function send(): Promise<void> {
-		if (!isInFront()) return;
-		// Midnight may have passed since the last tick of the clock.
-		const now = readDraft(useDraft.getState(), community, passTypes, currentDate());
-		if (now.errors.length > 0) {
-			setTried(true);
+	const view = viewOf(fields);
+	const submission = submissionOf(view);
+	const isJudged = ({ field, code }: FieldError): boolean =>
+		refusals > 0 ||
+		code === "too_long" ||
+		PICKED_FIELDS.includes(field) ||
+		(view.list && lineOf(field) !== openLine && code !== "name_required");
+	const shown = [
+		...submission.errors.filter(isJudged),
+		...(refused?.fields === fields ? refused.errors : []),
+	];
+	const { bind, focus, focusFirst } = useFieldErrors(shown);
+	const focusError = useEffectEvent(() => focusFirst(shown));
+	useEffect(() => {
+		if (refusals > 0) focusError();
+	}, [refusals]);
+
+	// Midnight may have passed, or the rules have changed, since the screen was drawn.
+	const errorsNow = (): FieldError[] => submissionOf(viewOf(store.getState())).errors;
+
+	function refuse(errors: FieldError[]): void {
+		setRefusals((count) => count + 1);
+		setOpenLine(lineOf(errors[0]?.field));
+	}
+
+	async function submit(showsItself: ShowsItself): Promise<Outcome | null> {
+		const own = errorsNow();
+		if (own.length > 0) {
+			refuse(own);
 			outcomeHaptic(false);
-			fields.focusFirst(now.errors);
 			// The office may have allowed it since the phone last asked.
-			if (now.errors.some(({ field }) => PICKED_FIELDS.includes(field))) {
-				await refreshAccount().catch(() => {});
-			}
-			return;
+			if (own.some(({ field }) => PICKED_FIELDS.includes(field))) refreshAccount().catch(() => {});
+			return null;
 		}
-		setTried(false);
-		const sent = await sendDraft(now.request);
-		if (sent) showSent(sent, "edited");
-		else fields.focusFirst(useDraftSending.getState().problem?.fieldErrors ?? []);
+		setAwaiting(true);
+		const hasFieldErrors = ({ problem }: Outcome): boolean => !!problem?.fieldErrors.length;
+		const outcome = await sendForm(
+			store,
+			(early) => showsItself(early) || (hasFieldErrors(early) && isInFront()),
+		);
+		// After a success the screen stays as it is until it has gone.
+		setAwaiting(!!outcome?.result && isInFront());
+		if (outcome?.problem && hasFieldErrors(outcome)) {
+			const found = errorsNow();
+			const errors = placeErrors(outcome.problem.fieldErrors, viewOf(store.getState()));
+			if (found.length === 0) setRefused({ fields: store.getState(), errors });
+			refuse([...found, ...errors]);
+		}
+		return outcome;
 	}
 
 	return {
-		draft,
-		community,
-		passType,
-		dates: { ...dates, endDate: request.endDate ?? dates.startDate },
-		mobile: draft.guestMobile ? readPhoneNumber(draft.guestMobile, community.country) : null,
-		sending,
-		refusal: problem?.fieldErrors.length === 0 ? problem.code : null,
-		bind: fields.bind,
-		send,
+		...useErrorInView(refusals),
+		...{ fields, view, submission, locked, openLine, setOpenLine, bind },
+		isEdited: JSON.stringify(fields) !== JSON.stringify(BLANK_FORM),
+		firstError: shown[0]?.field,
+		edit: (change) => editForm(store, change),
+		async send() {
+			if (!locked)
+				await run(submit, start && start.target.kind !== "new" ? returnToResult : showSent);
+		},
 		clear() {
-			setTried(false);
-			clearDraft();
-			focus("guestName");
+			setRefusals(0);
+			clearForm(store);
+			focus("guests.0.guestName");
 		},
 	};
 }

@@ -1,46 +1,49 @@
-import { guestText, type Pass, problemMessage } from "@guest-pass/rules";
+import { guestText } from "@guest-pass/rules";
 import { useState } from "react";
-import { toProblem } from "@/api/problem";
+import type { Pass } from "@/api/replies";
 import { shareMessage } from "@/device/share-sheet";
-import { useAccount } from "@/stores/session/account";
-import { useSyncStatus } from "@/stores/sync/sync-loop";
-import { textPass } from "@/stores/passes/passes";
-import { useAppState } from "@/stores/session/app-state";
-import { useAction } from "./useAction";
 import { useWording } from "@/i18n/wording";
+import { passText } from "@/stores/passes/keyed-actions";
+import { useAccount } from "@/stores/session/account";
+import { useConnected } from "@/stores/sync/sync-loop";
+import { useKeyedAction } from "./navigation";
 
-interface Sharing {
-	share(): void;
+export interface Sharing {
+	/** "Share by text": through the texting service where that can work, else the share sheet. */
+	share(): Promise<void>;
+	openSheet(): Promise<void>;
 	busy: boolean;
 	notice: string | null;
 }
 
-/** "Share by text": through the texting service where that can work, else the share sheet. */
 export function useSharing(pass: Pass): Sharing {
-	const { t, locale } = useWording();
-	const { busy, problem, run } = useAction();
+	const { t, locale, today } = useWording();
+	const run = useKeyedAction();
+	const connected = useConnected();
+	const busy = passText.useSending(pass.id);
 	const [copied, setCopied] = useState(false);
 
-	async function offerSheet(): Promise<void> {
-		const communityName = useAccount.getState().me?.community.name ?? "";
+	async function openSheet(): Promise<void> {
+		const { me } = useAccount.getState();
 		const { code, link } = pass;
-		if (!code || !link) return;
-		const message = guestText({ ...pass, communityName, code, link }, locale);
+		if (!me || !code || !link) return;
+		const names = { communityName: me.community.name, hostName: me.resident.displayName };
+		const message = guestText({ ...pass, ...names, today, code, link }, locale);
 		setCopied((await shareMessage(message)) === "copied");
 	}
 
 	async function share(): Promise<void> {
+		if (passText.isSending(pass.id)) return;
 		setCopied(false);
-		const connected = useAppState.getState().online && !useSyncStatus.getState().unreachable;
-		if (!pass.guestMobile || pass.textStatus === "failed" || !connected) return offerSheet();
-		try {
-			await textPass(pass.id);
-		} catch (error) {
-			if (!["unavailable", "text_limit"].includes(toProblem(error).code)) throw error;
-			await offerSheet();
-		}
+		const serviceIsFree = pass.textStatus === "none" || pass.textStatus === "sent";
+		const canText = useAccount.getState().me?.canText && pass.guestMobile !== null;
+		if (!connected || !canText || !serviceIsFree) return openSheet();
+		await run(async (showsItself) => {
+			const outcome = await passText.start({ id: pass.id, name: pass.guestName }, showsItself);
+			if (outcome?.problem?.code === "text_limit") await openSheet();
+			return outcome;
+		});
 	}
 
-	const notice = problem ? problemMessage(problem.code, locale) : copied ? t("pass.copied") : null;
-	return { share: () => run(share), busy, notice };
+	return { share, openSheet, busy, notice: copied ? t("pass.copied") : null };
 }

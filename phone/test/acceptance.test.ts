@@ -95,7 +95,7 @@ test("6. Text to guest", async () => {
 	type("Guest mobile (optional)", "+15551234567");
 	expect(screen.getByRole("switch", { name: "Text pass to guest" })).toBeChecked();
 	await tap("Send");
-	await see("Texted to ••• 4567");
+	await see(/^Texted at .+ to ••• 4567$/);
 
 	const [pass] = await upcoming();
 	expect(pass.textStatus).toBe("sent");

@@ -1,98 +1,98 @@
 import { addCalendarDays, type CalendarDate, spanInDays } from "@guest-pass/rules";
-import { memo, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
-import { AppText } from "@/components/ui/AppText";
 import { DatePicker } from "@/device/pickers/DatePicker";
-import { useTheme } from "@/theme/context";
-import type { FieldBinding } from "@/hooks/useFieldErrors";
 import type { PassForm } from "@/hooks/usePassForm";
 import { localDate, useWording } from "@/i18n/wording";
+import { pickEnd, pickStart } from "@/stores/draft/edits";
+import { useAccount } from "@/stores/session/account";
 import { useDay } from "@/stores/session/day";
-import { editDraft, moveStart } from "@/stores/draft/draft";
+import { useTheme } from "@/theme/context";
+import { ErrorAnchor } from "./ErrorAnchor";
 import { PickedValue } from "./PickedValue";
+import { WeekdaysField } from "./WeekdaysField";
 
 const NARROWEST_DATE = 150;
 
-interface DateFieldProps extends FieldBinding {
+interface DateFieldProps {
+	form: PassForm;
+	field: "startDate" | "endDate";
 	label: string;
-	hint?: string | false;
-	value: CalendarDate;
+	hint: string | false;
 	earliest: CalendarDate;
-	onChange(date: CalendarDate): void;
 }
 
-const DateField = memo(function DateField({ hint, error, ...picker }: DateFieldProps): ReactNode {
+function DateField({ form, field, label, hint, earliest }: DateFieldProps): ReactNode {
 	const { t, locale, weekday } = useWording();
 	const { theme, textScale } = useTheme();
-	const flexBasis = NARROWEST_DATE * textScale;
-	const valueText = weekday(picker.value);
+	const { ref, error } = form.bind(field);
+	const value = form.view[field];
+	const valueText = weekday(value);
 
 	return (
-		<View style={[styles.date, { flexBasis }]}>
-			<Field label={picker.label} hint={hint} error={error}>
+		<ErrorAnchor
+			form={form}
+			field={field}
+			style={[styles.date, { flexBasis: NARROWEST_DATE * textScale }]}
+		>
+			<Field label={label} hint={hint} error={error}>
 				{(aria) => (
 					<DatePicker
-						{...{ ...picker, ...aria, valueText, locale, theme }}
+						{...{ ...aria, ref, label, value, valueText, earliest, locale, theme }}
 						doneLabel={t("common.done")}
+						disabled={form.locked}
+						onChange={(date) => form.edit(field === "startDate" ? pickStart(date) : pickEnd(date))}
 					>
 						<PickedValue text={valueText} />
 					</DatePicker>
 				)}
 			</Field>
-		</View>
+		</ErrorAnchor>
 	);
-});
-
-function moveEnd(endDate: CalendarDate): void {
-	editDraft({ endDate });
 }
 
-export function DateFields({
-	form: { dates, passType, community, bind },
-}: {
-	form: PassForm;
-}): ReactNode {
+export function DateFields({ form }: { form: PassForm }): ReactNode {
 	const { t, time, weekday } = useWording();
 	const { today, dayEndsAt, inLastHour } = useDay();
-	const days = t("form.days", { count: spanInDays(dates) });
-	const multiDay = passType?.multiDay ?? false;
+	const community = useAccount(({ me }) => me?.community.name);
+	const { view } = form;
+	const days = spanInDays(view);
 
 	return (
 		<View style={styles.group}>
 			<View style={styles.dates}>
 				<DateField
-					{...bind("startDate")}
+					form={form}
+					field="startDate"
 					label={t("form.start")}
-					hint={!multiDay && days}
-					value={dates.startDate}
+					hint={!view.multiDay && t("pass.oneEntry")}
 					earliest={today}
-					onChange={moveStart}
 				/>
-				{multiDay && (
+				{view.multiDay && (
 					<DateField
-						{...bind("endDate")}
+						form={form}
+						field="endDate"
 						label={t("form.end")}
-						hint={days}
-						value={dates.endDate}
-						earliest={dates.startDate}
-						onChange={moveEnd}
+						hint={days > 0 && t("form.days", { count: days })}
+						earliest={view.startDate > today ? view.startDate : today}
 					/>
 				)}
 			</View>
+			{view.takesWeekdays && <WeekdaysField form={form} />}
 			{localDate(new Date().toISOString()) !== today && (
-				<AppText tone="dim">
-					{t("form.whoseDate", { community: community.name, date: weekday(today) })}
-				</AppText>
+				<AppText tone="dim">{t("form.whoseDate", { community, date: weekday(today) })}</AppText>
 			)}
-			{inLastHour && dates.endDate === today && (
+			{inLastHour && view.startDate === today && view.endDate === today && (
 				<View>
 					<AppText tone="pending">{t("form.endsSoon", { when: time(dayEndsAt) })}</AppText>
 					<Button
 						look="link"
 						label={t("form.useTomorrow")}
-						onPress={() => moveStart(addCalendarDays(today, 1))}
+						disabled={form.locked}
+						onPress={() => form.edit(pickStart(addCalendarDays(today, 1)))}
 					/>
 				</View>
 			)}

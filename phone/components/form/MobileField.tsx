@@ -1,48 +1,71 @@
-import { formatPhoneNumber, nameKey } from "@guest-pass/rules";
+import {
+	formatPhoneNumber,
+	isDoubtfulMobile,
+	maskPhoneNumber,
+	matchGuest,
+	nameKey,
+	readMobile,
+} from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { TextField } from "@/components/ui/TextField";
-import { Toggle } from "@/components/ui/Toggle";
 import { AppText } from "@/components/ui/AppText";
+import { TextField } from "@/components/ui/TextField";
 import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
 import { useWording } from "@/i18n/wording";
-import { editDraft, editMobile } from "@/stores/draft/draft";
+import { typeMobile } from "@/stores/draft/edits";
+import type { FormView } from "@/stores/draft/view";
+import { ErrorAnchor } from "./ErrorAnchor";
 
-export function MobileField({ form: { draft, mobile, bind } }: { form: PassForm }): ReactNode {
+/** What the resident should know, before sending, about a number that they have typed. */
+export function useMobileWarnings(view: FormView, line: number): string[] {
 	const { t } = useWording();
 	const guests = useGuests();
-	const owner = mobile ? guests.find((guest) => guest.mobile === mobile) : undefined;
+	const { guestName, guestMobile, saved } = view.guests[line]!;
+	const changed = view.target.kind === "change" ? view.passes[0] : undefined;
+	const mobile = readMobile(guestMobile, view.policy.country);
+	if (!mobile || mobile === (changed?.guestMobile ?? saved?.mobile)) return [];
+
+	const owner = saved ? undefined : matchGuest(guests, { name: guestName, mobile });
+	const renames =
+		owner && owner.id !== changed?.guestId && nameKey(owner.name) !== nameKey(guestName);
+	return [
+		isDoubtfulMobile(mobile) && t("form.checkMobile"),
+		saved?.mobile && t("form.replaces", { number: maskPhoneNumber(saved.mobile) }),
+		renames && t("form.savedAs", { name: owner.name }),
+	].filter((warning) => typeof warning === "string");
+}
+
+export function MobileField({ form, line }: { form: PassForm; line: number }): ReactNode {
+	const { t } = useWording();
+	const { view } = form;
+	const { mobileText } = view.guests[line]!;
+	const field = `guests.${line}.guestMobile`;
+	const textedMobile = view.textRequested && readMobile(mobileText, view.policy.country);
 
 	return (
 		<View style={styles.group}>
-			<TextField
-				{...bind("guestMobile")}
-				label={t("form.mobile")}
-				hint={
-					mobile &&
-					draft.textRequested &&
-					t("form.textsGoTo", { number: formatPhoneNumber(mobile) })
-				}
-				inputMode="tel"
-				autoComplete="off"
-				value={draft.guestMobile}
-				onChangeText={editMobile}
-			/>
-			{owner && nameKey(owner.name) !== nameKey(draft.guestName) && (
-				<AppText tone="pending">{t("form.savedAs", { name: owner.name })}</AppText>
-			)}
-			{draft.guestMobile.trim() !== "" && (
-				<Toggle
-					label={t("form.text")}
-					on={draft.textRequested}
-					onChange={(textRequested) => editDraft({ textRequested })}
+			<ErrorAnchor form={form} field={field}>
+				<TextField
+					{...form.bind(field)}
+					label={t("form.mobile")}
+					hint={textedMobile && t("form.textsGoTo", { number: formatPhoneNumber(textedMobile) })}
+					inputMode="tel"
+					autoComplete="off"
+					editable={!form.locked}
+					value={mobileText}
+					onChangeText={(text) => form.edit(typeMobile(line, text))}
 				/>
-			)}
+			</ErrorAnchor>
+			{useMobileWarnings(view, line).map((warning) => (
+				<AppText key={warning} tone="pending">
+					{warning}
+				</AppText>
+			))}
 		</View>
 	);
 }
 
 const styles = StyleSheet.create({
-	group: { gap: 8 },
+	group: { gap: 5 },
 });

@@ -1,123 +1,142 @@
-import { type Guest, isOpen, matchGuest, overlaps } from "@guest-pass/rules";
-import { router } from "expo-router";
-import { type ReactNode, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
-import { guestLabel } from "@/components/guests/SendAgain";
+import {
+	fieldMessage,
+	guestsInOneLine,
+	hasLineBreak,
+	isOpen,
+	type ListedGuest,
+	MOST_PARTY_GUESTS,
+	nameKey,
+	overlaps,
+	readGuestList,
+	readMobile,
+} from "@guest-pass/rules";
+import { type ReactNode, useState } from "react";
+import { Platform, View } from "react-native";
+import type { Pass } from "@/api/replies";
 import { Button } from "@/components/ui/Button";
-import { Touchable } from "@/components/ui/Touchable";
 import { TextField } from "@/components/ui/TextField";
-import { AppText } from "@/components/ui/AppText";
-import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
 import { useWording } from "@/i18n/wording";
-import { editDraft, fillFromGuest } from "@/stores/draft/draft";
-import { shownMobile, suggestGuests } from "@/stores/guests/lists";
+import { pasteGuests, pickGuest, typeName } from "@/stores/draft/edits";
+import type { FormView } from "@/stores/draft/view";
 import { usePassStore } from "@/stores/passes/passes";
+import { ErrorAnchor } from "./ErrorAnchor";
+import { Suggestions } from "./Suggestions";
 
-const MOST_SUGGESTIONS = 3;
+/** More characters than this at once are pasted, not typed. */
+const LONGEST_KEYSTROKE = 7;
 
-/** Says so if the guest in the form already has a pass on its dates. */
-function useOverlapHint({ draft, mobile, dates }: PassForm): string | undefined {
-	const wording = useWording();
+/** Says so if the guest on this line already has a pass on the form's dates. */
+export function useOverlapWarning(view: FormView, line: number): string | undefined {
+	const { t, dates } = useWording();
 	const { passes } = usePassStore();
-	const holders = passes
-		.filter((pass) => isOpen(pass.status) && overlaps(pass, dates))
-		.map((pass) => ({ name: pass.guestName, mobile: pass.guestMobile, pass }));
-	const holder = matchGuest(holders, { name: draft.guestName, mobile });
-	return (
-		holder &&
-		wording.t("form.alreadyHasPass", { name: holder.name, dates: wording.dates(holder.pass) })
+	const { guestName, guestMobile, saved } = view.guests[line]!;
+	const name = nameKey(guestName);
+	function isTheirs(pass: Pass): boolean {
+		if (saved) return pass.guestId === saved.id;
+		if (nameKey(pass.guestName) !== name) return false;
+		const mobile = readMobile(guestMobile, view.policy.country);
+		return !mobile || !pass.guestMobile || mobile === pass.guestMobile;
+	}
+	const held = passes.find(
+		(pass) =>
+			isOpen(pass.status) && overlaps(pass, view) && isTheirs(pass) && !view.passes.includes(pass),
 	);
+	return held && t("form.alreadyHasPass", { name: held.guestName, dates: dates(held) });
 }
 
-function Suggestion({
-	guest,
-	mobile,
-	onPress,
-}: {
-	guest: Guest;
-	mobile: string | null;
-	onPress(): void;
-}): ReactNode {
-	const { t } = useWording();
-	return (
-		<Touchable
-			aria-label={t("form.useGuest", { guest: guestLabel({ guest, mobile }) })}
-			onPress={onPress}
-			style={styles.suggestion}
-		>
-			<AppText size="title">{guest.name}</AppText>
-			{mobile && <AppText tone="dim">{mobile}</AppText>}
-		</Touchable>
-	);
+/** The guests in what has just been pasted, or null if the text is only a name. */
+function pastedGuests(text: string, before: string): ListedGuest[] | null {
+	if (hasLineBreak(text) || text.includes("\t")) return readGuestList(text);
+	if (text.length - before.length <= LONGEST_KEYSTROKE || guestsInOneLine(text).length > 0)
+		return null;
+	const guests = readGuestList(text);
+	return guests[0]?.guestMobile ? guests : null;
 }
 
-export function NameField({ form }: { form: PassForm }): ReactNode {
-	const { t } = useWording();
-	const guests = useGuests();
-	const { guestName } = form.draft;
+interface Props {
+	form: PassForm;
+	line: number;
+	aside?: ReactNode;
+	onReturn(): void;
+}
+
+export function NameField({ form, line, aside, onReturn }: Props): ReactNode {
+	const { t, locale } = useWording();
+	const { view } = form;
+	const { guestName } = view.guests[line]!;
+	const field = `guests.${line}.guestName`;
+	const { ref, error } = form.bind(field);
+	const correcting = view.target.kind === "change";
 	// Suggestions answer typing. A name that was filled in needs none.
 	const [typed, setTyped] = useState("");
-	const suggestions = useMemo(
-		() =>
-			typed === guestName && typed.trim()
-				? suggestGuests(guests, typed).slice(0, MOST_SUGGESTIONS)
-				: [],
-		[guests, typed, guestName],
-	);
+	const [tooMany, setTooMany] = useState(false);
+	const inOneLine = view.takesList ? guestsInOneLine(guestName) : [];
+
+	function paste(guests: ListedGuest[]): void {
+		const fits = view.guests.length - 1 + guests.length <= MOST_PARTY_GUESTS;
+		setTooMany(!fits);
+		if (!fits) return;
+		form.edit(pasteGuests(line, guests));
+		if (guests.length > 1) form.setOpenLine(null);
+	}
+
+	function changeText(text: string): void {
+		// A browser gives Return as a line break, where a phone submits.
+		if (text !== guestName && text.replace("\n", "") === guestName) return onReturn();
+		const guests = view.takesList && pastedGuests(text, guestName);
+		if (guests) return paste(guests);
+		setTooMany(false);
+		setTyped(text);
+		form.edit(typeName(line, text));
+	}
 
 	return (
 		<View>
-			<TextField
-				{...form.bind("guestName")}
-				label={t("form.name")}
-				aside={
-					<Button
-						look="link"
-						label={t("guests.title")}
-						onPress={() => router.navigate("/past-guests")}
-						style={styles.aside}
-					/>
-				}
-				hint={useOverlapHint(form)}
-				hintTone="pending"
-				autoFocus
-				autoCapitalize="words"
-				autoComplete="off"
-				enterKeyHint="send"
-				submitBehavior="submit"
-				blurOnSubmit={false}
-				value={guestName}
-				onChangeText={(text) => {
-					setTyped(text);
-					editDraft({ guestName: text });
-				}}
-				onSubmitEditing={form.send}
-			/>
-			{suggestions.map((guest) => (
-				<Suggestion
-					key={guest.id}
-					guest={guest}
-					mobile={shownMobile(guest, guests)}
-					onPress={() => {
+			<ErrorAnchor form={form} field={field}>
+				<TextField
+					ref={ref}
+					label={t("form.name")}
+					placeholder={t("form.nameExample")}
+					aside={aside}
+					error={
+						tooMany
+							? fieldMessage({ code: "party_too_large", limit: MOST_PARTY_GUESTS }, locale)
+							: error
+					}
+					hint={useOverlapWarning(view, line)}
+					hintTone="pending"
+					autoFocus
+					autoCapitalize="words"
+					autoComplete="off"
+					// A single-line input would drop the line breaks of a pasted list.
+					multiline
+					numberOfLines={Platform.select({ web: 1 })}
+					submitBehavior="submit"
+					enterKeyHint={view.list ? "next" : "send"}
+					editable={!form.locked}
+					value={guestName}
+					onChangeText={changeText}
+					onSubmitEditing={onReturn}
+				/>
+			</ErrorAnchor>
+			{inOneLine.length > 0 && (
+				<Button
+					look="link"
+					label={t("form.split", { count: inOneLine.length })}
+					disabled={form.locked}
+					onPress={() => paste(inOneLine)}
+				/>
+			)}
+			{!correcting && !form.locked && typed === guestName && typed.trim() !== "" && (
+				<Suggestions
+					typed={typed}
+					onPick={(guest) => {
 						setTyped("");
-						fillFromGuest(guest);
+						form.edit(pickGuest(guest, line));
 					}}
 				/>
-			))}
+			)}
 		</View>
 	);
 }
-
-const styles = StyleSheet.create({
-	aside: { justifyContent: "flex-end" },
-	suggestion: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignContent: "center",
-		alignItems: "center",
-		justifyContent: "space-between",
-		columnGap: 12,
-		paddingVertical: 8,
-	},
-});

@@ -1,25 +1,30 @@
-import type { PassType } from "@guest-pass/rules";
-import { memo, type ReactNode } from "react";
+import { localPassTypeLabel, type PassType } from "@guest-pass/rules";
+import type { ReactNode } from "react";
 import { Field } from "@/components/ui/Field";
 import { Icon } from "@/components/ui/Icon";
 import { ChoicePicker } from "@/device/pickers/ChoicePicker";
-import { useTheme } from "@/theme/context";
 import type { FieldBinding } from "@/hooks/useFieldErrors";
 import { useWording } from "@/i18n/wording";
 import { useAccount } from "@/stores/session/account";
-import { editDraft } from "@/stores/draft/draft";
+import { useTheme } from "@/theme/context";
 import { PickedValue } from "./PickedValue";
 
-interface Props extends FieldBinding {
+interface Props extends Partial<FieldBinding> {
 	passType: PassType | undefined;
+	disabled?: boolean;
+	onChange(id: string): void;
 }
 
-export const TypeField = memo(function TypeField({ passType, ref, error }: Props): ReactNode {
-	const { t } = useWording();
+export function TypeField({ passType, error, ...picker }: Props): ReactNode {
+	const { t, locale } = useWording();
 	const { theme } = useTheme();
 	const passTypes = useAccount((account) => account.passTypes);
+	const choices = passTypes.map(({ id, label }) => ({
+		id,
+		label: localPassTypeLabel(label, locale),
+	}));
 	const label = t("form.type");
-	const valueText = passType?.label ?? t("form.chooseType");
+	const valueText = choices.find(({ id }) => id === passType?.id)?.label ?? t("form.chooseType");
 
 	return (
 		<Field
@@ -30,11 +35,9 @@ export const TypeField = memo(function TypeField({ passType, ref, error }: Props
 		>
 			{(aria) => (
 				<ChoicePicker
-					{...{ ref, label, valueText, theme, ...aria }}
+					{...{ ...picker, ...aria, label, valueText, theme, choices }}
 					doneLabel={t("common.done")}
-					choices={passTypes}
 					value={passType?.id ?? null}
-					onChange={(passTypeId) => editDraft({ passTypeId })}
 				>
 					<PickedValue text={valueText}>
 						<Icon name="expand-more" />
@@ -43,4 +46,4 @@ export const TypeField = memo(function TypeField({ passType, ref, error }: Props
 			)}
 		</Field>
 	);
-});
+}

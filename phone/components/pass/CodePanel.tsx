@@ -1,10 +1,13 @@
 import { formatCode, PALETTES } from "@guest-pass/rules";
 import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import QRCode from "react-native-qrcode-svg";
 import { CODE_POINTS, textStyle } from "@/theme/tokens";
 import { AppText } from "@/components/ui/AppText";
+import { Alert } from "@/components/ui/Alert";
+import { Touchable } from "@/components/ui/Touchable";
+import { copyText } from "@/device/clipboard";
 import { keepScreenBright } from "@/device/brightness";
 import { useColors, useTheme } from "@/theme/context";
 import { useWording } from "@/i18n/wording";
@@ -30,9 +33,10 @@ export function CodePanel({ code }: { code: string }): ReactNode {
 	const { contentWidth, textScale } = useTheme();
 	// However large the text, the code breaks only at its space.
 	const points = Math.min(CODE_POINTS, contentWidth / HALF_CODE_EMS / textScale);
-	const inFront = useAppState((presence) => presence.inFront);
+	const inFront = useAppState((app) => app.inFront);
 	const showing = useIsFocused() && inFront;
 	useEffect(() => (showing ? keepScreenBright() : undefined), [showing]);
+	const [copied, setCopied] = useState<string | null>(null);
 
 	return (
 		<View style={styles.code}>
@@ -45,11 +49,16 @@ export function CodePanel({ code }: { code: string }): ReactNode {
 					backgroundColor={PALETTES.light.page}
 				/>
 			</View>
-			<View accessible role="group" aria-label={t("pass.code", { spelled: [...code].join(" ") })}>
-				<AppText selectable centred style={[textStyle(points), styles.spaced]}>
+			<Touchable
+				aria-label={t("pass.code", { spelled: [...code].join(" ") })}
+				accessibilityHint={t("pass.copyCode")}
+				onPress={async () => setCopied((await copyText(code)) ? code : null)}
+			>
+				<AppText centred style={[textStyle(points), styles.spaced]}>
 					{formatCode(code)}
 				</AppText>
-			</View>
+			</Touchable>
+			<Alert tone="dim" centred message={copied === code ? t("pass.codeCopied") : null} />
 		</View>
 	);
 }

@@ -1,56 +1,87 @@
-import { isOpen, type Pass, type PassStatus } from "@guest-pass/rules";
+import { formatPhoneNumber, isOpen } from "@guest-pass/rules";
 import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import { View } from "react-native";
 import { Alert } from "@/components/ui/Alert";
-import { Button } from "@/components/ui/Button";
 import { AppText } from "@/components/ui/AppText";
-import { openForm, type Outcome } from "@/hooks/navigation";
+import { Button } from "@/components/ui/Button";
+import { dial } from "@/device/dialer";
+import { openForm } from "@/hooks/navigation";
 import { useCallSecurity } from "@/hooks/useCallSecurity";
-import { useSharing } from "@/hooks/useSharing";
+import type { Sharing } from "@/hooks/useSharing";
 import { useWording } from "@/i18n/wording";
-import { startAlongside, startFromPass } from "@/stores/draft/draft";
+import { serverIsCurrent } from "@/stores/draft/view";
+import { useAccount } from "@/stores/session/account";
 import { useAppState } from "@/stores/session/app-state";
+import type { ShownPass } from "./PassFacts";
 
-interface Props {
-	pass: Pass;
-	status: PassStatus;
-	outcome: Outcome | undefined;
-}
-
-export function PassActions({ pass, status, outcome }: Props): ReactNode {
+/** The office decides a pending pass. Where it has set no number, security is who is left to ask. */
+function CallButton(): ReactNode {
 	const { t } = useWording();
-	const online = useAppState((presence) => presence.online);
-	const sharing = useSharing(pass);
 	const security = useCallSecurity();
-
-	const invite = (prepare: (pass: Pass) => void) => (): void => {
-		prepare(pass);
-		openForm();
-	};
+	const office = useAccount(({ me }) => me?.community.officePhone);
+	const [dialled, setDialled] = useState(true);
+	const officeNotice =
+		office && !dialled ? t("pass.noDialer", { number: formatPhoneNumber(office) }) : null;
 
 	return (
+		<>
+			<Alert tone="text" message={office ? officeNotice : security.notice} />
+			<Button
+				label={t(office ? "pass.callOffice" : "security.call")}
+				onPress={office ? async () => setDialled(await dial(office)) : security.call}
+			/>
+		</>
+	);
+}
+
+export function PassActions({
+	pass,
+	status,
+	sharing,
+}: ShownPass & { sharing: Sharing }): ReactNode {
+	const { t } = useWording();
+	const offline = useAppState(({ online }) => !online);
+	const canChange = useAccount(serverIsCurrent);
+	const { id, partyId } = pass;
+
+	if (status === "unknown") return null;
+	if (!isOpen(status)) {
+		return (
+			<Button
+				label={t("pass.sameGuest")}
+				disabled={offline}
+				onPress={() => openForm({ purpose: "sameGuest", id })}
+			/>
+		);
+	}
+	return (
 		<View>
-			<Alert tone="text" message={sharing.notice ?? security.notice} />
-			{outcome === "edited" && <Button label={t("pass.backToEdits")} onPress={openForm} />}
-			{status === "ready" && (
+			{status === "ready" ? (
 				<Button label={t("pass.share")} busy={sharing.busy} onPress={sharing.share} />
+			) : (
+				<CallButton />
 			)}
-			{status === "pending" && <Button label={t("security.call")} onPress={security.call} />}
-			{outcome === "sent" && (
-				<Button label={t("pass.inviteAnother")} onPress={invite(startAlongside)} />
-			)}
-			{outcome !== "edited" && (
-				<Button label={t("pass.inviteAgain")} onPress={invite(startFromPass)} />
-			)}
-			{isOpen(status) && (
+			{canChange && (
 				<Button
-					label={t("pass.cancel")}
-					disabled={!online}
-					onPress={() => router.navigate({ pathname: "/cancel/[id]", params: { id: pass.id } })}
+					label={t("pass.change")}
+					disabled={offline}
+					onPress={() => openForm({ purpose: "change", id })}
 				/>
 			)}
-			{isOpen(status) && !online && <AppText tone="dim">{t("pass.cancelOffline")}</AppText>}
+			<Button
+				label={t("pass.sameDates")}
+				disabled={offline}
+				onPress={() =>
+					openForm(partyId ? { purpose: "addGuests", id: partyId } : { purpose: "sameDates", id })
+				}
+			/>
+			<Button
+				label={t("pass.cancel")}
+				disabled={offline}
+				onPress={() => router.navigate({ pathname: "/cancel/[id]", params: { id } })}
+			/>
+			{offline && <AppText tone="dim">{t("pass.offline")}</AppText>}
 		</View>
 	);
 }

@@ -1,39 +1,53 @@
-import { type Pass, statusOn } from "@guest-pass/rules";
-import type { ReactNode } from "react";
+import { useIsFocused } from "expo-router";
+import { type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
-import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
+import type { Pass } from "@/api/replies";
 import { Alert } from "@/components/ui/Alert";
-import { Screen } from "@/components/ui/Screen";
-import { MARGIN } from "@/theme/tokens";
 import { AppText } from "@/components/ui/AppText";
-import type { Outcome } from "@/hooks/navigation";
+import { IconButton } from "@/components/ui/Button";
+import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
+import { Screen } from "@/components/ui/Screen";
+import { announce } from "@/device/screen-reader";
+import { useSharing } from "@/hooks/useSharing";
 import { useWording } from "@/i18n/wording";
+import { acknowledgeResults, useActionRecord } from "@/stores/actions/record";
+import { shownStatus } from "@/stores/passes/passes";
+import { MARGIN } from "@/theme/tokens";
 import { AwaitedCodePanel, CodePanel } from "./CodePanel";
+import { OfficeWait } from "./OfficeWait";
 import { PassActions } from "./PassActions";
 import { endingOf, PassFacts } from "./PassFacts";
 import { StatusChip } from "./StatusChip";
 
-export function PassDetail({ pass, outcome }: { pass: Pass; outcome?: Outcome }): ReactNode {
+export function PassDetail({ pass, justSent }: { pass: Pass; justSent: boolean }): ReactNode {
 	const { t, today } = useWording();
-	const status = statusOn(pass, today);
+	const sharing = useSharing(pass);
+	const status = shownStatus(pass, today);
 	const ending = endingOf({ pass, status }, t);
 
-	function resultOfSending(): string | null {
-		if (outcome === "earlier") return t("pass.earlier");
-		if (outcome === "edited") return `${t("pass.earlier")} ${t("pass.editsKept")}`;
-		if (outcome !== "sent" || ending) return null;
-		return t(status === "ready" ? "pass.ready" : "pass.sentForApproval");
-	}
+	const [statusWhenSent] = useState(justSent && status);
+	const sentAs = statusWhenSent === status && status;
+	const readyLabel = sentAs === "ready" ? t("pass.ready") : undefined;
+	useEffect(() => {
+		if (readyLabel) announce(readyLabel);
+	}, [readyLabel]);
 
+	const inFront = useIsFocused();
+	const { actions } = useActionRecord();
+	useEffect(() => {
+		if (inFront) acknowledgeResults(pass.id);
+	}, [inFront, pass.id, actions]);
+
+	const shareSheet = status === "ready" && (
+		<IconButton icon="share" label={t("pass.shareSheet")} onPress={sharing.openSheet} />
+	);
 	return (
-		<Screen title={pass.guestName} back>
+		<Screen title={pass.guestName} back action={shareSheet}>
 			<View style={styles.bleed}>
 				<ConnectionBanner />
 				<View style={styles.summary}>
-					<View style={styles.status}>
-						<Alert size="body" tone="text" centred message={resultOfSending()} />
-						<StatusChip status={status} />
-					</View>
+					<StatusChip status={status} label={readyLabel} />
+					<Alert tone="text" centred message={sharing.notice} />
 					{status === "ready" && pass.code && <CodePanel code={pass.code} />}
 					{status === "pending" && <AwaitedCodePanel />}
 					{ending && (
@@ -42,24 +56,16 @@ export function PassDetail({ pass, outcome }: { pass: Pass; outcome?: Outcome })
 						</AppText>
 					)}
 					<PassFacts pass={pass} status={status} />
+					<OfficeWait pass={pass} status={status} justSent={sentAs === "pending"} />
 				</View>
 			</View>
-			<PassActions pass={pass} status={status} outcome={outcome} />
+			<PassActions pass={pass} status={status} sharing={sharing} />
 		</Screen>
 	);
 }
 
 const styles = StyleSheet.create({
 	bleed: { flexGrow: 1, marginHorizontal: -MARGIN },
-	summary: { alignItems: "center", paddingHorizontal: MARGIN, gap: 14 },
-	status: {
-		flexDirection: "row",
-		flexWrap: "wrap",
-		alignItems: "center",
-		alignSelf: "stretch",
-		justifyContent: "center",
-		columnGap: 12,
-		rowGap: 8,
-	},
+	summary: { alignItems: "center", paddingHorizontal: MARGIN, gap: 12 },
 	ending: { paddingVertical: 40 },
 });

@@ -11,7 +11,6 @@ import {
 	allActions,
 	findAction,
 	forgetAction,
-	isCurrent,
 	newAction,
 	recordAction,
 	setActivity,
@@ -22,14 +21,14 @@ import {
 /** After these, the request may or may not have been carried out. */
 const INCONCLUSIVE: ProblemCode[] = ["unavailable", "internal"];
 
-interface Definition<Input> {
+export interface KeyedDefinition<Input> {
 	/** It is saved with each action, so it never changes once released. */
 	kind: string;
 	input: z.ZodType<Input>;
 	subject(input: Input): string;
 	perform(input: Input, key: string): Promise<ActionResult>;
 	/** What the request with this key did, or null if it never landed. It must not repeat it. */
-	findOut(key: string, input: Input): Promise<ActionResult | null>;
+	findOut(key: string, refusal?: Problem): Promise<ActionResult | null>;
 	/** Whether what an earlier try did makes a further request needless. */
 	suffices(earlier: ActionResult): boolean;
 	/** Hears of a success, however late and by whichever way it became known. */
@@ -37,15 +36,20 @@ interface Definition<Input> {
 	describe(input: Input, stage: Action["stage"], t: TFunction): string;
 }
 
-export type Outcome =
-	{ result: ActionResult; problem?: never } | { problem: Problem; result?: never };
+interface Success {
+	result: ActionResult;
+	/** It comes from an earlier try, which may have asked for something else. */
+	earlier: boolean;
+	problem?: never;
+}
+export type Outcome = Success | { problem: Problem; result?: never };
+
+/** Says, as an outcome arrives, whether the caller's screen will show it. Else any screen does. */
+export type ShowsItself = (outcome: Outcome) => boolean;
 
 export interface KeyedAction<Input> {
-	/**
-	 * Gives null while the subject's last request is still under way. The outcome is shown on any
-	 * screen, unless `showsItself` says, as it arrives, that the caller's screen will show it.
-	 */
-	start(input: Input, showsItself?: (outcome: Outcome) => boolean): Promise<Outcome | null>;
+	/** Gives null while the subject's last request is still under way. */
+	start(input: Input, showsItself?: ShowsItself): Promise<Outcome | null>;
 	/** Takes on a request that an earlier release left unanswered. Says whether that was saved. */
 	adopt(input: Input, key: string): Promise<boolean>;
 	/** The inputs of those that have landed unseen, or may have. */
@@ -58,95 +62,84 @@ export interface KeyedAction<Input> {
  * Defines a kind of action that needs a connection and must happen at most once. Only the resident
  * repeats it, and then under the same key. By itself, the app only finds out whether it landed.
  */
-export function keyedAction<Input>(definition: Definition<Input>): KeyedAction<Input> {
+export function keyedAction<Input>(definition: KeyedDefinition<Input>): KeyedAction<Input> {
 	const { kind } = definition;
 	const inputOf = (action: Action): Input => definition.input.parse(action.input);
+	const isSending = (subject: string): boolean =>
+		useActivity.getState()[findAction({ kind, subject })?.key ?? ""] === "sending";
 
-	function conclude(action: Action, result: ActionResult, untold: boolean): void {
+	function succeed(action: Action, result: ActionResult, untold: boolean): void {
 		definition.onDone?.(inputOf(action), result);
-		if (untold) void recordAction({ ...action, stage: "done", result, reason: null, untold });
-		else forgetAction(action);
+		if (!untold) return forgetAction(action);
+		void recordAction({ ...action, stage: "done", result, reason: null, untold });
 	}
 
-	/** The key reaches the disk before the request leaves, in case the app is closed mid-way. */
-	async function request(action: Action): Promise<Outcome> {
-		setActivity(action.key, "sending");
-		try {
-			if (!(await recordAction(action))) throw new Problem("phone_storage");
-			return { result: await definition.perform(inputOf(action), action.key) };
-		} catch (error) {
-			const problem = toProblem(error);
-			return problem.code === "key_reused" ? await earlierOutcome(action, problem) : { problem };
-		}
-	}
-
-	async function earlierOutcome(action: Action, problem: Problem): Promise<Outcome> {
-		try {
-			const result = await definition.findOut(action.key, inputOf(action));
-			return result ? { result } : { problem };
-		} catch (error) {
-			return { problem: toProblem(error) };
-		}
-	}
-
-	function finish(action: Action, outcome: Outcome, isRepeat: boolean, untold: boolean): void {
-		setActivity(action.key, null);
-		if (!isCurrent(action)) return;
-		if (outcome.result) return conclude(action, outcome.result, untold);
-
-		const reason = outcome.problem.code;
+	function fail(action: Action, reason: ProblemCode, isRepeat: boolean, untold: boolean): void {
 		// A repeat's refusal says nothing of the first try, which may still be on its way.
 		const stage = isRepeat || INCONCLUSIVE.includes(reason) ? "open" : "failed";
-		const ended: Action = { ...action, stage, reason, untold };
-		if (untold) void recordAction(ended);
-		else acknowledge(ended);
+		const failed: Action = { ...action, stage, reason, untold };
+		if (untold) void recordAction(failed);
+		else acknowledge(failed);
 		if (stage === "open") followUpLater(action);
+	}
+
+	async function request(action: Action): Promise<Success> {
+		// The key reaches the disk before the request leaves, in case the app is closed midway.
+		if (!(await recordAction(action))) throw new Problem("phone_storage");
+		try {
+			return { result: await definition.perform(inputOf(action), action.key), earlier: false };
+		} catch (error) {
+			const refusal = toProblem(error);
+			const result =
+				refusal.code === "key_reused" && (await definition.findOut(action.key, refusal));
+			if (!result) throw error;
+			return { result, earlier: true };
+		}
 	}
 
 	async function start(
 		input: Input,
-		showsItself: (outcome: Outcome) => boolean = () => false,
+		showsItself: ShowsItself = () => false,
 	): Promise<Outcome | null> {
 		const subject = definition.subject(input);
 		if (isSending(subject)) return null;
-		const earlier = findAction(allActions(), { kind, subject });
+		const earlier = findAction({ kind, subject });
 		if (earlier?.result && definition.suffices(earlier.result)) {
-			const outcome = { result: earlier.result };
-			conclude(earlier, outcome.result, !showsItself(outcome));
-			return outcome;
+			const success = { result: earlier.result, earlier: true };
+			succeed(earlier, success.result, !showsItself(success));
+			return success;
 		}
 
 		const isRepeat = earlier?.stage === "open";
-		const action = newAction(kind, subject, input, isRepeat ? earlier.key : undefined);
-		const outcome = await request({ ...action, untold: true });
-		const recorded = allActions().find(({ key }) => key === action.key) ?? action;
-		const keyIsSpent = outcome.result
+		const key = isRepeat ? earlier.key : undefined;
+		const action = { ...newAction(kind, subject, input, key), untold: true };
+		setActivity(action.key, "sending");
+		const outcome: Outcome = await request(action).catch((error) => ({
+			problem: toProblem(error),
+		}));
+		setActivity(action.key, null);
+
+		const isSpent = outcome.result
 			? !definition.suffices(outcome.result)
 			: outcome.problem.code === "key_voided";
-		if (isRepeat && keyIsSpent) {
-			setActivity(action.key, null);
+		if (isRepeat && isSpent) {
 			forgetAction(action);
 			return start(input, showsItself);
 		}
-		finish(recorded, outcome, isRepeat, !showsItself(outcome));
+		if (outcome.result) succeed(action, outcome.result, !showsItself(outcome));
+		else fail(action, outcome.problem.code, isRepeat, !showsItself(outcome));
 		return outcome;
 	}
 
-	function isSending(
-		subject: string,
-		actions = allActions(),
-		activity = useActivity.getState(),
-	): boolean {
-		const action = findAction(actions, { kind, subject });
-		return action !== undefined && activity[action.key] === "sending";
-	}
-
 	actionKinds.set(kind, {
+		input: definition.input,
 		describe: (action, t) => definition.describe(inputOf(action), action.stage, t),
-		async followUp(action) {
-			const result = await definition.findOut(action.key, inputOf(action));
-			if (!isCurrent(action)) return;
-			if (result) return conclude(action, result, true);
+		async followUp({ key, subject }) {
+			const result = await definition.findOut(key);
+			// The resident may have tried again meanwhile, and that try has the last word.
+			const action = findAction({ kind, subject });
+			if (action?.key !== key || action.stage !== "open" || isSending(subject)) return;
+			if (result) return succeed(action, result, true);
 			const reason = action.reason ?? "unavailable";
 			// A refusal that a form has shown under its field needs no second telling.
 			if (reason === "invalid" && !action.untold) forgetAction(action);
@@ -156,8 +149,11 @@ export function keyedAction<Input>(definition: Definition<Input>): KeyedAction<I
 
 	return {
 		start,
-		isSending: (subject) => isSending(subject),
-		useSending: (subject) => isSending(subject, useActionRecord().actions, useActivity()),
+		isSending,
+		useSending(subject) {
+			const key = useActionRecord(() => findAction({ kind, subject })?.key ?? "");
+			return useActivity((activity) => activity[key] === "sending");
+		},
 		adopt: (input, key) =>
 			recordAction({ ...newAction(kind, definition.subject(input), input, key), untold: true }),
 		unseen: () =>

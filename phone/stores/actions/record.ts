@@ -29,7 +29,8 @@ const actionSchema = z.object({
 });
 export type Action = z.infer<typeof actionSchema>;
 
-export interface ActionKind {
+interface ActionKind {
+	input: z.ZodType;
 	outlastsSignOut?: boolean;
 	/** Takes an open action a step on. It throws while the server cannot say how that went. */
 	followUp(action: Action): Promise<void>;
@@ -39,11 +40,15 @@ export interface ActionKind {
 
 export const actionKinds = new Map<string, ActionKind>();
 
+function isReadable({ kind, input }: Action): boolean {
+	return actionKinds.get(kind)?.input.safeParse(input).success ?? true;
+}
+
 /** Every action that is unfinished, or whose outcome has not been seen. Oldest first. */
 export const useActionRecord = erasedOnSignOut(
 	savedStore({
 		name: "actions",
-		schema: z.object({ actions: z.array(actionSchema) }),
+		schema: z.object({ actions: z.array(actionSchema).transform((all) => all.filter(isReadable)) }),
 		initial: { actions: [] },
 	}),
 	({ actions }) => ({
@@ -74,21 +79,16 @@ export function allActions(): Action[] {
 	return useActionRecord.getState().actions;
 }
 
-export function findAction(
-	actions: readonly Action[],
-	{ kind, subject }: Pick<Action, "kind" | "subject">,
-): Action | undefined {
-	return actions.find((action) => action.kind === kind && action.subject === subject);
-}
-
-/** False once the action has been replaced, finished or erased, as can happen during any wait. */
-export function isCurrent(action: Action): boolean {
-	return allActions().includes(action);
+export function findAction({
+	kind,
+	subject,
+}: Pick<Action, "kind" | "subject">): Action | undefined {
+	return allActions().find((action) => action.kind === kind && action.subject === subject);
 }
 
 /** Takes the place of the subject's earlier action, and says whether it reached the disk. */
 export function recordAction(action: Action): Promise<boolean> {
-	const earlier = findAction(allActions(), action);
+	const earlier = findAction(action);
 	const others = allActions().filter((other) => other !== earlier);
 	return save(useActionRecord, { actions: [...others, action] });
 }

@@ -12,7 +12,6 @@ import {
 	allActions,
 	findAction,
 	forgetAction,
-	isCurrent,
 	newAction,
 	recordAction,
 	setActivity,
@@ -78,7 +77,7 @@ export function retriedAction<Input>(definition: Definition<Input>): RetriedActi
 		} catch (error) {
 			const reason = toProblem(error).code;
 			if (PASSING_PROBLEMS.includes(reason)) throw error;
-			if (isCurrent(action))
+			if (findAction(action) === action)
 				void recordAction({ ...action, stage: "failed", reason, untold: true });
 		} finally {
 			setActivity(action.key, null);
@@ -109,6 +108,7 @@ export function retriedAction<Input>(definition: Definition<Input>): RetriedActi
 
 	if (!outlastsSignOut) flushers.push(flush);
 	actionKinds.set(kind, {
+		input: definition.input,
 		outlastsSignOut,
 		describe: (action, t) => definition.describeFailure(inputOf(action), t),
 		followUp(action) {
@@ -136,7 +136,7 @@ export function retriedAction<Input>(definition: Definition<Input>): RetriedActi
 			return saved;
 		},
 		undo(subject) {
-			const action = findAction(allActions(), { kind, subject });
+			const action = findAction({ kind, subject });
 			if (!action || useActivity.getState()[action.key] !== "undoable") return;
 			forgetAction(action);
 			setActivity(action.key, null);

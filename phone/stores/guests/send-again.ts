@@ -1,70 +1,58 @@
-import type { Guest, ProblemCode } from "@guest-pass/rules";
-import { randomUUID } from "expo-crypto";
+import { type Guest, includesDay, isOpen } from "@guest-pass/rules";
 import * as z from "zod";
-import { create } from "zustand";
-import * as api from "@/api/passes";
-import { toProblem } from "@/api/problem";
+import * as api from "@/api/pass-actions";
+import type { Outcome, ShowsItself } from "@/stores/actions/keyed";
+import { passAction } from "@/stores/passes/keyed-actions";
+import { retiredStore } from "@/stores/persistence/saved-store";
 import { refreshAccount } from "@/stores/session/account";
 import { currentDate } from "@/stores/session/day";
-import { refreshGuests } from "./guests";
-import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
-import { receivePass, type Sent } from "@/stores/draft/sending";
+import { refreshGuests, useGuestStore } from "./guests";
 
-/** The keys of taps whose outcome is unknown. Each is good for one day of the community. */
-const useUnanswered = erasedOnSignOut(
-	savedStore({
-		name: "unanswered",
-		schema: z.object({
-			taps: z.array(z.object({ guestId: z.string(), date: z.string(), key: z.string() })),
-		}),
-		initial: { taps: [] },
-	}),
-);
+export const sendingAgain = passAction({
+	kind: "send-again",
+	wording: "send",
+	input: z.object({ id: z.string(), name: z.string(), mobile: z.string().nullable() }),
+	subject: ({ id }) => id,
+	name: ({ name }) => name,
+	request: ({ id, mobile }, key) => api.sendAgain(id, mobile, key),
+	suffices: (passes) =>
+		passes.some((pass) => isOpen(pass.status) && includesDay(pass, currentDate())),
+});
 
-interface Resending {
-	guestIds: string[];
-	failure: { guest: Guest; code: ProblemCode } | null;
+/** Whether Send again was refused because the guest's usual type is no longer offered. */
+export function needsAnotherType({ problem }: Outcome): boolean {
+	const codes = [problem?.code, ...(problem?.fieldErrors ?? []).map(({ code }) => code)];
+	return codes.includes("pass_type_inactive");
 }
 
-export const useResending = erasedOnSignOut(
-	create<Resending>(() => ({ guestIds: [], failure: null })),
-);
-
-async function claimKey(guestId: string): Promise<string> {
-	const date = currentDate();
-	const taps = useUnanswered.getState().taps.filter((tap) => tap.date === date);
-	const unanswered = taps.find((tap) => tap.guestId === guestId);
-	if (unanswered) return unanswered.key;
-	const key = randomUUID();
-	await useUnanswered.setState({ taps: [...taps, { guestId, date, key }] });
-	return key;
-}
-
-async function explain(guest: Guest, error: unknown): Promise<"retired" | null> {
-	const { code, fieldErrors } = toProblem(error);
-	if ([code, ...fieldErrors.map((fault) => fault.code)].includes("pass_type_inactive")) {
-		await refreshAccount().catch(() => {});
-		return "retired";
+export async function sendAgain(
+	{ id, name, mobile }: Guest,
+	showsItself?: ShowsItself,
+): Promise<Outcome | null> {
+	const outcome = await sendingAgain.start({ id, name, mobile }, showsItself);
+	// The row promised something that is no longer so.
+	if (outcome?.problem && outcome.problem.code !== "unavailable") {
+		await Promise.allSettled([refreshAccount(), refreshGuests()]);
 	}
-	if (code === "guest_changed" || code === "not_found") await refreshGuests().catch(() => {});
-	useResending.setState({ failure: { guest, code } });
-	return null;
+	return outcome;
 }
 
-/** Gives null if this guest's pass is already under way, or if the request failed. */
-export async function sendAgain(guest: Guest): Promise<Sent | "retired" | null> {
-	if (useResending.getState().guestIds.includes(guest.id)) return null;
-	useResending.setState(({ guestIds }) => ({ guestIds: [...guestIds, guest.id], failure: null }));
-	try {
-		const key = await claimKey(guest.id);
-		const sent = await receivePass(api.sendAgain(guest, key));
-		useUnanswered.setState(({ taps }) => ({ taps: taps.filter((tap) => tap.key !== key) }));
-		return sent;
-	} catch (error) {
-		return await explain(guest, error);
-	} finally {
-		useResending.setState(({ guestIds }) => ({
-			guestIds: guestIds.filter((id) => id !== guest.id),
-		}));
-	}
+// Release 0.1.0 kept the keys of unanswered taps in a store of their own.
+retiredStore({
+	name: "unanswered",
+	schema: z.object({ taps: z.array(z.object({ guestId: z.string(), key: z.string() })) }),
+	async adopt({ taps }) {
+		const adoptions = taps.map(({ guestId, key }) => {
+			const guest = useGuestStore.getState().guests?.find(({ id }) => id === guestId);
+			return (
+				!guest || sendingAgain.adopt({ id: guestId, name: guest.name, mobile: guest.mobile }, key)
+			);
+		});
+		return (await Promise.all(adoptions)).every(Boolean);
+	},
+});
+
+/** @deprecated Use `useSendingAgain`. */
+export function useResending(select: (state: { guestIds: string[] }) => boolean): boolean {
+	return select({ guestIds: [] });
 }

@@ -57,7 +57,10 @@ export function savedStore<State>(options: Options<State>): Store<State> {
 }
 
 /** Changes a saved store at once, and then says whether the change reached the disk. */
-export async function save<State>(store: Store<State>, changes: Partial<State>): Promise<boolean> {
+export async function save<State>(
+	store: StoreApi<State>,
+	changes: Partial<State>,
+): Promise<boolean> {
 	// zustand's persist middleware returns the result of the storage's write.
 	const written: unknown = await store.setState(changes);
 	return written === true;

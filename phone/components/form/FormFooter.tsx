@@ -1,0 +1,91 @@
+import { useIsFocused } from "expo-router";
+import type { TFunction } from "i18next";
+import { type ReactNode, useEffect } from "react";
+import { StyleSheet, View } from "react-native";
+import type { Pass } from "@/api/replies";
+import { Alert } from "@/components/ui/Alert";
+import { Button } from "@/components/ui/Button";
+import { showSent } from "@/hooks/navigation";
+import type { PassForm } from "@/hooks/usePassForm";
+import { useTextsLeft } from "@/hooks/useTextsLeft";
+import { useWording } from "@/i18n/wording";
+import { acknowledgeResults } from "@/stores/actions/record";
+import { isFor, madePassOf, separated } from "@/stores/draft/landed";
+import { useAppState } from "@/stores/session/app-state";
+
+/** Tells of an earlier try that went through, and of what Send now does. */
+function EarlierTry({ form, made }: { form: PassForm; made: Pass }): ReactNode {
+	const { t } = useWording();
+	const { id: passId, partyId } = made;
+	const { kind } = form.view.target;
+	const inFront = useIsFocused();
+	useEffect(() => {
+		if (inFront) acknowledgeResults(passId);
+	});
+
+	return (
+		<View>
+			<Alert tone="text" message={t(`form.wentThrough.${kind}`, { name: made.guestName })} />
+			<View style={styles.links}>
+				<Button
+					look="link"
+					label={t("outcome.open")}
+					onPress={() => showSent({ passId, partyId })}
+				/>
+				{kind === "change" && (
+					<Button look="link" label={t("form.secondPass")} onPress={() => form.edit(separated)} />
+				)}
+			</View>
+		</View>
+	);
+}
+
+function sendLabel({ view, fields }: PassForm, t: TFunction): string {
+	const { target, guests, passes } = view;
+	if (target.kind === "new" || target.kind === "addGuests") {
+		const count = guests.filter(({ blank }) => !blank).length;
+		return count > 1 ? t("form.sendMany", { count }) : t("form.send");
+	}
+	if (!fields.madePassId) return t("form.save");
+	const renames = target.kind === "change" && !isFor(passes[0]!, guests[0]!);
+	return renames ? t("form.changeTheirs", { name: passes[0]!.guestName }) : t("form.send");
+}
+
+/** The button that sends the form, under whatever the resident should know before pressing it. */
+export function FormFooter({ form, isDraft }: { form: PassForm; isDraft: boolean }): ReactNode {
+	const { t } = useWording();
+	const online = useAppState((app) => app.online);
+	const { view, submission, locked } = form;
+	const made = madePassOf(form.fields);
+
+	const texts = view.guests.filter(({ guestMobile }) => guestMobile.trim() !== "").length;
+	const textsLeft = useTextsLeft(view.list && view.textRequested && online);
+	const warnings = [
+		submission.plan?.pendingChange && t("form.changeNeedsApproval"),
+		submission.plan?.newCode && t("form.newCode"),
+		textsLeft !== null && texts > textsLeft && t("form.textLimit", { count: texts - textsLeft }),
+	].filter((warning) => typeof warning === "string");
+
+	return (
+		<>
+			{made && !view.lapsed && !locked && <EarlierTry form={form} made={made} />}
+			{warnings.map((warning) => (
+				<Alert key={warning} tone="pending" message={warning} />
+			))}
+			{!online && (
+				<Alert tone="dim" message={t(isDraft ? "form.offline" : "form.needsConnection")} />
+			)}
+			<Button
+				look="solid"
+				label={sendLabel(form, t)}
+				busy={locked}
+				disabled={!online}
+				onPress={form.send}
+			/>
+		</>
+	);
+}
+
+const styles = StyleSheet.create({
+	links: { flexDirection: "row", flexWrap: "wrap", columnGap: 20 },
+});

@@ -1,0 +1,111 @@
+import { type Catalog, partyChangeSchema, passChangeSchema } from "@guest-pass/rules";
+import * as z from "zod";
+import * as api from "@/api/pass-actions";
+import type { Pass } from "@/api/replies";
+import { type KeyedAction, type KeyedDefinition, keyedAction } from "@/stores/actions/keyed";
+import type { ActionResult } from "@/stores/actions/record";
+import { keepPasses, usePassStore } from "./passes";
+
+interface Definition<Input> extends Pick<
+	KeyedDefinition<Input>,
+	"kind" | "input" | "subject" | "onDone"
+> {
+	/** How the outcome is worded. */
+	wording: keyof Catalog["outcome"]["of"];
+	/** The guest's or the party's name, or null for a party that has none. */
+	name(input: Input): string | null;
+	request(input: Input, key: string): Promise<Pass[]>;
+	/** Given the passes that an earlier try made or changed, as they now stand. */
+	suffices(passes: Pass[]): boolean;
+	/** Its result is one pass, even where that belongs to a party. */
+	onePass?: boolean;
+}
+
+/** The passes that an action's result names, as far as the phone has them. */
+export function passesOf({ passId, partyId }: ActionResult): Pass[] {
+	const { passes } = usePassStore.getState();
+	return passes.filter((pass) => (partyId ? pass.partyId === partyId : pass.id === passId));
+}
+
+/** Defines a keyed action whose replies are passes, and keeps those. */
+export function passAction<Input>(definition: Definition<Input>): KeyedAction<Input> {
+	function keep(passes: Pass[]): ActionResult | null {
+		keepPasses(passes);
+		const [first] = passes;
+		if (!first) return null;
+		return { passId: first.id, partyId: definition.onePass ? null : first.partyId };
+	}
+
+	return keyedAction({
+		...definition,
+		perform: async (input, key) => keep(await definition.request(input, key))!,
+		async findOut(key, refusal) {
+			// A server that cannot settle keys still names the pass when it refuses a reused one.
+			const named = refusal?.pass?.partyId === null && refusal.pass;
+			return keep(named ? [named] : await api.settleKey(key));
+		},
+		suffices: (earlier) => definition.suffices(passesOf(earlier)),
+		describe: (input, stage, t) =>
+			t(`outcome.of.${definition.wording}.${stage}`, {
+				name: definition.name(input) ?? t("outcome.yourParty"),
+			}),
+	});
+}
+
+const target = z.object({ id: z.string(), name: z.string().nullable() });
+export type Target = z.infer<typeof target>;
+
+const byTarget = {
+	subject: <Input extends Target>({ id }: Input): string => id,
+	name: <Input extends Target>({ name }: Input): string | null => name,
+};
+// A change or a cancellation names the state that it wants, so a further one does no harm.
+const never = (): boolean => false;
+
+export const passChange = passAction({
+	...byTarget,
+	kind: "change-pass",
+	wording: "change",
+	onePass: true,
+	input: target.extend({ change: passChangeSchema }),
+	request: ({ id, change }, key) => api.changePass(id, change, key),
+	suffices: never,
+});
+
+export const partyChange = passAction({
+	...byTarget,
+	kind: "change-party",
+	wording: "change",
+	input: target.extend({ change: partyChangeSchema }),
+	request: ({ id, change }, key) => api.changeParty(id, change, key),
+	suffices: never,
+});
+
+export const passCancellation = passAction({
+	...byTarget,
+	kind: "cancel-pass",
+	wording: "cancel",
+	onePass: true,
+	input: target,
+	request: ({ id }, key) => api.cancelPass(id, key),
+	suffices: never,
+});
+
+export const partyCancellation = passAction({
+	...byTarget,
+	kind: "cancel-party",
+	wording: "cancelParty",
+	input: target,
+	request: ({ id }, key) => api.cancelParty(id, key),
+	suffices: never,
+});
+
+export const passText = passAction({
+	...byTarget,
+	kind: "text-pass",
+	wording: "text",
+	onePass: true,
+	input: target,
+	request: ({ id }, key) => api.textPass(id, key),
+	suffices: () => true,
+});
