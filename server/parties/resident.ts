@@ -33,7 +33,7 @@ function partyView(context: Context, account: Account, party: StoredParty): Part
 }
 
 /** Runs a resident's request about a party in a transaction, unless its key has run it already. */
-async function oncePerKey(
+async function partyOncePerKey(
 	context: Context,
 	caller: Caller,
 	request: IdempotencyColumns,
@@ -58,7 +58,7 @@ export function createParty(
 	key?: string,
 ): Promise<Party> {
 	const { account } = caller;
-	return oncePerKey(context, caller, idempotencyColumns(key, request), async (tx, policy) => {
+	return partyOncePerKey(context, caller, idempotencyColumns(key, request), async (tx, policy) => {
 		const { passType, passes, ...terms } = checkedValue(checkPartyRequest(request, policy));
 		const party = {
 			id: newId(),
@@ -82,7 +82,7 @@ export function addGuests(
 	key?: string,
 ): Promise<Party> {
 	const { account } = caller;
-	return oncePerKey(
+	return partyOncePerKey(
 		context,
 		caller,
 		idempotencyColumns(key, { id, guests }),
@@ -113,7 +113,7 @@ export function changeParty(
 	key?: string,
 ): Promise<Party> {
 	const request = idempotencyColumns(key, { partyId: id, change });
-	return oncePerKey(context, caller, request, async (tx, policy) => {
+	return partyOncePerKey(context, caller, request, async (tx, policy) => {
 		const party = await lockParty(tx, caller.account, id);
 		if (!party.passes.some((pass) => isUpcoming(pass, policy.today))) {
 			throw new Problem(409, statusOn(party.passes.at(-1)!, policy.today));
@@ -143,7 +143,7 @@ export function cancelParty(
 	key?: string,
 ): Promise<Party> {
 	const request = idempotencyColumns(key, { cancelParty: id });
-	return oncePerKey(context, caller, request, async (tx, { today }) => {
+	return partyOncePerKey(context, caller, request, async (tx, { today }) => {
 		const party = await lockParty(tx, caller.account, id);
 		const open = party.passes.filter(({ status }) => isOpen(status));
 		return withPasses(party, await movePasses(context, tx, open, { action: "cancel", today }));

@@ -1,10 +1,4 @@
-import {
-	checkPassRequest,
-	type Pass,
-	type PassDetails,
-	type PassPolicy,
-	type PassRequest,
-} from "@guest-pass/rules";
+import { checkPassRequest, type Pass, type PassDetails, type PassRequest } from "@guest-pass/rules";
 import { instant } from "../core/clock";
 import type { Account, Caller, Context } from "../core/context";
 import { newId } from "../core/ids";
@@ -16,15 +10,14 @@ import { readOwnGuest } from "../guests/guests";
 import { saveInvitedGuests } from "../guests/saving";
 import { mailOffice } from "../messages/mail";
 import { NOT_TEXTED, queueTexts } from "../messages/texts";
-import { findRepeat, idempotencyColumns, NO_KEY } from "./idempotency";
-import { lockResident } from "./policy";
+import { idempotencyColumns, NO_KEY, oncePerKey } from "./idempotency";
 import { termColumns } from "./store";
 import { drawCredentials, NO_PENDING_CHANGE } from "./transitions";
-import { type LabelledPass, ownPassView } from "./view";
+import type { LabelledPass } from "./view";
 
 interface Origin {
 	/** Of a request for one pass. */
-	request?: IdempotencyColumns;
+	idempotency?: IdempotencyColumns;
 	/** `guestIds` are those already in it. */
 	party?: { id: string; name: string | null; guestIds: string[] };
 }
@@ -33,7 +26,7 @@ function newPass(
 	context: Context,
 	resident: Account,
 	{ passType, guestId, ...terms }: PassDetails & { guestId: string },
-	{ request = NO_KEY, party }: Origin,
+	{ idempotency = NO_KEY, party }: Origin,
 	now: Instant,
 ): PassRow {
 	return {
@@ -65,7 +58,7 @@ function newPass(
 		noticeVersion: 1,
 		renewalDismissed: false,
 		listedUntil: terms.endDate,
-		...request,
+		...idempotency,
 		version: 1,
 		createdAt: now,
 		updatedAt: now,
@@ -121,23 +114,6 @@ export async function createPasses(
 	}));
 }
 
-function createOnce(
-	context: Context,
-	caller: Caller,
-	request: IdempotencyColumns,
-	readDetails: (tx: Transaction, policy: PassPolicy) => PassDetails | Promise<PassDetails>,
-): Promise<Pass> {
-	const { account } = caller;
-	return context.db.transact(async (tx) => {
-		const policy = await lockResident(context, tx, caller);
-		const repeat = await findRepeat(context, tx, account, request);
-		if (repeat) return repeat;
-		const details = await readDetails(tx, policy);
-		const [pass] = await createPasses(context, tx, account, [details], { request });
-		return ownPassView(context, account, pass!);
-	});
-}
-
 /** Makes a pass. The same key never makes two. */
 export function createPass(
 	context: Context,
@@ -145,9 +121,12 @@ export function createPass(
 	request: PassRequest,
 	key?: string,
 ): Promise<Pass> {
-	return createOnce(context, caller, idempotencyColumns(key, request), (_, policy) =>
-		checkedValue(checkPassRequest(request, policy)),
-	);
+	const idempotency = idempotencyColumns(key, request);
+	return oncePerKey(context, caller, idempotency, async (tx, policy) => {
+		const details = checkedValue(checkPassRequest(request, policy));
+		const [pass] = await createPasses(context, tx, caller.account, [details], { idempotency });
+		return pass!;
+	});
 }
 
 interface SendAgain {
@@ -163,24 +142,22 @@ export function sendAgain(
 	{ guestId, mobile }: SendAgain,
 	key?: string,
 ): Promise<Pass> {
-	return createOnce(
-		context,
-		caller,
-		idempotencyColumns(key, { guestId, mobile }),
-		async (tx, policy) => {
-			const guest = await readOwnGuest(tx, caller.account.id, guestId);
-			if (mobile !== undefined && mobile !== guest.mobile) throw new Problem(409, "guest_changed");
-			const request = {
-				guestId,
-				guestName: guest.name,
-				passTypeId: guest.lastPassTypeId,
-				startDate: policy.today,
-				endDate: policy.today,
-				guestMobile: guest.mobile,
-				textRequested: guest.lastTextRequested,
-				note: guest.note,
-			};
-			return checkedValue(checkPassRequest(request, policy, guest.mobile));
-		},
-	);
+	const idempotency = idempotencyColumns(key, { guestId, mobile });
+	return oncePerKey(context, caller, idempotency, async (tx, policy) => {
+		const guest = await readOwnGuest(tx, caller.account.id, guestId);
+		if (mobile !== undefined && mobile !== guest.mobile) throw new Problem(409, "guest_changed");
+		const request = {
+			guestId,
+			guestName: guest.name,
+			passTypeId: guest.lastPassTypeId,
+			startDate: policy.today,
+			endDate: policy.today,
+			guestMobile: guest.mobile,
+			textRequested: guest.lastTextRequested,
+			note: guest.note,
+		};
+		const details = checkedValue(checkPassRequest(request, policy, guest.mobile));
+		const [pass] = await createPasses(context, tx, caller.account, [details], { idempotency });
+		return pass!;
+	});
 }

@@ -87,7 +87,9 @@ export function oncePerKey(
 		const repeat = await findRepeat(context, tx, account, request);
 		if (repeat) return repeat;
 		const pass = await work(tx, policy);
-		await saveKey(tx, account, request, { passId: pass.id, partyId: null });
+		// A new pass holds the key that made it.
+		if (pass.idempotencyKey !== request.idempotencyKey)
+			await saveKey(tx, account, request, { passId: pass.id, partyId: null });
 		return ownPassView(context, account, pass);
 	});
 }
