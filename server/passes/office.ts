@@ -13,8 +13,6 @@ import {
 	staffPassView,
 } from "./staff-view";
 
-export { decide } from "./decisions";
-
 interface PassSearch extends PageRequest {
 	status?: PassStatus | undefined;
 	q?: string | undefined;
