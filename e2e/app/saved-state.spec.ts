@@ -49,11 +49,15 @@ test("signing out offline leaves nothing of the resident", async ({
 	await context.setOffline(true);
 	await app.button("Settings").click();
 	await app.button("Sign out").click();
+	await app.button("Yes, sign out").click();
 
 	await expect(app.button("Sign in")).toBeVisible();
-	const traces = new RegExp(`${code}|Dana|Half Typed|Cypress|${app.email}|Token`);
+	const traces = new RegExp(`${code}|Dana|Half Typed|Cypress|${app.email}|accessToken`);
 	await expect.poll(() => savedText(page)).not.toMatch(traces);
 	expect(await page.content()).not.toMatch(/Dana|Cypress/);
+	// The refresh token stays only until the server has been told to end it.
+	await context.setOffline(false);
+	await expect.poll(() => savedText(page)).not.toMatch(/refreshToken/);
 });
 
 test("a reply that comes after signing out never reaches the next account", async ({

@@ -1,5 +1,4 @@
-import { type Guest, type PassRequest } from "@guest-pass/rules";
-import { type Call, readBody } from "./http";
+import { readBody } from "./http";
 import { type Party, partyReply, type Pass, passesReply, passReply } from "./replies";
 import { request } from "./session";
 
@@ -9,10 +8,6 @@ function pathOf(id: string): string {
 
 function partyPathOf(id: string): string {
 	return `/parties/${encodeURIComponent(id)}`;
-}
-
-async function requestPass(call: Call): Promise<Pass> {
-	return readBody(passReply, await request(call));
 }
 
 export interface HomeList {
@@ -53,39 +48,12 @@ export async function fetchPassPage(query: string): Promise<PassPage> {
 	return { passes: readBody(passesReply, reply), next };
 }
 
-export function fetchPass(id: string): Promise<Pass> {
-	return requestPass({ path: pathOf(id) });
+export async function fetchPass(id: string): Promise<Pass> {
+	return readBody(passReply, await request({ path: pathOf(id) }));
 }
 
 export async function fetchParty(id: string): Promise<Party> {
 	return readBody(partyReply, await request({ path: partyPathOf(id) }));
-}
-
-export function createPass(body: PassRequest, key: string): Promise<Pass> {
-	return requestPass({
-		method: "POST",
-		path: "/passes",
-		body,
-		headers: { "Idempotency-Key": key },
-	});
-}
-
-/** The server refuses if the guest's mobile is no longer the one that the resident was shown. */
-export function sendAgain({ id, mobile }: Guest, key: string): Promise<Pass> {
-	return requestPass({
-		method: "POST",
-		path: `/guests/${encodeURIComponent(id)}/send-again`,
-		body: { mobile },
-		headers: { "Idempotency-Key": key },
-	});
-}
-
-export function cancelPass(id: string): Promise<Pass> {
-	return requestPass({ method: "POST", path: `${pathOf(id)}/cancel` });
-}
-
-export function textPass(id: string): Promise<Pass> {
-	return requestPass({ method: "POST", path: `${pathOf(id)}/text` });
 }
 
 export type SeenPass = Pick<Pass, "id" | "version">;

@@ -10,6 +10,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { openPass } from "@/hooks/navigation";
 import { inviteGuest } from "@/hooks/useSendAgain";
 import { dotted, useWording } from "@/i18n/wording";
+import { serverIsCurrent } from "@/stores/draft/view";
 import { deleteGuest } from "@/stores/guests/deletion";
 import { useAppState } from "@/stores/session/app-state";
 import { GuestLine } from "./GuestLine";
@@ -35,6 +36,7 @@ export const PastGuestRow = memo(function PastGuestRow({
 	const { t, dayOf } = useWording();
 	const online = useAppState((app) => app.online);
 	const label = guestLabel(row);
+	const editable = editing && serverIsCurrent();
 	// With a mouse, the end of a swipe is also a click on whatever it began on.
 	const swiped = useRef(false);
 
@@ -54,16 +56,18 @@ export const PastGuestRow = memo(function PastGuestRow({
 			<GuestLine
 				guest={guest}
 				details={details}
-				onPress={() => swiped.current || (editing ? openEditor : inviteGuest)(guest)}
+				onPress={() => swiped.current || (editable ? openEditor : inviteGuest)(guest)}
 			>
 				{editing ? (
 					<View style={styles.beside}>
-						<IconButton
-							icon="edit"
-							label={t("guests.editGuest", { guest: label })}
-							onPress={() => swiped.current || openEditor(guest)}
-							style={styles.centred}
-						/>
+						{editable && (
+							<IconButton
+								icon="edit"
+								label={t("guests.editGuest", { guest: label })}
+								onPress={() => swiped.current || openEditor(guest)}
+								style={styles.centred}
+							/>
+						)}
 						<Button
 							look="outline"
 							tone="error"

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { Alert } from "@/components/ui/Alert";
 import type { AppTextProps } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { useResending } from "@/stores/guests/send-again";
+import { useSendingAgain } from "@/hooks/useSendAgain";
 import { dotted, useWording } from "@/i18n/wording";
 import { useAccount } from "@/stores/session/account";
 import { useAppState } from "@/stores/session/app-state";
@@ -36,7 +36,7 @@ export function useLastType(guest: Guest): string {
 export function SendAgainButton(row: GuestRowProps): ReactNode {
 	const { t } = useWording();
 	const online = useAppState((app) => app.online);
-	const busy = useResending(({ guestIds }) => guestIds.includes(row.guest.id));
+	const busy = useSendingAgain(row.guest.id);
 	return (
 		<Button
 			look="outline"

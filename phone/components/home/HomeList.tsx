@@ -2,6 +2,7 @@ import { addCalendarDays, type CalendarDate } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
+import { HomeScreenOffer } from "@/components/account/HomeScreenOffer";
 import { PartyRow } from "@/components/party/PartyRow";
 import { PassRow } from "@/components/pass/PassRow";
 import { AppText } from "@/components/ui/AppText";
@@ -17,6 +18,7 @@ import { useColors } from "@/theme/context";
 import { MARGIN } from "@/theme/tokens";
 import { NoticeFold, NoticeRow } from "./NoticeRow";
 import { RecentGuests } from "./RecentGuests";
+import { RenewalOffer } from "./RenewalOffer";
 
 function DayHeading({ day }: { day: CalendarDate }): ReactNode {
 	const { t, today, weekday } = useWording();
@@ -92,7 +94,7 @@ export function HomeList(): ReactNode {
 				);
 			}
 			case "renewal":
-				return null;
+				return <RenewalOffer pass={row.pass} />;
 		}
 	}
 
@@ -105,6 +107,7 @@ export function HomeList(): ReactNode {
 					</AppText>
 				)}
 				<Links />
+				<HomeScreenOffer />
 			</View>
 			<RecentGuests />
 		</>

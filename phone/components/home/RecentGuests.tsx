@@ -12,8 +12,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { useGuests } from "@/hooks/useGuests";
 import { type Offer, useRecentGuests } from "@/hooks/useRecentGuests";
-import { inviteGuest, useSendAgain } from "@/hooks/useSendAgain";
-import { useResending } from "@/stores/guests/send-again";
+import { inviteGuest, useSendAgain, useSendingAgain } from "@/hooks/useSendAgain";
 import { dotted, useWording } from "@/i18n/wording";
 import { shownMobile } from "@/stores/guests/lists";
 import { useColors, useTheme } from "@/theme/context";
@@ -26,7 +25,7 @@ function RecentGuest({ withdrawn, ...row }: GuestRowProps & Offer): ReactNode {
 	const { guest, mobile } = row;
 	const { t } = useWording();
 	const [height, setHeight] = useState(0);
-	const sending = useResending(({ guestIds }) => guestIds.includes(guest.id));
+	const sending = useSendingAgain(guest.id);
 	const texting =
 		mobile && t(guest.lastTextRequested ? "guests.texts" : "guests.noTextTo", { number: mobile });
 	const plan = dotted(useLastType(guest), texting);

@@ -1,5 +1,5 @@
-import { router } from "expo-router";
-import type { ReactNode } from "react";
+import { router, useIsFocused } from "expo-router";
+import { type ReactNode, useEffect } from "react";
 import { FlatList, StyleSheet, View } from "react-native";
 import type { Pass } from "@/api/replies";
 import { PassRow } from "@/components/pass/PassRow";
@@ -8,6 +8,7 @@ import { Button } from "@/components/ui/Button";
 import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { openForm } from "@/hooks/navigation";
 import { useWording } from "@/i18n/wording";
+import { acknowledgeResults, useActionRecord } from "@/stores/actions/record";
 import { summariseParty } from "@/stores/passes/parties";
 import { useAppState } from "@/stores/session/app-state";
 import { MARGIN } from "@/theme/tokens";
@@ -17,8 +18,8 @@ function PartyActions({ id }: { id: string }): ReactNode {
 	const { t } = useWording();
 	const online = useAppState((app) => app.online);
 	const actions = {
-		add: () => openForm(),
-		changeDate: () => openForm(),
+		add: () => openForm({ purpose: "addGuests", id }),
+		changeDate: () => openForm({ purpose: "changeParty", id }),
 		cancel: () => router.navigate({ pathname: "/cancel-party/[id]", params: { id } }),
 	};
 	return (
@@ -40,6 +41,11 @@ function PartyActions({ id }: { id: string }): ReactNode {
 export function PartyList({ id, passes }: { id: string; passes: Pass[] }): ReactNode {
 	const wording = useWording();
 	const party = summariseParty(passes, wording.today);
+	const inFront = useIsFocused();
+	const { actions } = useActionRecord();
+	useEffect(() => {
+		if (inFront) passes.forEach((pass) => acknowledgeResults(pass.id));
+	}, [inFront, passes, actions]);
 
 	const header = (
 		<>

@@ -5,11 +5,21 @@ import { unlessNotFound } from "@/api/missing";
 import type { Pass } from "@/api/replies";
 import { retriedAction } from "@/stores/actions/retried";
 import { retiredStore } from "@/stores/persistence/saved-store";
+import { useAccount } from "@/stores/session/account";
 import { currentDate } from "@/stores/session/day";
 import { currentNews } from "./notices";
 import { refreshParty, refreshPass, usePassStore } from "./passes";
 
 const seenSchema = z.object({ id: z.string(), version: z.int() });
+
+/** A 0.1.0 server dismisses a pass's latest notice, whichever version the request names. */
+async function wouldHideLaterNews({ id, version }: api.SeenPass): Promise<boolean> {
+	if (useAccount.getState().me?.revisions) return false;
+	await refreshPass(id);
+	return usePassStore
+		.getState()
+		.passes.some((pass) => pass.id === id && pass.noticeVersion > version);
+}
 
 // Each of these fetches what it changed before it ends, so that nothing shows again in between.
 const noticeDismissal = retriedAction({
@@ -17,6 +27,7 @@ const noticeDismissal = retriedAction({
 	input: z.object({ partyId: z.string().nullable(), seen: z.tuple([seenSchema], seenSchema) }),
 	subject: ({ seen: [first] }) => `${first.id} ${first.version}`,
 	async perform({ partyId, seen }) {
+		if (await wouldHideLaterNews(seen[0])) return;
 		await unlessNotFound(
 			partyId ? api.dismissPartyNotices(partyId, seen) : api.dismissNotice(seen[0]),
 		);

@@ -105,14 +105,6 @@ export async function keepHomeList(listed: readonly Pass[]): Promise<void> {
 	);
 }
 
-export async function cancelPass(id: string): Promise<void> {
-	keepPasses([await api.cancelPass(id)]);
-}
-
-export async function textPass(id: string): Promise<void> {
-	keepPasses([await api.textPass(id)]);
-}
-
 export async function loadPassPage(query: string): Promise<api.PassPage> {
 	const page = await api.fetchPassPage(query);
 	keepPasses(page.passes);

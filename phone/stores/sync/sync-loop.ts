@@ -30,7 +30,6 @@ export const useSyncStatus = erasedOnSignOut(
 		tried: false,
 		/** Why the last round came to nothing. */
 		failure: null as ProblemCode | null,
-		unreachable: false,
 		refreshing: false,
 	})),
 );
@@ -104,7 +103,7 @@ async function keepInSync(signal: AbortSignal): Promise<void> {
 		}
 		if (signal.aborted) return;
 
-		useSyncStatus.setState({ tried: true, failure, unreachable: !round, refreshing: false });
+		useSyncStatus.setState({ tried: true, failure, refreshing: false });
 		if (!round) {
 			await pause(backoffMs(failures++), signal);
 			continue;

@@ -101,16 +101,13 @@ export const home = {
 	},
 	guestEditor: {
 		title: "Edit guest",
-		name: "Guest name",
-		mobile: "Guest mobile (optional)",
-		type: "Usual pass type",
 		text: "Text passes to guest",
 		note: "Standing note (optional)",
 		noteHint: "For the gate, such as a number plate. Send again carries it.",
+		doubtfulMobile: "Check this number: it may not be a mobile.",
 		sharedMobile: "{{name}} is saved with this number too.",
 		removeDuplicate: "Remove the duplicate",
 		save: "Save",
-		unsupported: "Your community's server can't edit guests yet.",
 		offline: "Saving needs a connection.",
 	},
 	partyList: {

@@ -103,16 +103,13 @@ export const home: typeof en = {
 	},
 	guestEditor: {
 		title: "Editar invitado",
-		name: "Nombre del invitado",
-		mobile: "Móvil del invitado (opcional)",
-		type: "Tipo de pase habitual",
 		text: "Enviarle los pases por mensaje",
 		note: "Nota fija (opcional)",
 		noteHint: "Para el acceso, como una placa. Va en cada pase de Invitar hoy.",
+		doubtfulMobile: "Revisa este número: puede que no sea un móvil.",
 		sharedMobile: "{{name}} también tiene este número.",
 		removeDuplicate: "Eliminar el duplicado",
 		save: "Guardar",
-		unsupported: "El servidor de tu comunidad aún no permite editar invitados.",
 		offline: "Para guardar necesitas conexión.",
 	},
 	partyList: {
