@@ -36,11 +36,11 @@ export const passTypeChangesSchema = z
 	.partial();
 
 /** Active and retired types alike, oldest first. */
-export function listPassTypes(sql: Sql, communityId: string | string[]): Promise<PassType[]> {
+export function listPassTypes(sql: Sql, communityId: string): Promise<PassType[]> {
 	return sql
 		.selectFrom("passTypes")
 		.selectAll()
-		.where("communityId", "in", [communityId].flat())
+		.where("communityId", "=", communityId)
 		.orderBy("id")
 		.execute();
 }
