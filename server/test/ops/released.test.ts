@@ -84,5 +84,6 @@ describe.each(Object.entries(SOURCES))("the first release's %s", (_, open) => {
 		expect(await found("/staff/passes?q=odea+cy", "guestName")).toEqual(["Cy O’Dea"]);
 		expect(await found("/staff/residents?q=B204", "displayName")).toEqual(["Leo Peña"]);
 		expect(await found("/staff/entries?q=nair+priya", "guestName")).toEqual(["Priya Nair"]);
+		expect(await found("/staff/entries?unit=Unit+12b", "guestName")).toContain("Priya Nair");
 	});
 });
