@@ -13,7 +13,7 @@ import type { Outcome, ShowsItself } from "@/stores/actions/keyed";
 import { finishDeletions } from "@/stores/guests/deletion";
 import { passAction, passesOf } from "@/stores/passes/keyed-actions";
 import { currentDate } from "@/stores/session/day";
-import { formWithId } from "./draft";
+import { formsWithId } from "./draft";
 import { afterLanding } from "./landed";
 import { rememberType } from "./pass-types";
 import { currentPolicy, savedGuest } from "./view";
@@ -47,8 +47,7 @@ export const creation = passAction({
 	onDone({ formId }, result) {
 		const made = passesOf(result);
 		rememberType(made[0]!.passTypeId);
-		const store = formWithId(formId);
-		store?.setState(afterLanding(store.getState(), made));
+		for (const store of formsWithId(formId)) store.setState(afterLanding(store.getState(), made));
 	},
 });
 

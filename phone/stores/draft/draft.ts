@@ -30,6 +30,6 @@ export function topmostForm(): FormStore | undefined {
 	return openForms.at(-1);
 }
 
-export function formWithId(id: string): FormStore | undefined {
-	return [...openForms, draft].find((store) => store.getState().id === id);
+export function formsWithId(id: string): FormStore[] {
+	return [...new Set([...openForms, draft])].filter((store) => store.getState().id === id);
 }

@@ -77,7 +77,7 @@ export function viewOf(form: Form): FormView {
 	const lapsed = form.madePassId !== null && !targeted.some(({ status }) => isOpen(status));
 	const target: FormTarget = lapsed ? { kind: "new" } : form.target;
 	const passes = lapsed ? [] : targeted;
-	const changed = target.kind === "change" ? passes[0] : undefined;
+	const changed = target.kind === "change" && !form.madePassId ? passes[0] : undefined;
 
 	const guests = form.guests.map((guest): GuestView => {
 		const saved = savedGuest(guest.guestId);
