@@ -78,7 +78,7 @@ describe("a form inherits nothing from another", () => {
 			note: "Dog",
 		});
 		await signIn();
-		await tap(/^Priya Nair, /);
+		await tap(/^Priya Nair, .*Ready$/);
 		await tap("Another guest, same dates");
 		await seeScreen("New pass");
 		expect(field(NAME)).toHaveDisplayValue("");
@@ -176,6 +176,8 @@ describe("Change", () => {
 	test("corrects a name, and keeps the code", async () => {
 		const { code } = await makePass("Dana Riuz", "dayVisitor", { ...texted, note: "Blue van" });
 		await openChange(/^Dana Riuz, /);
+		type(NAME, "Abe Cole\nBea Diaz");
+		await see("This form takes one name.");
 		type(NAME, "Dana Ruiz");
 		expect(screen.queryAllByRole("alert")).toEqual([]);
 		await tap("Save");

@@ -323,7 +323,7 @@ const COMMANDS = [
 		hasGuests,
 		async (_, at, then) => {
 			const { id, name } = nth(guests(), at)!;
-			await guestDeletion.start({ id, label: name });
+			await guestDeletion.start({ id, name });
 			if (then === "undo") guestDeletion.undo(id);
 			if (then === "wait") await guestDeletion.flush();
 		},

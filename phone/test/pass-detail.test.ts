@@ -18,7 +18,7 @@ import { admit, makePass, office, world } from "./support/world";
 
 async function open(pass: any) {
 	await signIn();
-	await tap(new RegExp(`^${pass.guestName}, `));
+	await tap(new RegExp(`^${pass.guestName}, .*(Ready|approval)$`));
 	return pass;
 }
 const openDana = async (more = {}) => open(await makePass("Dana Ruiz", "dayVisitor", more));

@@ -7,6 +7,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { PassForm } from "@/hooks/usePassForm";
 import { useWording } from "@/i18n/wording";
 import { removeLine } from "@/stores/draft/edits";
+import { useTheme } from "@/theme/context";
 import { ErrorAnchor } from "./ErrorAnchor";
 import { addGuest, GuestLinks } from "./GuestLinks";
 import { MobileField, useMobileWarnings } from "./MobileField";
@@ -39,6 +40,7 @@ function RemoveButton({ form, line }: LineProps): ReactNode {
 function ClosedLine({ form, line }: LineProps): ReactNode {
 	const { t } = useWording();
 	const { guestName, mobileText } = form.view.guests[line]!;
+	const { cramped } = useTheme();
 	const name = guestName || t("form.noName");
 	const warnings = useMobileWarnings(form.view, line);
 	const error =
@@ -54,7 +56,7 @@ function ClosedLine({ form, line }: LineProps): ReactNode {
 				onPress={() => form.setOpenLine(line)}
 				style={styles.words}
 			>
-				<AppText size="title" tone={guestName ? "text" : "dim"}>
+				<AppText size={cramped ? "body" : "title"} tone={guestName ? "text" : "dim"}>
 					{name}
 				</AppText>
 				{mobileText !== "" && <AppText tone="dim">{mobileText}</AppText>}

@@ -27,7 +27,7 @@ import { Suggestions } from "./Suggestions";
 const LONGEST_KEYSTROKE = 7;
 
 /** Says so if the guest on this line already has a pass on the form's dates. */
-export function useOverlapWarning(view: FormView, line: number): string | undefined {
+function useOverlapWarning(view: FormView, line: number): string | undefined {
 	const { t, dates } = useWording();
 	const { passes } = usePassStore();
 	const { guestName, guestMobile, saved } = view.guests[line]!;
@@ -70,13 +70,19 @@ export function NameField({ form, line, aside, onReturn }: Props): ReactNode {
 	const correcting = view.target.kind === "change";
 	// Suggestions answer typing. A name that was filled in needs none.
 	const [typed, setTyped] = useState("");
-	const [tooMany, setTooMany] = useState(false);
+	const [refusedPaste, setRefusedPaste] = useState<string | null>(null);
 	const inOneLine = view.takesList ? guestsInOneLine(guestName) : [];
 
+	function refusalOf(count: number): string | null {
+		if (!view.takesList) return count > 1 ? t("form.oneName") : null;
+		if (view.guests.length - 1 + count <= MOST_PARTY_GUESTS) return null;
+		return fieldMessage({ code: "party_too_large", limit: MOST_PARTY_GUESTS }, locale);
+	}
+
 	function paste(guests: ListedGuest[]): void {
-		const fits = view.guests.length - 1 + guests.length <= MOST_PARTY_GUESTS;
-		setTooMany(!fits);
-		if (!fits) return;
+		const refusal = refusalOf(guests.length);
+		setRefusedPaste(refusal);
+		if (refusal) return;
 		form.edit(pasteGuests(line, guests));
 		if (guests.length > 1) form.setOpenLine(null);
 	}
@@ -84,9 +90,9 @@ export function NameField({ form, line, aside, onReturn }: Props): ReactNode {
 	function changeText(text: string): void {
 		// A browser gives Return as a line break, where a phone submits.
 		if (text !== guestName && text.replace("\n", "") === guestName) return onReturn();
-		const guests = view.takesList && pastedGuests(text, guestName);
+		const guests = pastedGuests(text, guestName);
 		if (guests) return paste(guests);
-		setTooMany(false);
+		setRefusedPaste(null);
 		setTyped(text);
 		form.edit(typeName(line, text));
 	}
@@ -99,11 +105,7 @@ export function NameField({ form, line, aside, onReturn }: Props): ReactNode {
 					label={t("form.name")}
 					placeholder={t("form.nameExample")}
 					aside={aside}
-					error={
-						tooMany
-							? fieldMessage({ code: "party_too_large", limit: MOST_PARTY_GUESTS }, locale)
-							: error
-					}
+					error={refusedPaste ?? error}
 					hint={useOverlapWarning(view, line)}
 					hintTone="pending"
 					autoFocus

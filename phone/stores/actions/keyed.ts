@@ -141,8 +141,8 @@ export function keyedAction<Input>(definition: KeyedDefinition<Input>): KeyedAct
 			if (action?.key !== key || action.stage !== "open" || isSending(subject)) return;
 			if (result) return succeed(action, result, true);
 			const reason = action.reason ?? "unavailable";
-			// A refusal that a form has shown under its field needs no second telling.
-			if (reason === "invalid" && !action.untold) forgetAction(action);
+			// A refusal that the resident has seen needs no second telling.
+			if (!action.untold && !INCONCLUSIVE.includes(reason)) forgetAction(action);
 			else void recordAction({ ...action, stage: "failed", reason, untold: true });
 		},
 	});

@@ -102,7 +102,7 @@ export async function sendForm(
 	}
 	if (outcome?.result && store === draft && draft.getState().madePassId) clearForm(draft);
 	// The phone found nothing wrong, so the office has changed the rules or a saved guest has gone.
-	if (outcome?.problem && ["invalid", "not_found"].includes(outcome.problem.code)) {
+	if (outcome?.problem?.fieldErrors.length || outcome?.problem?.code === "not_found") {
 		await Promise.allSettled([refreshAccount(), refreshGuests()]);
 	}
 	return outcome;

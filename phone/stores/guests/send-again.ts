@@ -51,8 +51,3 @@ retiredStore({
 		return (await Promise.all(adoptions)).every(Boolean);
 	},
 });
-
-/** @deprecated Use `useSendingAgain`. */
-export function useResending(select: (state: { guestIds: string[] }) => boolean): boolean {
-	return select({ guestIds: [] });
-}

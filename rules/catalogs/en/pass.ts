@@ -5,6 +5,7 @@ export const pass = {
 		clear: "Clear",
 		name: "Guest name",
 		nameExample: "Person or company",
+		oneName: "This form takes one name.",
 		useGuest: "Fill in {{guest}}",
 		alreadyHasPass: "{{name}} already has a pass: {{dates}}.",
 		type: "Pass type",

@@ -7,6 +7,7 @@ export const pass: typeof en = {
 		clear: "Borrar",
 		name: "Nombre del invitado",
 		nameExample: "Persona o empresa",
+		oneName: "Este formulario admite un solo nombre.",
 		useGuest: "Completar con {{guest}}",
 		alreadyHasPass: "{{name}} ya tiene un pase: {{dates}}.",
 		type: "Tipo de pase",
