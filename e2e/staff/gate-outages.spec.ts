@@ -193,3 +193,24 @@ test("with no connection, today's list stays in the page, searchable and with it
 	await staff.link("Lee Park").click();
 	await staff.admit();
 });
+
+test("today's list keeps itself current, and goes when the shift ends", async ({
+	staff,
+	page,
+	context,
+	household,
+}) => {
+	await staff.link("Today's passes").click();
+	await expect(page.getByText("No guests are expected today.")).toBeVisible();
+	await household.invite("Dana Ruiz");
+	await page.clock.runFor(60_000);
+	await expect(staff.link("Dana Ruiz")).toBeVisible();
+
+	await context.clearCookies();
+	await page.clock.runFor(60_000);
+	await expect(page.getByText("Your shift has ended.")).toBeVisible();
+	await context.setOffline(true);
+	await staff.scan("Dana");
+	await expect(staff.verdict).toHaveText("Not checked");
+	await expect(staff.link("Dana Ruiz")).toHaveCount(0);
+});

@@ -17,10 +17,12 @@ async function refresh(): Promise<void> {
 	try {
 		saveListFrom(await fetchPage("/gate/today", UNATTENDED));
 		find("#sign-in").hidden = true;
+		document.querySelector("#verdict:empty + #passes .today")?.replaceWith(saved!.cloneNode(true));
 	} catch (error) {
 		// The list holds working codes, so it goes with the shift. In an outage it stays as it was.
 		if (!(error instanceof ShiftEnded)) return;
 		saved = undefined;
+		find("#passes").replaceChildren();
 		find("#sign-in").hidden = false;
 	}
 }

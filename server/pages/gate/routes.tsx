@@ -1,6 +1,6 @@
 import type { VNode } from "preact";
 import { type Caller, type Context, todayIn } from "../../core/context";
-import { parseFields } from "../../core/problem";
+import { parseFields, Problem } from "../../core/problem";
 import { admit, markUsed } from "../../gate/admit";
 import { listExpected } from "../../gate/expected";
 import { lookUpCodeOrName } from "../../gate/look-up";
@@ -46,6 +46,8 @@ export function gatePages(site: Site, context: Context): void {
 				if (found.length === 0) return <Desk panel={<NothingFound typed={typed} {...time} />} />;
 				return <Desk list={<Matches typed={typed} passes={found} {...time} />} />;
 			} catch (error) {
+				// A failure of the server is left to the error page, which the script takes for an outage.
+				if (!(error instanceof Problem)) throw error;
 				const { errors, detail } = refuse(ctx, error).problem!;
 				const panel = (
 					<Panel tone="pending" words="Not checked">
