@@ -14,7 +14,7 @@ function cellXml(cell: Cell, at: string) {
 
 function rowsXml(rows: Cell[][]) {
 	const cells = (row: Cell[], n: number) =>
-		row.map((cell, column) => cellXml(cell, "ABCDEFGH"[column] + n));
+		row.map((cell, column) => cellXml(cell, "ABCDEFGH".charAt(column) + n));
 	return rows
 		.map((row, index) => `<row r="${index + 1}">${cells(row, index + 1).join("")}</row>`)
 		.join("");
@@ -25,7 +25,7 @@ export function workbook(sheets: Record<string, Cell[][] | string>) {
 	const names = Object.keys(sheets);
 	const each = (xml: (name: string, n: number) => string) =>
 		names.map((name, index) => xml(name, index + 1)).join("");
-	const parts = {
+	const parts: Record<string, string> = {
 		"xl/workbook.xml": `<workbook xmlns="${MAIN}" xmlns:r="${RELATIONS}"><sheets>${each((name, n) => `<sheet name="${name}" sheetId="${n}" r:id="r${n}"/>`)}</sheets></workbook>`,
 		"xl/_rels/workbook.xml.rels": `<Relationships>${each((_, n) => `<Relationship Id="r${n}" Type="${RELATIONS}/worksheet" Target="worksheets/${n}.xml"/>`)}<Relationship Id="s" Type="${RELATIONS}/styles" Target="styles.xml"/></Relationships>`,
 		"xl/styles.xml": `<styleSheet xmlns="${MAIN}"><cellXfs><xf numFmtId="0"/><xf numFmtId="16"/></cellXfs></styleSheet>`,
