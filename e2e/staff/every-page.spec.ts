@@ -100,8 +100,6 @@ test("the office's pages about people", async ({ staff, page, community, residen
 	await visit(page, "/office/staff", "Invite a member of staff");
 	await expect(staff.row(MARKUP)).toHaveCount(1);
 	await visit(page, "/office/deletions", `Unit ${MARKUP}`);
-	await community.office.post(`/staff/residents/${resident.id}/deactivate`);
-	await visit(page, `/office/residents/${resident.id}`, "Reactivate");
 
 	await page.goto("/office/invite");
 	await staff.field("Name").fill(MARKUP);
@@ -117,6 +115,44 @@ test("the office's pages about people", async ({ staff, page, community, residen
 	await inspect(page, `The email “${MARKUP}”`);
 	await staff.button("Import 1 resident").click();
 	await inspect(page, "Roster imported");
+});
+
+test("the office's questions and last steps", async ({
+	staff,
+	page,
+	community,
+	resident,
+	household,
+}) => {
+	await staff.signIn(community.officeEmail, "/office/roster");
+	await staff.previewRoster(`${MARKUP},Contact,Where\nLee Park,lee@example.com,3`);
+	await inspect(page, "Choose the columns");
+	await page.goto("/office/roster");
+	await staff.previewRoster(`name,email,unit\n${MARKUP},new@example.com,${MARKUP}`);
+	await inspect(page, "is new@example.com the same");
+
+	for (const type of ["dayVisitor", "contractor"] as const)
+		await household.changeType(type, { active: false });
+	await page.goto("/office/settings");
+	await staff.row(MARKUP).getByText("Change").click();
+	await staff.field("Offered to residents").uncheck();
+	await staff.button(`Save pass type: ${MARKUP}`).click();
+	await inspect(page, "Stop all new passes?");
+
+	await community.office.post(`/staff/residents/${resident.id}/deactivate`);
+	await page.goto("/office/invite");
+	await staff.field("Name").fill(MARKUP);
+	await staff.field("Email").fill(resident.email);
+	await staff.field("Unit").fill("7");
+	await staff.button("Send invitation").click();
+	await inspect(page, "Is this the same person?");
+
+	await page.goto(`/office/residents/${resident.id}`);
+	await page.getByText("Delete their data").click();
+	await inspect(page, "It can't be undone.");
+	await staff.button(`Yes, delete for good: ${MARKUP}`).click();
+	await expect(page.getByRole("status")).toContainText("erased");
+	await visit(page, `/office/residents/${resident.id}`, "Closed account");
 });
 
 test("the gate's pages", async ({ staff, page, community, resident, household }) => {
