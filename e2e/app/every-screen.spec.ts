@@ -1,104 +1,23 @@
 import type { Page } from "@playwright/test";
 import { translation as en } from "../../rules/catalogs/en";
 import { translation as es } from "../../rules/catalogs/es";
-import type { TestCommunity } from "../../server/test/stand-in";
-import type { App } from "../support/app";
 import { brokenWords } from "../support/checks";
-import {
-	expect,
-	expectAccessible,
-	expectNothingCutOff,
-	PASSWORD,
-	readQr,
-	test,
-} from "../support/fixtures";
-import type { Household } from "../support/household";
-import { furnish } from "../support/sample";
+import { expect, expectAccessible, expectNothingCutOff, readQr, test } from "../support/fixtures";
+import { TOURS } from "../support/tours";
 
-const LONG_NAME = "Maximiliana Wolfeschlegelsteinhausenberger de la Cruz-Ortega";
+const PAGE_COLOURS = { dark: "rgb(0, 0, 0)", light: "rgb(255, 255, 255)" };
 
-interface Tour {
-	app: App;
-	community: TestCommunity;
-	household: Household;
-	words?: typeof en;
-	inspect(screen: string): Promise<void>;
-}
+// Each theme and each language meets both checks.
+const VARIANTS = [
+	{ theme: "dark", locale: "en-US", words: en, largeText: false },
+	{ theme: "light", locale: "es-MX", words: es, largeText: false },
+	{ theme: "light", locale: "en-US", words: en, largeText: true },
+	{ theme: "dark", locale: "es-MX", words: es, largeText: true },
+] as const;
 
-/** Visits every screen, in its fullest states, and stops at each to inspect it. */
-async function tour({ app, community, household, words = en, inspect }: Tour) {
-	const { page } = app;
-	const tap = (name: string | RegExp) => app.button(name).click();
-	const back = () => tap(words.common.back);
-	const stop = async (screen: string, landmark: string | RegExp) => {
-		await expect(app.text(landmark).first()).toBeVisible();
-		await inspect(screen);
-	};
-
-	await furnish(household);
-	await household.invite(LONG_NAME, { guestMobile: "+447700900123" });
-	const denied = await household.invite("Bay Pools", { type: "contractor" });
-	await household.deny(denied, "No work permits on Sunday");
-
-	await page.goto((await community.invite()).link);
-	await tap(words.setPassword.save);
-	await stop("Set Password", words.setPassword.openApp);
-	await page.goto("/app/");
-	await tap(words.signIn.forgot);
-	await stop("Forgot password", words.forgot.intro);
-	await back();
-	await app.field(words.signIn.email).fill(app.email);
-	await app.field(words.signIn.password).fill("not my password");
-	await tap(words.signIn.title);
-	await expect(page.getByRole("alert")).toBeVisible();
-	await inspect("Sign-in");
-	await app.field(words.signIn.password).fill(PASSWORD);
-	await tap(words.signIn.title);
-	await stop("Home", words.home.recent);
-
-	for (const [screen, row, landmark] of [
-		["a denied pass", /^(?!\w+:).*Bay Pools, |^Bay Pools/, words.status.denied],
-		["a pending pass", /^Harbor Roofing, .*12/, words.pass.noCodeYet],
-	] as const) {
-		await tap(row);
-		await stop(screen, landmark);
-		await back();
-	}
-	await tap(new RegExp(`^${LONG_NAME}`));
-	await stop("a ready pass", words.pass.share);
-	await tap(words.pass.cancel);
-	await stop("Cancel pass", words.cancel.consequence);
-	await tap(words.cancel.keep);
-	await back();
-
-	await tap(words.tabs.newPass);
-	await app.field(words.form.name).fill("R");
-	await app.field(words.form.type).selectOption({ label: "Contractor" });
-	await app.field(words.form.end).fill("2027-04-19");
-	await app.field(words.form.mobile).fill("415 555 0132");
-	await tap(words.form.send);
-	await stop("New Pass", words.form.needsApproval);
-
-	await tap(words.guests.title);
-	await stop("Past Guests", words.guests.edit);
-	await tap(words.guests.edit);
-	await tap(words.guests.deleteGuest.replace("{{guest}}", "Bay Pools"));
-	await stop("Past Guests, deleting", words.guests.undo);
-	await back();
-	await back();
-
-	await tap(words.earlier.title);
-	await stop("Earlier passes", words.status.denied);
-	await back();
-	await tap(words.tabs.settings);
-	await stop("Settings", words.settings.signOut);
-	await tap(words.deletion.title);
-	await stop("Request data deletion", words.deletion.question);
-	await tap(words.deletion.keep);
-
-	await tap(words.tabs.passes);
-	await page.context().setOffline(true);
-	await stop("Home, offline", words.home.offline);
+async function saveTheme(page: Page, theme: string) {
+	const saved = JSON.stringify({ version: 1, state: { theme, locale: null } });
+	await page.addInitScript((saved) => localStorage.setItem("guest-pass.preferences", saved), saved);
 }
 
 async function doubleTextSize(page: Page) {
@@ -114,64 +33,54 @@ function textSizes(page: Page) {
 			.filter((element) => element.checkVisibility({ opacityProperty: true }))
 			.filter(
 				(element) =>
-					element.matches("input") || (!element.children.length && /\w/.test(element.textContent)),
+					element.matches("input, textarea") ||
+					(!element.children.length && /\w/.test(element.textContent)),
 			)
 			.map((element) => parseFloat(getComputedStyle(element).fontSize)),
 	);
 }
 
-for (const theme of ["dark", "light"]) {
-	test(`no screen has an axe violation or cut-off text in the ${theme} theme`, async ({
-		app,
-		page,
-		community,
-		household,
-	}) => {
-		test.slow();
-		if (theme === "light") {
-			await app.signIn();
-			await app.button("Settings").click();
-			await page.getByRole("switch", { name: "Light theme" }).click();
-			await app.button("Sign out").click();
-		}
-		const colour = theme === "light" ? "rgb(255, 255, 255)" : "rgb(0, 0, 0)";
-		async function inspect(screen: string) {
-			await expect(page.getByRole("main")).toHaveCSS("background-color", colour);
-			await expectAccessible(page, screen);
-			await expectNothingCutOff(page, screen);
-		}
-		await tour({ app, community, household, inspect });
-	});
+async function expectLargeText(page: Page, screen: string) {
+	// The smallest text is 14 points as a rule, and the largest but for the code is 28.
+	const sizes = await textSizes(page);
+	expect(sizes.length).toBeGreaterThan(2);
+	expect.soft(Math.min(...sizes), `smallest text on ${screen}`).toBeGreaterThanOrEqual(28);
+	const breakable = /^Wolfeschlegel|@/;
+	const broken = (await brokenWords(page)).filter((word) => !breakable.test(word));
+	expect.soft(broken, `words broken on ${screen}`).toEqual([]);
 }
 
-for (const [locale, words] of [
-	["en-US", en],
-	["es-MX", es],
-] as const) {
-	test.describe(`at 320 points wide with 200% text, in ${locale}`, () => {
-		test.use({ locale, viewport: { width: 320, height: 568 } });
+for (const { theme, locale, words, largeText } of VARIANTS) {
+	const promise = largeText ? "grow with 200% text at 320 points wide" : "have no axe violation";
 
-		test("text has grown on every screen, and none is cut off", async ({
-			app,
-			page,
-			community,
-			household,
-		}) => {
-			test.slow();
-			await doubleTextSize(page);
-			async function inspect(screen: string) {
-				// The smallest text is 14 points as a rule, and the largest but for the code is 28.
-				const sizes = await textSizes(page);
-				expect(sizes.length).toBeGreaterThan(2);
-				expect.soft(Math.min(...sizes), `smallest text on ${screen}`).toBeGreaterThanOrEqual(28);
-				await expectNothingCutOff(page, screen);
-				const breakable = /^Wolfeschlegel|@/;
-				const broken = (await brokenWords(page)).filter((word) => !breakable.test(word));
-				expect.soft(broken, `words broken on ${screen}`).toEqual([]);
-				if (screen === "New Pass") await expectAccessible(page, screen);
-			}
-			await tour({ app, community, household, words, inspect });
+	test.describe(`${theme}, ${locale}`, () => {
+		test.use({
+			locale,
+			hasTouch: true,
+			...(largeText && { viewport: { width: 320, height: 568 } }),
 		});
+
+		for (const [subject, tour] of Object.entries(TOURS)) {
+			test(`the ${subject} screens ${promise}, and nothing is cut off`, async ({
+				app,
+				page,
+				standIn,
+				community,
+				resident,
+				household,
+			}) => {
+				test.slow();
+				await saveTheme(page, theme);
+				if (largeText) await doubleTextSize(page);
+				async function inspect(screen: string) {
+					await expect(page.getByRole("main")).toHaveCSS("background-color", PAGE_COLOURS[theme]);
+					await expectNothingCutOff(page, screen);
+					if (largeText) await expectLargeText(page, screen);
+					if (!largeText || screen === "New Pass") await expectAccessible(page, screen);
+				}
+				await tour({ app, standIn, community, resident, household, words, inspect });
+			});
+		}
 	});
 }
 

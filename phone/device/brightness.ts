@@ -5,6 +5,8 @@ import { AppState, Platform } from "react-native";
 // One change at a time, or a second code would take full brightness for the level to go back to.
 let changes: Promise<unknown> = Promise.resolve();
 let usualLevel: number | null = null;
+/** The next pass can open just before the last one lets go. */
+let codesShowing = 0;
 
 async function brighten(): Promise<void> {
 	usualLevel ??= await Brightness.getBrightnessAsync();
@@ -28,11 +30,12 @@ function setBright(bright: boolean): void {
 
 /** Keeps the screen bright and awake, for a scanner. Returns the way to undo it. */
 export function keepScreenBright(): () => void {
+	codesShowing++;
 	setBright(true);
 	// iOS sets the whole phone's level, and ignores an app that is already in the background.
 	const appState = AppState.addEventListener("change", (state) => setBright(state === "active"));
 	return () => {
 		appState.remove();
-		setBright(false);
+		if (--codesShowing === 0) setBright(false);
 	};
 }

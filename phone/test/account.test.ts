@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { screen, waitFor } from "@testing-library/react-native";
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
 import {
 	closeApp,
 	field,
@@ -88,6 +90,17 @@ describe("signing in", () => {
 		await waitFor(() => expect([...phone.keychain.keys()]).toEqual(["guest-pass.device"]));
 		expect(JSON.stringify(await savedState())).not.toContain("Dana");
 	});
+});
+
+test("signed out, every screen but those for signing in leads to Sign-in", async () => {
+	const files = readdirSync(join(__dirname, "../app"), { recursive: true, encoding: "utf8" });
+	const guarded = files.filter((file) => /\.tsx$/.test(file) && !/_layout|password/.test(file));
+	expect(guarded).toContain("new-pass.tsx");
+	for (const file of guarded) {
+		await openApp(`/${file.replace(".tsx", "").replace("[id]", "1")}`);
+		await seeScreen("Guest Pass");
+		await closeApp();
+	}
 });
 
 describe("signing out", () => {

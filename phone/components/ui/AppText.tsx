@@ -50,6 +50,6 @@ export function AppText({
 
 const styles = StyleSheet.create({
 	// On the web a name in Arabic or Hebrew would otherwise jump to the right margin.
-	wraps: { flexShrink: 1, maxWidth: "100%", textAlign: "left" },
+	wraps: { flexShrink: 1, minWidth: 0, maxWidth: "100%", textAlign: "left" },
 	centred: { textAlign: "center" },
 });

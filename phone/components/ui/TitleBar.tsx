@@ -38,6 +38,7 @@ export function TitleBar({ title, leading, back, action }: TitleBarProps): React
 				{centred ? <View style={styles.side}>{backButton}</View> : backButton}
 				<AppText
 					role="heading"
+					aria-level={1}
 					size="title"
 					centred={centred}
 					style={!centred && (back ? styles.besideBack : styles.grows)}
