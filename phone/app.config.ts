@@ -1,3 +1,5 @@
+import { readdirSync } from "node:fs";
+import { join } from "node:path";
 import type { ExpoConfig } from "expo/config";
 
 // The build settings, which docs/phone-builds.md describes. They belong in .env: Xcode and Gradle
@@ -15,6 +17,10 @@ if (!/^[1-9]\d{0,8}$/.test(buildNumber))
 	throw new Error("GUEST_PASS_BUILD_NUMBER must be a whole number, from 1.");
 if (privacyPolicy && !privacyPolicy.startsWith("https://"))
 	throw new Error("GUEST_PASS_PRIVACY_URL must be an https address.");
+
+// Each language has a folder of catalogs.
+const catalogs = join(require.resolve("@guest-pass/rules"), "../catalogs");
+const supportedLocales = readdirSync(catalogs).filter((name) => !name.includes("."));
 
 const BLACK = "#000000";
 const TYPEFACE = "@expo-google-fonts/public-sans/400Regular/PublicSans_400Regular.ttf";
@@ -70,7 +76,7 @@ const config: ExpoConfig = {
 		// The iOS 27 SDK requires the scene life cycle.
 		["expo-build-properties", { ios: { enableSceneSupport: true } }],
 		["expo-secure-store", { faceIDPermission: false }],
-		["expo-localization", { supportedLocales: ["en", "es"] }],
+		["expo-localization", { supportedLocales }],
 		["expo-splash-screen", { image: "./assets/mark.png", imageWidth: 240, backgroundColor: BLACK }],
 		[
 			"expo-font",

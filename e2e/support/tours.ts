@@ -122,6 +122,8 @@ async function passes(tour: Tour) {
 	});
 	await tap(/^Dana Ruiz, /);
 	await stop("a crash", words.recovery.codes);
+	await tap(words.common.retry);
+	await expect(app.title).toHaveText("Cypress Point");
 }
 
 async function guests(tour: Tour) {

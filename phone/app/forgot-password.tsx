@@ -42,15 +42,7 @@ export default function ForgotPassword(): ReactNode {
 		<Screen
 			title={t("signIn.forgot")}
 			back
-			footer={
-				<Submit
-					label={t("forgot.send")}
-					refusal={form.refusal}
-					retryAfterSeconds={form.retryAfterSeconds}
-					busy={form.busy}
-					onPress={form.submit}
-				/>
-			}
+			footer={<Submit label={t("forgot.send")} {...form.button} />}
 		>
 			<AppText size="body" tone="dim">
 				{t("forgot.intro")}

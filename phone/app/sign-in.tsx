@@ -26,10 +26,8 @@ export default function SignIn(): ReactNode {
 			footer={
 				<Submit
 					label={t("signIn.title")}
-					refusal={form.refusal ?? refusal}
-					retryAfterSeconds={form.retryAfterSeconds}
-					busy={form.busy}
-					onPress={form.submit}
+					{...form.button}
+					refusal={form.button.refusal ?? refusal}
 				/>
 			}
 		>

@@ -13,11 +13,14 @@ interface TextBinding extends FieldBinding {
 interface AccountForm<Field extends string> {
 	bind(field: Field): TextBinding;
 	focus(field: Field): void;
-	submit(): void;
-	busy: boolean;
-	/** A refusal that belongs to no one field. */
-	refusal: ProblemCode | null;
-	retryAfterSeconds: number | undefined;
+	/** The props of its `Submit`. */
+	button: {
+		onPress(): void;
+		busy: boolean;
+		/** A refusal that belongs to no one field. */
+		refusal: ProblemCode | null;
+		retryAfterSeconds: number | undefined;
+	};
 }
 
 /** A short form of text fields: checked on submitting, and from then on as it is typed. */
@@ -48,10 +51,12 @@ export function useAccountForm<Field extends string, Value>(
 
 	return {
 		focus: fields.focus,
-		submit,
-		busy,
-		refusal: answer?.fieldErrors.length === 0 ? answer.code : null,
-		retryAfterSeconds: answer?.retryAfterSeconds,
+		button: {
+			onPress: submit,
+			busy,
+			refusal: answer?.fieldErrors.length === 0 ? answer.code : null,
+			retryAfterSeconds: answer?.retryAfterSeconds,
+		},
 		bind: (field) => ({
 			...fields.bind(field),
 			value: typed[field],

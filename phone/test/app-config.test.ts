@@ -1,3 +1,5 @@
+import { LOCALES } from "@guest-pass/rules";
+
 function configWith(env: Record<string, string>) {
 	const before = process.env;
 	process.env = { ...before, ...env };
@@ -24,6 +26,7 @@ test("the build settings reach both systems", () => {
 			privacyPolicy: "https://example.com/privacy",
 		},
 	});
+	expect(config.plugins).toContainEqual(["expo-localization", { supportedLocales: LOCALES }]);
 });
 
 test.each([

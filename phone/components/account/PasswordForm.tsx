@@ -54,15 +54,7 @@ export function PasswordForm({ token, account, onDead }: Props): ReactNode {
 		<Screen
 			title={t("setPassword.title")}
 			back
-			footer={
-				<Submit
-					label={t("setPassword.save")}
-					refusal={form.refusal}
-					retryAfterSeconds={form.retryAfterSeconds}
-					busy={form.busy}
-					onPress={form.submit}
-				/>
-			}
+			footer={<Submit label={t("setPassword.save")} {...form.button} />}
 		>
 			{account && (
 				<AppText size="body" tone="dim">
