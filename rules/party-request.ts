@@ -15,7 +15,7 @@ import { type PassDetails, passRequestSchema, typeAndDaysFields } from "./pass-r
 import type { Party, Pass, PassType } from "./schemas";
 
 export const MOST_PARTY_GUESTS = 200;
-export const PARTY_NAME_LENGTH = { min: 0, max: 60 } as const;
+const PARTY_NAME_LENGTH = { min: 0, max: 60 } as const;
 
 const partyGuestSchema = passRequestSchema.pick({
 	guestName: true,

@@ -7,7 +7,7 @@ import { isImpossibleMobile, readPhoneNumber } from "./phone-numbers";
 import type { PassType } from "./schemas";
 import { drawIn, nextDateOf, type Schedule, tidyWeekdays, WEEKDAYS } from "./weekdays";
 
-export const GUEST_NAME_LENGTH = { min: 2, max: 60 } as const;
+const GUEST_NAME_LENGTH = { min: 2, max: 60 } as const;
 export const NOTE_LENGTH = { min: 0, max: 200 } as const;
 const MOST_YEARS_AHEAD = 2;
 

@@ -17,7 +17,7 @@ import { cleanName } from "./names";
 import type { PassType } from "./schemas";
 import type { Schedule } from "./weekdays";
 
-export { GUEST_NAME_LENGTH, NOTE_LENGTH, type PassPolicy } from "./pass-fields";
+export { NOTE_LENGTH, type PassPolicy } from "./pass-fields";
 
 /**
  * The shape of a request for a pass, as typed. `checkPassRequest` applies the rules. Stored

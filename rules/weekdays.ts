@@ -10,7 +10,7 @@ export interface Schedule extends DateRange {
 	weekdays: Weekday[] | null;
 }
 
-export function weekdayOf(date: CalendarDate): Weekday {
+function weekdayOf(date: CalendarDate): Weekday {
 	return getISODay(toZonelessDate(date)) as Weekday;
 }
 

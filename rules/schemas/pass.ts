@@ -8,7 +8,7 @@ const weekdays = z
 	.nullable()
 	.describe("From 1 (Monday) to 7 (Sunday). Null is every day.");
 
-export const pendingChangeSchema = z.object({
+const pendingChangeSchema = z.object({
 	guestName: z.string(),
 	startDate: calendarDate,
 	endDate: calendarDate,

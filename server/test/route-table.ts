@@ -52,7 +52,9 @@ export async function openRouteTable() {
 		.filter(({ method }) => method !== "HEAD")
 		.map(({ method, url, config, schema }) => {
 			const idOf = (kind) =>
-				/approve|deny/.test(url) && kind !== "parties" ? pending.id : (params[kind] ?? expectKnown(url));
+				/approve|deny/.test(url) && kind !== "parties"
+					? pending.id
+					: (params[kind] ?? expectKnown(url));
 			return {
 				name: `${method} ${url}`,
 				method: method as string,
