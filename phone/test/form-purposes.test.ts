@@ -205,8 +205,11 @@ describe("Change", () => {
 		await openChange(/^Bay Pools, /);
 		type(NOTE, "Side gate");
 		expect(screen.queryByText(/must approve/)).toBeNull();
+		type(NAME, "Bay Spas");
+		await see(/^The office must approve the new name/);
+		type(NAME, "Bay Pools");
 		await pickDate("End date", "2027-03-12");
-		await see(/^The office must approve/);
+		await see(/^The office must approve the new days/);
 		await tap("Save");
 		await see("Change awaiting approval: Mar 10–12");
 		await see("Ready");

@@ -1,6 +1,7 @@
-import { addCalendarDays, type CalendarDate, spanInDays } from "@guest-pass/rules";
+import { addCalendarDays, type CalendarDate, isSameSchedule, spanInDays } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { Alert } from "@/components/ui/Alert";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Field } from "@/components/ui/Field";
@@ -60,6 +61,8 @@ export function DateFields({ form }: { form: PassForm }): ReactNode {
 	const community = useAccount(({ me }) => me?.community.name);
 	const { view } = form;
 	const days = spanInDays(view);
+	const { plan } = form.submission;
+	const daysWait = plan?.pendingChange && !isSameSchedule(plan.pendingChange, plan.terms);
 
 	return (
 		<View style={styles.group}>
@@ -76,12 +79,13 @@ export function DateFields({ form }: { form: PassForm }): ReactNode {
 						form={form}
 						field="endDate"
 						label={t("form.end")}
-						hint={days > 0 && t("form.days", { count: days })}
+						hint={days > 0 && !view.weekdays && t("form.days", { count: days })}
 						earliest={view.startDate > today ? view.startDate : today}
 					/>
 				)}
 			</View>
 			{view.takesWeekdays && <WeekdaysField form={form} />}
+			<Alert tone="pending" message={daysWait ? t("form.daysNeedApproval") : null} />
 			{localDate(new Date().toISOString()) !== today && (
 				<AppText tone="dim">{t("form.whoseDate", { community, date: weekday(today) })}</AppText>
 			)}

@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import type { TFunction } from "i18next";
 import { type ReactNode, useEffect } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import type { Pass } from "@/api/replies";
 import { Alert } from "@/components/ui/Alert";
 import { Button } from "@/components/ui/Button";
@@ -55,25 +55,27 @@ function sendLabel({ view, fields }: PassForm, t: TFunction): string {
 export function FormFooter({ form, isDraft }: { form: PassForm; isDraft: boolean }): ReactNode {
 	const { t } = useWording();
 	const online = useAppState((app) => app.online);
-	const { view, submission, locked } = form;
-	const made = madePassOf(form.fields);
+	const { view, locked } = form;
+	const wentThrough = view.lapsed || locked ? undefined : madePassOf(form.fields);
 
 	const texts = view.guests.filter(({ guestMobile }) => guestMobile.trim() !== "").length;
 	const textsLeft = useTextsLeft(view.list && view.textRequested && online);
-	const warnings = [
-		submission.plan?.pendingChange && t("form.changeNeedsApproval"),
-		submission.plan?.newCode && t("form.newCode"),
-		textsLeft !== null && texts > textsLeft && t("form.textLimit", { count: texts - textsLeft }),
-	].filter((warning) => typeof warning === "string");
+	const untexted = textsLeft === null ? 0 : texts - textsLeft;
+	const maxHeight = useWindowDimensions().height / 4;
 
 	return (
 		<>
-			{made && !view.lapsed && !locked && <EarlierTry form={form} made={made} />}
-			{warnings.map((warning) => (
-				<Alert key={warning} tone="pending" message={warning} />
-			))}
-			{!online && (
-				<Alert tone="dim" message={t(isDraft ? "form.offline" : "form.needsConnection")} />
+			{(wentThrough || untexted > 0 || !online) && (
+				// With very large text these would otherwise leave no room for the fields.
+				<ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" style={{ maxHeight }}>
+					{wentThrough && <EarlierTry form={form} made={wentThrough} />}
+					{untexted > 0 && (
+						<Alert tone="pending" message={t("form.textLimit", { count: untexted })} />
+					)}
+					{!online && (
+						<Alert tone="dim" message={t(isDraft ? "form.offline" : "form.needsConnection")} />
+					)}
+				</ScrollView>
 			)}
 			<Button
 				look="solid"

@@ -8,7 +8,7 @@ import {
 } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { Alert } from "@/components/ui/Alert";
 import { TextField } from "@/components/ui/TextField";
 import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
@@ -26,7 +26,8 @@ export function useMobileWarnings(view: FormView, line: number): string[] {
 	const mobile = readMobile(guestMobile, view.policy.country);
 	if (!mobile || mobile === (changed?.guestMobile ?? saved?.mobile)) return [];
 
-	const owner = saved ? undefined : matchGuest(guests, { name: guestName, mobile });
+	const onMobile = guests.filter((guest) => guest.mobile === mobile);
+	const owner = saved ? undefined : matchGuest(onMobile, { name: guestName, mobile });
 	const renames =
 		owner && owner.id !== changed?.guestId && nameKey(owner.name) !== nameKey(guestName);
 	return [
@@ -41,6 +42,10 @@ export function MobileField({ form, line }: { form: PassForm; line: number }): R
 	const { view } = form;
 	const { mobileText } = view.guests[line]!;
 	const field = `guests.${line}.guestMobile`;
+	const warnings = [
+		...useMobileWarnings(view, line),
+		...(form.submission.plan?.newCode ? [t("form.newCode")] : []),
+	];
 	const textedMobile = view.textRequested && readMobile(mobileText, view.policy.country);
 
 	return (
@@ -57,10 +62,8 @@ export function MobileField({ form, line }: { form: PassForm; line: number }): R
 					onChangeText={(text) => form.edit(typeMobile(line, text))}
 				/>
 			</ErrorAnchor>
-			{useMobileWarnings(view, line).map((warning) => (
-				<AppText key={warning} tone="pending">
-					{warning}
-				</AppText>
+			{warnings.map((warning) => (
+				<Alert key={warning} tone="pending" message={warning} />
 			))}
 		</View>
 	);

@@ -71,6 +71,11 @@ export function NameField({ form, line, aside, onReturn }: Props): ReactNode {
 	// Suggestions answer typing. A name that was filled in needs none.
 	const [typed, setTyped] = useState("");
 	const [refusedPaste, setRefusedPaste] = useState<string | null>(null);
+	// A multi-line input would open with its caret before the name, where a correction rarely is.
+	const [caret, setCaret] = useState<number | null>(guestName.length);
+	const overlap = useOverlapWarning(view, line);
+	const { plan } = form.submission;
+	const nameWaits = plan?.pendingChange && plan.pendingChange.guestName !== plan.terms.guestName;
 	const inOneLine = view.takesList ? guestsInOneLine(guestName) : [];
 
 	function refusalOf(count: number): string | null {
@@ -106,9 +111,11 @@ export function NameField({ form, line, aside, onReturn }: Props): ReactNode {
 					placeholder={t("form.nameExample")}
 					aside={aside}
 					error={refusedPaste ?? error}
-					hint={useOverlapWarning(view, line)}
+					hint={nameWaits ? t("form.nameNeedsApproval") : overlap}
 					hintTone="pending"
 					autoFocus
+					selection={caret ? { start: caret, end: caret } : undefined}
+					onFocus={() => setCaret(null)}
 					autoCapitalize="words"
 					autoComplete="off"
 					// A single-line input would drop the line breaks of a pasted list.

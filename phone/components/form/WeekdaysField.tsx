@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
 	field: { gap: 5, paddingTop: 8 },
 	days: { flexDirection: "row", flexWrap: "wrap", gap: 4 },
 	// Five fit a phone's width, which puts the weekend on a line of its own.
-	day: { minWidth: "18%", paddingHorizontal: 4, borderWidth: 1 },
+	day: { minWidth: "18.7%", paddingHorizontal: 4, borderWidth: 1 },
 });

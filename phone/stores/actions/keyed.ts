@@ -28,7 +28,7 @@ export interface KeyedDefinition<Input> {
 	subject(input: Input): string;
 	perform(input: Input, key: string): Promise<ActionResult>;
 	/** What the request with this key did, or null if it never landed. It must not repeat it. */
-	findOut(key: string, refusal?: Problem): Promise<ActionResult | null>;
+	findOut(input: Input, key: string, refusal?: Problem): Promise<ActionResult | null>;
 	/** Whether what an earlier try did makes a further request needless. */
 	suffices(earlier: ActionResult): boolean;
 	/** Hears of a success, however late and by whichever way it became known. */
@@ -91,7 +91,8 @@ export function keyedAction<Input>(definition: KeyedDefinition<Input>): KeyedAct
 		} catch (error) {
 			const refusal = toProblem(error);
 			const result =
-				refusal.code === "key_reused" && (await definition.findOut(action.key, refusal));
+				refusal.code === "key_reused" &&
+				(await definition.findOut(inputOf(action), action.key, refusal));
 			if (!result) throw error;
 			return { result, earlier: true };
 		}
@@ -134,8 +135,9 @@ export function keyedAction<Input>(definition: KeyedDefinition<Input>): KeyedAct
 	actionKinds.set(kind, {
 		input: definition.input,
 		describe: (action, t) => definition.describe(inputOf(action), action.stage, t),
-		async followUp({ key, subject }) {
-			const result = await definition.findOut(key);
+		async followUp(asked) {
+			const { key, subject } = asked;
+			const result = await definition.findOut(inputOf(asked), key);
 			// The resident may have tried again meanwhile, and that try has the last word.
 			const action = findAction({ kind, subject });
 			if (action?.key !== key || action.stage !== "open" || isSending(subject)) return;

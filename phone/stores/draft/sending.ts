@@ -2,7 +2,7 @@ import { randomUUID } from "expo-crypto";
 import type { KeyedAction, Outcome, ShowsItself } from "@/stores/actions/keyed";
 import { acknowledgeResults, type ActionResult } from "@/stores/actions/record";
 import { refreshGuests } from "@/stores/guests/guests";
-import { partyChange, passChange, passesOf } from "@/stores/passes/keyed-actions";
+import { partyChange, passChange } from "@/stores/passes/keyed-actions";
 import { refreshAccount } from "@/stores/session/account";
 import { type CreateRequest, creation } from "./creation";
 import { draft } from "./draft";
@@ -72,11 +72,10 @@ async function submit(
 		return passChange.start({ id, name, change: request.body }, showsItself);
 	}
 	if (request.kind === "changeParty") {
-		const { partyId: id, body, edited } = request;
-		const [first] = passesOf({ passId: "", partyId: id });
+		const { partyId: id, pass, body, edited } = request;
 		const change = partyChange.unseen().some((earlier) => earlier.id === id) ? body : edited;
-		if (Object.keys(change).length === 0) return alreadySo({ passId: first!.id, partyId: id });
-		return partyChange.start({ id, name: first!.partyName, change }, showsItself);
+		if (Object.keys(change).length === 0) return alreadySo({ passId: pass.id, partyId: id });
+		return partyChange.start({ id, name: pass.partyName, change }, showsItself);
 	}
 	return create(store, request, showsItself);
 }

@@ -20,7 +20,7 @@ import type { FormView } from "./view";
 export type Request =
 	| CreateRequest
 	| { kind: "change"; pass: Pass; body: PassChange; changesNothing: boolean }
-	| { kind: "changeParty"; partyId: string; body: PartyChange; edited: PartyChange };
+	| { kind: "changeParty"; partyId: string; pass: Pass; body: PartyChange; edited: PartyChange };
 
 /** The request that a form stands for, and what the server would make of it. */
 export interface Submission {
@@ -146,7 +146,7 @@ function changedParty(view: FormView, target: FormTarget & { kind: "changeParty"
 	const approved = view.passes.find(({ status }) => status === "ready");
 	const planned = approved && planChange(approved, edited, view.policy);
 	return {
-		request: { kind: "changeParty", partyId, body, edited },
+		request: { kind: "changeParty", partyId, pass: view.passes[0]!, body, edited },
 		errors: errorsOf(checkPartyChange(party, edited, view.policy), view),
 		plan: planned?.ok ? planned.value : undefined,
 	};

@@ -17,6 +17,8 @@ interface Definition<Input> extends Pick<
 	request(input: Input, key: string): Promise<Pass[]>;
 	/** Given the passes that an earlier try made or changed, as they now stand. */
 	suffices(passes: Pass[]): boolean;
+	/** A pass on the phone that already shows the action to have landed. */
+	proof?(input: Input): Pass | undefined;
 	/** Its result is one pass, even where that belongs to a party. */
 	onePass?: boolean;
 }
@@ -39,10 +41,10 @@ export function passAction<Input>(definition: Definition<Input>): KeyedAction<In
 	return keyedAction({
 		...definition,
 		perform: async (input, key) => keep(await definition.request(input, key))!,
-		async findOut(key, refusal) {
-			// A server that cannot settle keys still names the pass when it refuses a reused one.
-			const named = refusal?.pass?.partyId === null && refusal.pass;
-			return keep(named ? [named] : await api.settleKey(key));
+		async findOut(input, key, refusal) {
+			// These two also work with a server that cannot settle keys.
+			const known = refusal?.pass?.partyId === null ? refusal.pass : definition.proof?.(input);
+			return keep(known ? [known] : await api.settleKey(key));
 		},
 		suffices: (earlier) => definition.suffices(passesOf(earlier)),
 		describe: (input, stage, t) =>
@@ -88,6 +90,8 @@ export const passCancellation = passAction({
 	onePass: true,
 	input: target,
 	request: ({ id }, key) => api.cancelPass(id, key),
+	proof: ({ id }) =>
+		passesOf({ passId: id, partyId: null }).find(({ status }) => status === "cancelled"),
 	suffices: never,
 });
 

@@ -45,8 +45,8 @@ export const pass = {
 			"Today's limit of texts leaves {{count}} guest untexted. You can share that pass yourself.",
 		textLimit_other:
 			"Today's limit of texts leaves {{count}} guests untexted. You can share those passes yourself.",
-		changeNeedsApproval:
-			"The office must approve a new name or day. Until then, the old ones hold.",
+		nameNeedsApproval: "The office must approve the new name. Until then, the old one holds.",
+		daysNeedApproval: "The office must approve the new days. Until then, the old ones hold.",
 		newCode: "The old number was texted this code, so the pass gets a new one.",
 		wentThrough: {
 			new: "The pass for {{name}} went through, and is no longer on this list.",

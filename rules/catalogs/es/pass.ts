@@ -46,8 +46,9 @@ export const pass: typeof en = {
 			"El límite de mensajes de hoy deja a {{count}} invitado sin mensaje. Puedes compartir ese pase tú.",
 		textLimit_other:
 			"El límite de mensajes de hoy deja a {{count}} invitados sin mensaje. Puedes compartir esos pases tú.",
-		changeNeedsApproval:
-			"La oficina debe aprobar un nombre o día nuevo. Hasta entonces valen los anteriores.",
+		nameNeedsApproval: "La oficina debe aprobar el nuevo nombre. Hasta entonces vale el anterior.",
+		daysNeedApproval:
+			"La oficina debe aprobar los nuevos días. Hasta entonces valen los anteriores.",
 		newCode: "El número anterior recibió este código, así que el pase tendrá uno nuevo.",
 		wentThrough: {
 			new: "El pase de {{name}} sí se envió, y ya no está en esta lista.",
