@@ -1,5 +1,5 @@
 import type { FieldError } from "@guest-pass/rules";
-import { useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
 import { outcomeHaptic } from "@/device/haptics";
 import type { Outcome, ShowsItself } from "@/stores/actions/keyed";
@@ -122,7 +122,7 @@ export function usePassForm(start: Form | undefined): PassForm {
 		...{ fields, view, submission, locked, openLine, setOpenLine, bind },
 		isEdited: JSON.stringify(fields) !== JSON.stringify(BLANK_FORM),
 		firstError: shown[0]?.field,
-		edit: (change) => editForm(store, change),
+		edit: useCallback((change: Edit) => editForm(store, change), [store]),
 		async send() {
 			if (!locked)
 				await run(submit, start && start.target.kind !== "new" ? returnToResult : showSent);

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { memo, type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { Alert } from "@/components/ui/Alert";
 import { AppText } from "@/components/ui/AppText";
@@ -7,44 +7,44 @@ import { Touchable } from "@/components/ui/Touchable";
 import type { PassForm } from "@/hooks/usePassForm";
 import { useWording } from "@/i18n/wording";
 import { removeLine } from "@/stores/draft/edits";
+import type { GuestView } from "@/stores/draft/view";
 import { useTheme } from "@/theme/context";
 import { ErrorAnchor } from "./ErrorAnchor";
 import { addGuest, GuestLinks } from "./GuestLinks";
 import { MobileField, useMobileWarnings } from "./MobileField";
 import { NameField } from "./NameField";
 
-interface LineProps {
-	form: PassForm;
+interface LineProps extends GuestView {
 	line: number;
+	locked: boolean;
+	onRemove(line: number): void;
 }
 
-function RemoveButton({ form, line }: LineProps): ReactNode {
+function RemoveButton({ guestName, line, locked, onRemove }: LineProps): ReactNode {
 	const { t } = useWording();
-	const { openLine } = form;
-	function remove(): void {
-		form.edit(removeLine(line));
-		if (openLine !== null && openLine >= line)
-			form.setOpenLine(openLine > line ? openLine - 1 : null);
-	}
 	return (
 		<IconButton
 			icon="remove-circle-outline"
-			label={t("form.removeLine", { name: form.view.guests[line]!.guestName || t("form.noName") })}
-			disabled={form.locked}
-			onPress={remove}
+			label={t("form.removeLine", { name: guestName || t("form.noName") })}
+			disabled={locked}
+			onPress={() => onRemove(line)}
 		/>
 	);
 }
 
-/** A guest as plain text, so that a long list stays quick to draw and to read. */
-function ClosedLine({ form, line }: LineProps): ReactNode {
+interface ClosedLineProps extends LineProps {
+	country: string;
+	error: string | undefined;
+	onOpen(line: number): void;
+}
+
+/** A guest as plain text. Typing on another line does not draw it again. */
+const ClosedLine = memo(function ClosedLine(props: ClosedLineProps): ReactNode {
+	const { guestName, mobileText, line, locked, country, error, onOpen } = props;
 	const { t } = useWording();
-	const { guestName, mobileText } = form.view.guests[line]!;
 	const { cramped } = useTheme();
 	const name = guestName || t("form.noName");
-	const warnings = useMobileWarnings(form.view, line);
-	const error =
-		form.bind(`guests.${line}.guestName`).error ?? form.bind(`guests.${line}.guestMobile`).error;
+	const warnings = useMobileWarnings(props, country);
 
 	return (
 		<View style={styles.line}>
@@ -52,8 +52,8 @@ function ClosedLine({ form, line }: LineProps): ReactNode {
 				aria-label={[t("form.editLine", { name }), mobileText, error, ...warnings]
 					.filter(Boolean)
 					.join(", ")}
-				disabled={form.locked}
-				onPress={() => form.setOpenLine(line)}
+				disabled={locked}
+				onPress={() => onOpen(line)}
 				style={styles.words}
 			>
 				<AppText size={cramped ? "body" : "title"} tone={guestName ? "text" : "dim"}>
@@ -67,16 +67,52 @@ function ClosedLine({ form, line }: LineProps): ReactNode {
 					</AppText>
 				))}
 			</Touchable>
-			<RemoveButton form={form} line={line} />
+			<RemoveButton {...props} />
 		</View>
 	);
-}
+});
 
 /** The guests of a party. One line at a time is open for typing. */
 export function GuestLines({ form }: { form: PassForm }): ReactNode {
 	const { t } = useWording();
-	const { guests } = form.view;
-	const count = guests.filter(({ blank }) => !blank).length;
+	const { view, locked, openLine, setOpenLine, edit, bind } = form;
+	const count = view.guests.filter(({ blank }) => !blank).length;
+	const onRemove = useCallback(
+		(line: number) => {
+			edit(removeLine(line));
+			setOpenLine(null);
+		},
+		[edit, setOpenLine],
+	);
+
+	function renderLine(guest: GuestView, line: number): ReactNode {
+		const props = { ...guest, line, locked, onRemove };
+		if (line === openLine) {
+			return (
+				<View key={line} style={styles.open}>
+					<NameField
+						form={form}
+						line={line}
+						aside={!guest.blank && <RemoveButton {...props} />}
+						onReturn={() => addGuest(form)}
+					/>
+					<MobileField form={form} line={line} />
+				</View>
+			);
+		}
+		if (guest.blank) return null;
+		const error =
+			bind(`guests.${line}.guestName`).error ?? bind(`guests.${line}.guestMobile`).error;
+		return (
+			<ClosedLine
+				key={line}
+				{...props}
+				country={view.policy.country}
+				error={error}
+				onOpen={setOpenLine}
+			/>
+		);
+	}
 
 	return (
 		<View>
@@ -84,23 +120,9 @@ export function GuestLines({ form }: { form: PassForm }): ReactNode {
 				<AppText tone="dim">
 					{count > 0 ? t("form.guestCount", { count }) : t("form.pasteHint")}
 				</AppText>
-				<Alert message={form.bind("guests").error} />
+				<Alert message={bind("guests").error} />
 			</ErrorAnchor>
-			{guests.map((guest, line) =>
-				line === form.openLine ? (
-					<View key={line} style={styles.open}>
-						<NameField
-							form={form}
-							line={line}
-							aside={!guest.blank && <RemoveButton form={form} line={line} />}
-							onReturn={() => addGuest(form)}
-						/>
-						<MobileField form={form} line={line} />
-					</View>
-				) : (
-					!guest.blank && <ClosedLine key={line} form={form} line={line} />
-				),
-			)}
+			{view.guests.map(renderLine)}
 			<GuestLinks form={form} />
 		</View>
 	);

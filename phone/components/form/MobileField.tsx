@@ -8,22 +8,25 @@ import {
 } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import type { Pass } from "@/api/replies";
 import { Alert } from "@/components/ui/Alert";
 import { TextField } from "@/components/ui/TextField";
 import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
 import { useWording } from "@/i18n/wording";
 import { typeMobile } from "@/stores/draft/edits";
-import type { FormView } from "@/stores/draft/view";
+import type { GuestView } from "@/stores/draft/view";
 import { ErrorAnchor } from "./ErrorAnchor";
 
 /** What the resident should know, before sending, about a number that they have typed. */
-export function useMobileWarnings(view: FormView, line: number): string[] {
+export function useMobileWarnings(
+	{ guestName, guestMobile, saved }: GuestView,
+	country: string,
+	changed?: Pass,
+): string[] {
 	const { t } = useWording();
 	const guests = useGuests();
-	const { guestName, guestMobile, saved } = view.guests[line]!;
-	const changed = view.target.kind === "change" ? view.passes[0] : undefined;
-	const mobile = readMobile(guestMobile, view.policy.country);
+	const mobile = readMobile(guestMobile, country);
 	if (!mobile || mobile === (changed?.guestMobile ?? saved?.mobile)) return [];
 
 	const onMobile = guests.filter((guest) => guest.mobile === mobile);
@@ -40,10 +43,12 @@ export function useMobileWarnings(view: FormView, line: number): string[] {
 export function MobileField({ form, line }: { form: PassForm; line: number }): ReactNode {
 	const { t } = useWording();
 	const { view } = form;
-	const { mobileText } = view.guests[line]!;
+	const guest = view.guests[line]!;
+	const { mobileText } = guest;
+	const changed = view.target.kind === "change" ? view.passes[0] : undefined;
 	const field = `guests.${line}.guestMobile`;
 	const warnings = [
-		...useMobileWarnings(view, line),
+		...useMobileWarnings(guest, view.policy.country, changed),
 		...(form.submission.plan?.newCode ? [t("form.newCode")] : []),
 	];
 	const textedMobile = view.textRequested && readMobile(mobileText, view.policy.country);
