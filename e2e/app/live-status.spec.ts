@@ -24,7 +24,7 @@ test("an approval, its text and the arrival show on Pass Detail, untouched", asy
 	await household.admit(pass);
 	await household.admit(pass);
 	await expect(app.text("2 entries so far")).toBeVisible();
-	await expect(app.text(/^Arrived at 9:\d\d AM$/)).toBeVisible();
+	await expect(app.text(/^Last arrived at 9:\d\d AM$/)).toBeVisible();
 });
 
 test("Home follows the office and the gate, untouched", async ({ app, household }) => {

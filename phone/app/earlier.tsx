@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { PassRow } from "@/components/pass/PassRow";
 import { Button } from "@/components/ui/Button";
-import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { Screen } from "@/components/ui/Screen";
 import { MARGIN } from "@/theme/tokens";
 import { Waiting } from "@/components/ui/Waiting";
+import { SavedPassList } from "@/components/pass/RowList";
 import { AppText } from "@/components/ui/AppText";
 import { useEarlierPasses } from "@/hooks/useEarlierPasses";
 import { useWording } from "@/i18n/wording";
@@ -30,13 +30,11 @@ export default function EarlierPasses(): ReactNode {
 
 	return (
 		<Screen title={t("earlier.title")} back list>
-			<FlatList
+			<SavedPassList
 				data={passes}
 				keyExtractor={({ id }) => id}
 				renderItem={({ item }) => <PassRow pass={item} />}
-				windowSize={5}
 				onEndReached={connected && !failure ? loadMore : undefined}
-				ListHeaderComponent={ConnectionBanner}
 				ListFooterComponent={<View style={styles.footer}>{footer()}</View>}
 			/>
 		</Screen>

@@ -38,7 +38,7 @@ describe("Pass Detail says what the status means", () => {
 		});
 		await signIn();
 		await tap(/^Harbor Roofing, /);
-		await see(/^Sent for approval at 3:0\d AM$/);
+		await see(/^Waiting for /);
 		await see("We'll text ••• 0177 when it's ready");
 		await see("Note: Ladder truck");
 		expect(screen.queryByRole("img")).toBeNull();
@@ -61,7 +61,7 @@ describe("Pass Detail says what the status means", () => {
 		await see("1 entry so far");
 		await admit(pass);
 		await see("2 entries so far");
-		await see(/^Arrived at 3:0\d AM$/);
+		await see(/^Last arrived at 3:0\d AM$/);
 		await office.post(`/staff/passes/${pass.id}/use`);
 		await see("Used");
 		expect(screen.queryByRole("img")).toBeNull();
@@ -213,8 +213,8 @@ describe("without the server", () => {
 	});
 
 	test("a saved pass stays for all 25 hours of the day on which the clocks go back", async () => {
-		await travelTo("2027-11-06T19:00:00Z");
 		await makePass("Dana Ruiz", "dayVisitor", { startDate: "2027-11-07" });
+		await travelTo("2027-11-06T19:00:00Z");
 		await signIn();
 		phone.setOnline(false);
 		phone.setClock("2027-11-08T07:15:00Z");

@@ -1,9 +1,10 @@
 import { type ReactNode, useMemo, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { TextField } from "@/components/ui/TextField";
 import { MARGIN } from "@/theme/tokens";
 import { WaitingForSync } from "@/components/ui/Waiting";
+import { RowList } from "@/components/pass/RowList";
 import { AppText } from "@/components/ui/AppText";
 import { useTodaysPasses, useGuests } from "@/hooks/useGuests";
 import { useSendAgain } from "@/hooks/useSendAgain";
@@ -44,13 +45,11 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 					/>
 				</View>
 			)}
-			<FlatList
+			<RowList
 				// A new search starts at the top, and draws one screenful before the rest.
 				key={query}
 				data={found}
 				keyExtractor={({ id }) => id}
-				initialNumToRender={8}
-				windowSize={3}
 				keyboardShouldPersistTaps="handled"
 				ListEmptyComponent={
 					<View style={styles.empty}>{loaded ? nothing : <WaitingForSync />}</View>

@@ -1,13 +1,13 @@
 import { addCalendarDays, type CalendarDate } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useMemo, useState } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { HomeScreenOffer } from "@/components/account/HomeScreenOffer";
 import { PartyRow } from "@/components/party/PartyRow";
 import { PassRow } from "@/components/pass/PassRow";
+import { SavedPassList } from "@/components/pass/RowList";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { Entrance } from "@/components/ui/Entrance";
 import { PullToRefresh } from "@/device/PullToRefresh";
 import { type HomeRow, useNoticeRows, useScheduleRows } from "@/hooks/useHomeRows";
@@ -113,15 +113,12 @@ export function HomeList(): ReactNode {
 		</>
 	);
 	return (
-		<FlatList
+		<SavedPassList
 			data={rows}
-			initialNumToRender={10}
-			windowSize={5}
 			refreshControl={
 				<PullToRefresh refreshing={refreshing} onRefresh={refreshNow} tintColor={dim} />
 			}
 			contentContainerStyle={styles.grows}
-			ListHeaderComponent={ConnectionBanner}
 			ListFooterComponent={footer}
 			ListFooterComponentStyle={styles.grows}
 			renderItem={({ item }) => (

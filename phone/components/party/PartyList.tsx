@@ -1,11 +1,11 @@
 import { router, useIsFocused } from "expo-router";
 import { type ReactNode, useEffect } from "react";
-import { FlatList, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import type { Pass } from "@/api/replies";
 import { PassRow } from "@/components/pass/PassRow";
+import { SavedPassList } from "@/components/pass/RowList";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
-import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { openForm } from "@/hooks/navigation";
 import { useWording } from "@/i18n/wording";
 import { acknowledgeResults, useActionRecord } from "@/stores/actions/record";
@@ -48,21 +48,16 @@ export function PartyList({ id, passes }: { id: string; passes: Pass[] }): React
 	}, [inFront, passes, actions]);
 
 	const header = (
-		<>
-			<ConnectionBanner />
-			<View style={styles.header}>
-				<AppText size="body">{describeParty(party, wording)}</AppText>
-				{party.ready + party.pending > 0 && <PartyActions id={id} />}
-			</View>
-		</>
+		<View style={styles.header}>
+			<AppText size="body">{describeParty(party, wording)}</AppText>
+			{party.ready + party.pending > 0 && <PartyActions id={id} />}
+		</View>
 	);
 	return (
-		<FlatList
+		<SavedPassList
 			data={passes}
 			keyExtractor={(pass) => pass.id}
-			initialNumToRender={8}
-			windowSize={5}
-			ListHeaderComponent={header}
+			header={header}
 			renderItem={({ item }) => <PassRow pass={item} />}
 		/>
 	);

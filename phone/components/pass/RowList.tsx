@@ -1,0 +1,68 @@
+import type { ReactElement, ReactNode } from "react";
+import {
+	type CellRendererProps,
+	FlatList,
+	type FlatListProps,
+	ScrollView,
+	type ScrollViewProps,
+	View,
+} from "react-native";
+import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
+import { useTheme } from "@/theme/context";
+
+// A browser reports a covered screen as empty and unscrolled. A list that believed it would lose its
+// place and come back blank, so these two pass on only what is measured in view.
+function Cell<Item>({ onLayout, style, children }: CellRendererProps<Item>): ReactNode {
+	return (
+		<View
+			style={style}
+			onLayout={(event) => event.nativeEvent.layout.width > 0 && onLayout?.(event)}
+		>
+			{children}
+		</View>
+	);
+}
+
+function drawScroller({ onScroll, ...props }: ScrollViewProps): ReactElement<ScrollViewProps> {
+	return (
+		<ScrollView
+			{...props}
+			onScroll={(event) => event.nativeEvent.layoutMeasurement.width > 0 && onScroll?.(event)}
+		/>
+	);
+}
+
+/** A list of any length, which draws only the rows near the screen. */
+export function RowList<Item>(props: FlatListProps<Item>): ReactNode {
+	return (
+		<FlatList
+			initialNumToRender={9}
+			windowSize={5}
+			CellRendererComponent={Cell}
+			renderScrollComponent={drawScroller}
+			{...props}
+		/>
+	);
+}
+
+/** Says when its passes may be out of date. That stays in view, unless large text needs the room. */
+export function SavedPassList<Item>({
+	header,
+	...list
+}: FlatListProps<Item> & { header?: ReactNode }): ReactNode {
+	const { cramped } = useTheme();
+	return (
+		<>
+			{!cramped && <ConnectionBanner />}
+			<RowList
+				{...list}
+				ListHeaderComponent={
+					<>
+						{cramped && <ConnectionBanner />}
+						{header}
+					</>
+				}
+			/>
+		</>
+	);
+}
