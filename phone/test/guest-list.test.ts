@@ -123,6 +123,14 @@ describe("after a lost reply", () => {
 		);
 	});
 
+	test("a guest who was removed meanwhile is not passed over in silence", async () => {
+		fireEvent.press(screen.getByRole("button", { name: "Remove Cal Eng" }));
+		fireEvent.press(screen.getByRole("button", { name: "Send 2 passes" }));
+		await see(/^The party went through/);
+		await tap("Open");
+		await see("Cal Eng");
+	});
+
 	test("a further guest is all that is left to add", async () => {
 		fireEvent.press(screen.getByRole("button", { name: "Add guests" }));
 		type(NAME, "Dee Fox");

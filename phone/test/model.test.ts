@@ -13,7 +13,12 @@ import * as edits from "@/stores/draft/edits";
 import type { Form, FormStore } from "@/stores/draft/form";
 import { isFor, madePassOf, separated } from "@/stores/draft/landed";
 import { editForm, sendForm } from "@/stores/draft/sending";
-import * as sources from "@/stores/draft/sources";
+import {
+	formForChange,
+	formForGuest,
+	formForSameDates,
+	formForSameGuest,
+} from "@/stores/draft/sources";
 import { submissionOf } from "@/stores/draft/submission";
 import { savedGuest, viewOf } from "@/stores/draft/view";
 import { guestDeletion } from "@/stores/guests/deletion";
@@ -243,14 +248,13 @@ const isCorrecting = (me: Resident) =>
 	me.view.target.kind === "change" && !me.form!.store.getState().madePassId;
 const day = (days: number) => addCalendarDays(TODAY, days);
 
+const SOURCES = { formForChange, formForSameDates, formForSameGuest };
 const openingBlank = command("open blank", [], onHome, openBlank);
 const sending = command("send", [fate], isNamed, send);
 const sendingAgain = command("send again", [index, fate], hasGuests, tapSendAgain);
 const COMMANDS = [
 	...[openingBlank, openingBlank, sending, sending, sending, sendingAgain, sendingAgain],
-	command("open guest", [index], hasGuests, (me, at) =>
-		me.open(sources.formForGuest(nth(guests(), at)!)),
-	),
+	command("open guest", [index], hasGuests, (me, at) => me.open(formForGuest(nth(guests(), at)!))),
 	command(
 		"open from pass",
 		[
@@ -258,7 +262,7 @@ const COMMANDS = [
 			index,
 		],
 		(me) => onHome(me) && knownPasses(me).length > 0,
-		(me, source, at) => me.open(sources[source](nth(knownPasses(me), at)!)),
+		(me, source, at) => me.open(SOURCES[source](nth(knownPasses(me), at)!)),
 	),
 	command(
 		"type name",

@@ -27,15 +27,7 @@ import {
 } from "./support/app";
 import { network } from "./support/network";
 import { phone } from "./support/phone";
-import {
-	changeType,
-	makePass,
-	makePastGuest,
-	office,
-	TODAY,
-	upcoming,
-	world,
-} from "./support/world";
+import { changeType, makePass, makePastGuest, office, TODAY, upcoming } from "./support/world";
 
 const CREATE = /^POST \/passes$/;
 const MOBILE = "Guest mobile (optional)";

@@ -95,7 +95,8 @@ export async function sendForm(
 	if (outcome?.result && outcome.earlier) {
 		const { target, passes, passTypeId } = viewOf(store.getState());
 		const sameGuests =
-			target.kind === "changeParty" ||
+			(target.kind === "changeParty" &&
+				passes.length === shown.guests.filter(({ blank }) => !blank).length) ||
 			(target.kind === "change" && isFor(passes[0]!, shown.guests[0]!));
 		return sameGuests && passTypeId === shown.passTypeId ? sendForm(store, showsItself) : null;
 	}

@@ -57,15 +57,17 @@ export function passAction<Input>(definition: Definition<Input>): KeyedAction<In
 const target = z.object({ id: z.string(), name: z.string().nullable() });
 export type Target = z.infer<typeof target>;
 
-const byTarget = {
-	subject: <Input extends Target>({ id }: Input): string => id,
-	name: <Input extends Target>({ name }: Input): string | null => name,
-};
+/** An action on one pass or party that exists. */
+function actionOn<Input extends Target>(
+	definition: Omit<Definition<Input>, "subject" | "name">,
+): KeyedAction<Input> {
+	return passAction({ ...definition, subject: ({ id }) => id, name: ({ name }) => name });
+}
+
 // A change or a cancellation names the state that it wants, so a further one does no harm.
 const never = (): boolean => false;
 
-export const passChange = passAction({
-	...byTarget,
+export const passChange = actionOn({
 	kind: "change-pass",
 	wording: "change",
 	onePass: true,
@@ -74,8 +76,7 @@ export const passChange = passAction({
 	suffices: never,
 });
 
-export const partyChange = passAction({
-	...byTarget,
+export const partyChange = actionOn({
 	kind: "change-party",
 	wording: "change",
 	input: target.extend({ change: partyChangeSchema }),
@@ -83,8 +84,7 @@ export const partyChange = passAction({
 	suffices: never,
 });
 
-export const passCancellation = passAction({
-	...byTarget,
+export const passCancellation = actionOn({
 	kind: "cancel-pass",
 	wording: "cancel",
 	onePass: true,
@@ -95,8 +95,7 @@ export const passCancellation = passAction({
 	suffices: never,
 });
 
-export const partyCancellation = passAction({
-	...byTarget,
+export const partyCancellation = actionOn({
 	kind: "cancel-party",
 	wording: "cancelParty",
 	input: target,
@@ -104,8 +103,7 @@ export const partyCancellation = passAction({
 	suffices: never,
 });
 
-export const passText = passAction({
-	...byTarget,
+export const passText = actionOn({
 	kind: "text-pass",
 	wording: "text",
 	onePass: true,
