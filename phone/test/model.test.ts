@@ -79,13 +79,15 @@ class Resident {
 		this.form?.close();
 		this.form = null;
 	}
-	/** They delete what they typed for the last guest, except when a lost reply has left it there. */
+	/** They delete what they typed for the last guest, but overlook what a lost reply has left there. */
 	turnTo(name: string) {
 		const { typed, passes } = this.form!.intent;
-		if (name === this.name || passes.length > 0) return;
-		if (typed.mobile) this.edit(edits.typeMobile(0, ""));
-		if (typed.note) this.edit(edits.typeNote(""));
-		typed.mobile = typed.note = false;
+		if (name === this.name) return;
+		const { guests, note } = this.view;
+		const [made] = passes;
+		if (typed.mobile && guests[0]!.guestMobile !== made?.guestMobile)
+			this.edit(edits.typeMobile(0, ""));
+		if (typed.note && note !== made?.note) this.edit(edits.typeNote(""));
 	}
 }
 
