@@ -31,7 +31,7 @@ import "@/stores/sync/saved-stores";
 import { closeApp } from "./support/app";
 import { network } from "./support/network";
 import { phone } from "./support/phone";
-import { makePastGuest, TODAY, upcoming, world } from "./support/world";
+import { makePastGuest, resident, TODAY, upcoming, world } from "./support/world";
 
 // Each number and note names its owner, so that a leak shows in the pass itself.
 const PEOPLE = ["Sam", "Samantha", "Gil Amari", "Hana Sato"];
@@ -194,6 +194,8 @@ async function send(me: Resident, fate: Fate) {
 
 async function tapSendAgain(me: Resident, index: number, fate: Fate) {
 	const guest = nth(guests(), index)!;
+	// The row can be out of date here. The number must still be the row's, and the rest is as saved.
+	const saved = (await resident.get("/guests")).find(({ id }: any) => id === guest.id);
 	const { outcome, made } = await observe(me, fate, () =>
 		sendAgain(guest, ({ result }) => !!result),
 	);
@@ -202,7 +204,8 @@ async function tapSendAgain(me: Resident, index: number, fate: Fate) {
 		seen.repeatedAgain++;
 	} else if (outcome?.result) expect(made).toHaveLength(1);
 	for (const pass of made) {
-		const { name: guestName, mobile: guestMobile, lastPassTypeId: passTypeId, note } = guest;
+		const { name: guestName, mobile: guestMobile } = guest;
+		const { lastPassTypeId: passTypeId, note } = saved;
 		expect(pass).toMatchObject({
 			guestId: guest.id,
 			guestName,
