@@ -114,6 +114,19 @@ describe("deleting", () => {
 		expect(await upcoming()).toHaveLength(1);
 	});
 
+	test("a swipe among search results deletes that guest, and the next row works", async () => {
+		for (const name of ["Mara One", "Mara Two", "Theo Okafor"]) await makePastGuest(name);
+		await signIn();
+		await openPastGuests();
+		type("Search", "mara");
+		const { props } = screen.UNSAFE_getAllByType(Swipeable)[0]!;
+		act(() => props.onSwipeableOpenStartDrag());
+		act(() => props.onSwipeableOpen());
+		await see("Deleted Mara Two");
+		await tap("Send again to Mara One");
+		await seeScreen("Mara One");
+	});
+
 	test("leaves nothing of the guest to show at the next launch", async () => {
 		await makeRosa();
 		await makePastGuest("Theo Okafor");

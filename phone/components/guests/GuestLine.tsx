@@ -24,8 +24,8 @@ export function GuestLine({ guest, details, onPress, children }: Props): ReactNo
 				style={!cramped && styles.text}
 			>
 				<AppText size="title">{guest.name}</AppText>
-				{details.map((detail) => (
-					<AppText key={detail} tone="dim">
+				{details.map((detail, line) => (
+					<AppText key={line} tone="dim">
 						{detail}
 					</AppText>
 				))}

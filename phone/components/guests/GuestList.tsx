@@ -1,5 +1,6 @@
-import { type ReactNode, useMemo, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import type { Guest } from "@guest-pass/rules";
+import { type ReactNode, useMemo, useRef, useState } from "react";
+import { type FlatList, StyleSheet, View } from "react-native";
 import { Icon } from "@/components/ui/Icon";
 import { TextField } from "@/components/ui/TextField";
 import { MARGIN } from "@/theme/tokens";
@@ -23,6 +24,12 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 	const send = useSendAgain();
 	const [query, setQuery] = useState("");
 	const found = useMemo(() => searchGuests(guests, query), [guests, query]);
+	const list = useRef<FlatList<Guest>>(null);
+
+	function search(typed: string): void {
+		list.current?.scrollToOffset({ offset: 0, animated: false });
+		setQuery(typed);
+	}
 
 	const nothing = (
 		<AppText size="title" tone="dim">
@@ -40,16 +47,17 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 						inputMode="search"
 						autoComplete="off"
 						value={query}
-						onChangeText={setQuery}
+						onChangeText={search}
 						accessory={query ? undefined : <Icon name="search" />}
 					/>
 				</View>
 			)}
 			<RowList
-				// A new search starts at the top, and draws one screenful before the rest.
-				key={query}
+				ref={list}
 				data={found}
-				keyExtractor={({ id }) => id}
+				// A search refills the rows that are there, since a new swipeable row is slow to make.
+				keyExtractor={(_guest, place) => guests[place]!.id}
+				windowSize={3}
 				keyboardShouldPersistTaps="handled"
 				ListEmptyComponent={
 					<View style={styles.empty}>{loaded ? nothing : <WaitingForSync />}</View>

@@ -1,6 +1,6 @@
 import type { Guest } from "@guest-pass/rules";
 import { router } from "expo-router";
-import { memo, type ReactNode, useRef } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Pass } from "@/api/replies";
 import { StatusChip } from "@/components/pass/StatusChip";
@@ -32,13 +32,11 @@ export const PastGuestRow = memo(function PastGuestRow({
 	todaysPass,
 	...row
 }: Props): ReactNode {
-	const { guest, mobile, onSend } = row;
+	const { guest, mobile } = row;
 	const { t, dayOf } = useWording();
 	const online = useAppState((app) => app.online);
 	const label = guestLabel(row);
 	const editable = editing && serverIsCurrent();
-	// With a mouse, the end of a swipe is also a click on whatever it began on.
-	const swiped = useRef(false);
 
 	const visit = guest.lastVisitAt
 		? t("guests.lastVisit", { date: dayOf(guest.lastVisitAt) })
@@ -48,51 +46,51 @@ export const PastGuestRow = memo(function PastGuestRow({
 	if (guest.note) details.push(t("guests.note", { note: guest.note }));
 
 	return (
-		<SwipeToDelete
-			enabled={online}
-			onSwipe={(underWay) => (swiped.current = underWay)}
-			onDelete={() => deleteGuest(guest)}
-		>
-			<GuestLine
-				guest={guest}
-				details={details}
-				onPress={() => swiped.current || (editable ? openEditor : inviteGuest)(guest)}
-			>
-				{editing ? (
-					<View style={styles.beside}>
-						{editable && (
-							<IconButton
-								icon="edit"
-								label={t("guests.editGuest", { guest: label })}
-								onPress={() => swiped.current || openEditor(guest)}
-								style={styles.centred}
-							/>
+		<SwipeToDelete guest={guest}>
+			{(swiping) => (
+				<>
+					<GuestLine
+						guest={guest}
+						details={details}
+						onPress={() => swiping || (editable ? openEditor : inviteGuest)(guest)}
+					>
+						{editing ? (
+							<View style={styles.beside}>
+								{editable && (
+									<IconButton
+										icon="edit"
+										label={t("guests.editGuest", { guest: label })}
+										onPress={() => swiping || openEditor(guest)}
+										style={styles.centred}
+									/>
+								)}
+								<Button
+									look="outline"
+									tone="error"
+									label={t("guests.delete")}
+									aria-label={t("guests.deleteGuest", { guest: label })}
+									disabled={!online}
+									onPress={() => swiping || deleteGuest(guest)}
+								/>
+							</View>
+						) : (
+							<SendAgainButton {...row} onSend={() => swiping || row.onSend(guest)} />
 						)}
-						<Button
-							look="outline"
-							tone="error"
-							label={t("guests.delete")}
-							aria-label={t("guests.deleteGuest", { guest: label })}
-							disabled={!online}
-							onPress={() => swiped.current || deleteGuest(guest)}
-						/>
-					</View>
-				) : (
-					<SendAgainButton {...row} onSend={() => swiped.current || onSend(guest)} />
-				)}
-			</GuestLine>
-			{todaysPass && (
-				<Touchable
-					aria-label={t("guests.passToday", {
-						guest: label,
-						status: t(`status.${todaysPass.status}`),
-					})}
-					onPress={() => swiped.current || openPass(todaysPass.id)}
-					style={[styles.beside, styles.pass]}
-				>
-					<StatusChip status={todaysPass.status} />
-					<AppText>{t("guests.hasPass")}</AppText>
-				</Touchable>
+					</GuestLine>
+					{todaysPass && (
+						<Touchable
+							aria-label={t("guests.passToday", {
+								guest: label,
+								status: t(`status.${todaysPass.status}`),
+							})}
+							onPress={() => swiping || openPass(todaysPass.id)}
+							style={[styles.beside, styles.pass]}
+						>
+							<StatusChip status={todaysPass.status} />
+							<AppText>{t("guests.hasPass")}</AppText>
+						</Touchable>
+					)}
+				</>
 			)}
 		</SwipeToDelete>
 	);

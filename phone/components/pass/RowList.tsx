@@ -1,14 +1,20 @@
-import type { ReactElement, ReactNode } from "react";
+import type { ReactElement, ReactNode, Ref } from "react";
 import {
 	type CellRendererProps,
 	FlatList,
 	type FlatListProps,
+	InteractionManager,
+	Platform,
 	ScrollView,
 	type ScrollViewProps,
 	View,
 } from "react-native";
 import { ConnectionBanner } from "@/components/ui/ConnectionBanner";
 import { useTheme } from "@/theme/context";
+
+// Without a deadline, a list in a browser draws its next rows in an idle callback. Chromium can
+// withhold that after scrolling, and the list then ends early.
+if (Platform.OS === "web") InteractionManager.setDeadline(16);
 
 // A browser reports a covered screen as empty and unscrolled. A list that believed it would lose its
 // place and come back blank, so these two pass on only what is measured in view.
@@ -33,7 +39,9 @@ function drawScroller({ onScroll, ...props }: ScrollViewProps): ReactElement<Scr
 }
 
 /** A list of any length, which draws only the rows near the screen. */
-export function RowList<Item>(props: FlatListProps<Item>): ReactNode {
+export function RowList<Item>(
+	props: FlatListProps<Item> & { ref?: Ref<FlatList<Item>> },
+): ReactNode {
 	return (
 		<FlatList
 			initialNumToRender={9}
