@@ -5,13 +5,19 @@ import { Problem } from "./problem";
 const MOST_IN_A_BATCH = 32;
 const MOST_BATCHES_AT_ONCE = 2;
 
-/** Gives one outcome for each item, in order. A `Problem` refuses that item alone. */
+/** Gives one outcome for each item, repeats too, in order. A `Problem` refuses that item alone. */
 type ReadMany<Item, Result> = (context: Context, items: Item[]) => Promise<(Result | Problem)[]>;
 
 interface Call<Item, Result> {
 	item: Item;
 	resolve(result: Result): void;
 	reject(error: unknown): void;
+}
+
+/** Each length of list is a statement of its own to plan, so the last item is repeated to one of few. */
+function padded<Item>(items: Item[]): Item[] {
+	const length = 2 ** Math.ceil(Math.log2(items.length));
+	return items.concat(Array(length - items.length).fill(items.at(-1)));
 }
 
 class Batcher<Item, Result> {
@@ -43,7 +49,7 @@ class Batcher<Item, Result> {
 		this.#running++;
 		this.#schedule();
 		try {
-			const outcomes = await this.read(calls.map(({ item }) => item));
+			const outcomes = await this.read(padded(calls.map(({ item }) => item)));
 			calls.forEach(({ resolve, reject }, index) => {
 				const outcome = outcomes[index] as Result | Problem;
 				if (outcome instanceof Problem) reject(outcome);

@@ -114,10 +114,11 @@ export async function countEach(
 /** The counter of each usage as it stands. */
 async function readCounters(sql: Sql, usages: Usage[], nowMs: number): Promise<CounterRow[]> {
 	const keys = usages.map(counterOf);
+	const subjects = keys.map(({ subject }) => subject);
 	const live = await sql
 		.selectFrom("counters")
 		.selectAll()
-		.where("subject", "in", [...new Set(keys.map(({ subject }) => subject))])
+		.where("subject", "in", subjects)
 		.where("scope", "in", [...new Set(keys.map(({ scope }) => scope))])
 		.where("expiresAt", ">", instant(nowMs))
 		.execute()
