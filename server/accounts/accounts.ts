@@ -34,6 +34,11 @@ export function personSearchKey({ displayName, unit }: Person): string {
 	return `${searchKey(displayName)}\t${searchKey(unit)}`;
 }
 
+/** The same for "Okafor, Theo" and "theo okafor". */
+export function personKey(displayName: string): string {
+	return searchKey(displayName).split(" ").sort().join(" ");
+}
+
 export function newAccount(
 	communityId: string,
 	role: Role,

@@ -1,5 +1,11 @@
-import { type Resident, searchKey } from "@guest-pass/rules";
-import { lockAccount, lockOwnAccount, residentView, updateAccount } from "../accounts/accounts";
+import type { Resident } from "@guest-pass/rules";
+import {
+	lockAccount,
+	lockOwnAccount,
+	personKey,
+	residentView,
+	updateAccount,
+} from "../accounts/accounts";
 import { deactivate } from "../accounts/deactivation";
 import { forgetClients } from "../accounts/sign-in-limits";
 import { instant } from "../core/clock";
@@ -19,13 +25,8 @@ interface RelatedAccounts {
 	others: AccountRow[];
 }
 
-function isSameName(one: string, other: string): boolean {
-	const words = (name: string): string => searchKey(name).split(" ").sort().join(" ");
-	return words(one) === words(other);
-}
-
 function isEarlierAccountOf(person: AccountRow, { status, displayName }: AccountRow): boolean {
-	return status === "deactivated" && isSameName(displayName, person.displayName);
+	return status === "deactivated" && personKey(displayName) === personKey(person.displayName);
 }
 
 /** The community's other residents with this account's email, or with its name and unit. */

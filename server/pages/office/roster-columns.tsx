@@ -48,9 +48,11 @@ export function wordColumns(table: Table, { home, people }: Columns): string {
 }
 
 export function ColumnFields({ table, columns }: { table: Table; columns: Columns }): VNode {
+	const inUse = [columns.home, ...columns.people].flatMap(Object.values);
 	const filled = table.headings.flatMap((_, column) => {
 		const example = table.rows.find(({ cells }) => hasText(cells[column]))?.cells[column];
-		return example ? [[column, `${columnName(table, column)}: ${example.slice(0, 30)}`]] : [];
+		if (!example && !inUse.includes(column)) return [];
+		return [[column, `${columnName(table, column)}: ${example?.slice(0, 30) ?? "(empty)"}`]];
 	});
 	const choices = { ...Object.fromEntries(filled), "": "None" };
 	const fields = (

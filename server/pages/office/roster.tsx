@@ -6,6 +6,7 @@ import {
 	type Columns,
 	guessColumns,
 	type Guess,
+	haveStreets,
 	missingColumns,
 	unreadEmailColumns,
 } from "../../residents/roster/columns";
@@ -65,10 +66,13 @@ async function readForm(request: FastifyRequest): Promise<Pick<Upload, "file" | 
 	return { file, typed };
 }
 
-async function readUpload(request: FastifyRequest): Promise<Upload> {
+async function readUpload({ db }: Context, { request, caller }: PageContext): Promise<Upload> {
 	const { file, typed } = await readForm(request);
 	const table = await readTable(file);
-	if (typed.email1 === undefined) return { file, table, typed, ...guessColumns(table) };
+	if (typed.email1 === undefined) {
+		const guess = guessColumns(table, await haveStreets(db.sql, caller.community.id));
+		return { file, table, typed, ...guess };
+	}
 	const columns = readColumns(typed);
 	const missing = missingColumns(columns).join(" and ");
 	return {
@@ -195,10 +199,10 @@ export function rosterPages(site: Site, context: Context): void {
 
 	site.page(ROSTER, viewUpload);
 
-	site.form(ROSTER, viewUpload, async (page) => viewPreview(page, await readUpload(page.request)));
+	site.form(ROSTER, viewUpload, async (page) => viewPreview(page, await readUpload(context, page)));
 
 	site.form(IMPORT, viewUpload, async (page) => {
-		const upload = await readUpload(page.request);
+		const upload = await readUpload(context, page);
 		const { table, columns, doubt, typed } = upload;
 		// Nothing is imported from columns whose result the office has not seen.
 		if (doubt || typed.previewed !== columnsKey(columns)) return viewPreview(page, upload);

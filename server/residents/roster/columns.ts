@@ -1,3 +1,4 @@
+import type { Sql } from "../../db/engine";
 import {
 	type Heading,
 	type HomeField,
@@ -26,16 +27,18 @@ export interface Guess {
 
 type Candidate = Heading & { column: number };
 
-export function looksLikePhone(cell: string): boolean {
-	return /^\+?[\d\s().-]+$/.test(cell) && cell.replace(/\D/g, "").length >= 10;
+export function looksLikePhone(cell: string, fewestDigits = 10): boolean {
+	const number = /^\+?([\d\s().-]+)((x|ext\.?) ?\d+)?$/i.exec(cell)?.[1] ?? "";
+	return number.replace(/\D/g, "").length >= fewestDigits;
 }
 
-/** What shows that a column does not hold what its heading suggests. */
-const MISFITS: Partial<Record<Heading["field"], (cell: string) => boolean>> = {
-	unit: looksLikePhone,
-	name: (cell) =>
-		/^(y|n|yes|no|si|sí|true|false|x|\d+)$/i.test(cell.trim()) || /^\S+@\S+$/.test(cell),
-};
+/** Whether a cell shows that its column does not hold what its heading suggests. */
+function isMisfit({ field, rank, who }: Heading, cell: string): boolean {
+	// "Home" can head local phone numbers, and an owner's address need not be here.
+	if (field === "unit") return looksLikePhone(cell, rank === 0 ? 10 : 7);
+	if (field === "street") return who === "owner" || who === "landlord";
+	return field === "name" && /^(y|n|yes|no|si|sí|true|false|x|\d+|\S+@\S+)$/i.test(cell.trim());
+}
 
 function candidatesIn({ headings, rows }: Table): Candidate[] {
 	const all = headings.flatMap((heading, column) =>
@@ -47,7 +50,7 @@ function candidatesIn({ headings, rows }: Table): Candidate[] {
 		const values = rows.map(({ cells }) => cells[column]?.slice(0, 200) ?? "").filter(hasText);
 		// An empty column of emails stays as a last resort, so that those named beside it are reported.
 		if (field === "email" && values.length === 0) return { ...candidate, rank: rank + 10 };
-		return 2 * values.filter(MISFITS[field] ?? (() => false)).length < values.length
+		return 2 * values.filter((cell) => isMisfit(candidate, cell)).length < values.length
 			? candidate
 			: [];
 	});
@@ -87,14 +90,14 @@ class Guesser {
 		});
 	}
 
-	home(candidates: Candidate[]): HomeColumns {
+	home(candidates: Candidate[], homesHaveStreets: boolean): HomeColumns {
 		const street = this.surest(candidates, "street");
 		const houseNumber = street === undefined ? undefined : this.surest(candidates, "houseNumber");
 		const others = candidates.filter(({ column }) => column !== houseNumber);
 		const [unit, building] = [this.surest(others, "unit"), this.surest(others, "building")];
 		const whole = { unit, building, houseNumber, street };
 		if (unit === undefined) return { ...whole, unit: this.surest(others, "secondLine") };
-		return this.unitsSuffice(whole) ? { unit, building } : whole;
+		return !homesHaveStreets && this.unitsSuffice(whole) ? { unit, building } : whole;
 	}
 
 	/** A name goes with an email only where the headings leave no doubt that they are one person's. */
@@ -107,7 +110,7 @@ class Guesser {
 		const paired = named.filter((who) => emails.some((email) => email.who === who));
 		const [who] = paired.length > 0 ? paired : named;
 		const own = emails.filter((email) =>
-			paired.length > 0 ? email.who === who : !who || !email.who,
+			paired.length > 0 ? email.who === who : !email.who || (!who && email.who !== "tenant"),
 		);
 		if ((paired.length || named.length) > 1 || own.length === 0 || who === "landlord") {
 			const involved = [...names, ...emails].slice(0, 6).map((candidate) => this.quote(candidate));
@@ -151,7 +154,19 @@ function wordMissing({ headings }: Table, columns: Columns): string | null {
 		: null;
 }
 
-export function guessColumns(table: Table): Guess {
+/** Whether the community's units already include a street, as in "12 Elm St, 1". */
+export async function haveStreets(sql: Sql, communityId: string): Promise<boolean> {
+	const home = sql
+		.selectFrom("accounts")
+		.select("id")
+		.where("communityId", "=", communityId)
+		.where("realm", "=", "resident")
+		.where("unit", "like", "%, %");
+	return !!(await home.limit(1).executeTakeFirst());
+}
+
+/** With `homesHaveStreets`, a part of a roster is read as the whole of it was. */
+export function guessColumns(table: Table, homesHaveStreets = false): Guess {
 	const guesser = new Guesser(table);
 	const candidates = candidatesIn(table);
 	const places = [...new Set([1, ...candidates.map(({ place }) => place)])].sort();
@@ -162,7 +177,7 @@ export function guessColumns(table: Table): Guess {
 				place === 1,
 			) ?? [],
 	);
-	const columns = { home: guesser.home(candidates), people };
+	const columns = { home: guesser.home(candidates, homesHaveStreets), people };
 	return { columns, doubt: guesser.doubt ?? wordMissing(table, columns) };
 }
 

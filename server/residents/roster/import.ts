@@ -1,24 +1,35 @@
 import { setImmediate as nextTurn } from "node:timers/promises";
-import { newAccount, type Person, personSearchKey, updateAccount } from "../../accounts/accounts";
+import { unitKey } from "@guest-pass/rules";
+import {
+	newAccount,
+	type Person,
+	personKey,
+	personSearchKey,
+	updateAccount,
+} from "../../accounts/accounts";
 import type { Caller, Context } from "../../core/context";
 import type { Transaction } from "../../db/database";
 import type { Sql } from "../../db/engine";
-import type { AccountRow } from "../../db/tables";
+
+import { readPage } from "../../db/paging";
 import { mailInvitations } from "../../messages/links";
 import { changeResident } from "../residents";
 import type { Roster, RosterRow, RowError } from "./read";
 
 const ROWS_AT_A_TIME = 50;
+const RESIDENTS_AT_A_TIME = 500;
+
+type Resident = Person & { id: string };
 
 interface Change {
 	person: Person;
 	/** The account as it stood, unless the resident is new. */
-	before?: AccountRow | undefined;
+	before?: Resident | undefined;
 }
 
 /** A new email under the name and unit of a resident whose own email the file lacks. */
 export interface Question extends RosterRow {
-	namesake: AccountRow;
+	namesake: Resident;
 }
 
 /** For each such email, the id of the account that is to take it, or "new" for an account of its own. */
@@ -38,14 +49,51 @@ export interface RosterReport extends Plan {
 
 interface Job {
 	communityId: string;
-	listedEmails: Set<string>;
+	/** The residents whose email the file lacks, by `homeKey`. */
+	unlisted: Map<string, Resident>;
+	/** For each of those, the one email that they are to take. */
+	newEmails: Map<string, string>;
 	answers: Answers;
 }
 
+function homeKey({ displayName, unit }: Person): string {
+	return `${personKey(displayName)}\t${unitKey(unit)}`;
+}
+
+async function findUnlisted(
+	sql: Sql,
+	communityId: string,
+	rows: RosterRow[],
+): Promise<Job["unlisted"]> {
+	const listed = new Set(rows.map(({ person }) => person.email));
+	const residents = sql
+		.selectFrom("accounts")
+		.selectAll()
+		.where("communityId", "=", communityId)
+		.where("realm", "=", "resident")
+		.where("status", "<>", "deactivated");
+	const unlisted = new Map<string, Resident>();
+	let after: string | undefined;
+	do {
+		const page = await readPage(
+			residents,
+			{ table: "accounts", by: "searchKey", direction: "asc" },
+			{ limit: RESIDENTS_AT_A_TIME, after },
+		);
+		for (const resident of page.items)
+			if (!listed.has(resident.email)) unlisted.set(homeKey(resident), resident);
+		after = page.next ?? undefined;
+		await nextTurn();
+	} while (after);
+	return unlisted;
+}
+
 async function plan(sql: Sql, job: Job, rows: RosterRow[], lock: boolean): Promise<Plan> {
-	const { communityId, listedEmails, answers } = job;
-	const residents = sql.selectFrom("accounts").selectAll().where("realm", "=", "resident");
-	const accounts = await residents
+	const { communityId, unlisted, newEmails, answers } = job;
+	const accounts = await sql
+		.selectFrom("accounts")
+		.selectAll()
+		.where("realm", "=", "resident")
 		.where(
 			"email",
 			"in",
@@ -53,20 +101,12 @@ async function plan(sql: Sql, job: Job, rows: RosterRow[], lock: boolean): Promi
 		)
 		.$if(lock, (query) => query.orderBy("id").forNoKeyUpdate())
 		.execute();
-	const keys = rows.map(({ person }) => personSearchKey(person));
-	const namesakes = await residents
-		.where("communityId", "=", communityId)
-		.where("searchKey", "in", keys)
-		.where("status", "<>", "deactivated")
-		.execute();
 
 	const { changes, errors, questions }: Plan = { changes: [], errors: [], questions: [] };
-	for (const [index, { row, person }] of rows.entries()) {
+	for (const { row, person } of rows) {
 		const known = accounts.filter(({ email }) => email === person.email);
 		const before = known.find(({ status }) => status !== "deactivated");
-		const namesake = namesakes.find(
-			({ searchKey, email }) => searchKey === keys[index] && !listedEmails.has(email),
-		);
+		const namesake = unlisted.get(homeKey(person));
 		if (before?.communityId === communityId) {
 			const differs = before.displayName !== person.displayName || before.unit !== person.unit;
 			if (differs) changes.push({ person, before });
@@ -77,7 +117,7 @@ async function plan(sql: Sql, job: Job, rows: RosterRow[], lock: boolean): Promi
 			errors.push({ row, message: `The email ${person.email} is taken by another account.` });
 		} else if (!namesake || answers[person.email] === "new") {
 			changes.push({ person });
-		} else if (answers[person.email] === namesake.id) {
+		} else if (newEmails.get(namesake.id) === person.email) {
 			changes.push({ person, before: namesake });
 		} else {
 			questions.push({ row, person, namesake });
@@ -144,8 +184,10 @@ export async function importRoster(
 	{ rows, errors }: Roster,
 	{ dryRun, answers = {} }: { dryRun: boolean; answers?: Answers },
 ): Promise<RosterReport> {
-	const listedEmails = new Set(rows.map(({ person }) => person.email));
-	const job = { communityId: office.community.id, listedEmails, answers };
+	const communityId = office.community.id;
+	const unlisted = await findUnlisted(context.db.sql, communityId, rows);
+	const newEmails = new Map(Object.entries(answers).map(([email, id = ""]) => [id, email]));
+	const job = { communityId, unlisted, newEmails, answers };
 	const plans: Plan[] = [];
 	for (let start = 0; start < rows.length; start += ROWS_AT_A_TIME) {
 		const batch = rows.slice(start, start + ROWS_AT_A_TIME);

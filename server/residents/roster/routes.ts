@@ -1,7 +1,7 @@
 import * as z from "zod";
 import type { Context } from "../../core/context";
 import { type Api, flag } from "../../http/api";
-import { guessColumns, unreadEmailColumns } from "./columns";
+import { guessColumns, haveStreets, unreadEmailColumns } from "./columns";
 import { importRoster, skippedRows } from "./import";
 import { MOST_BYTES, unreadable } from "./limits";
 import { readRoster } from "./read";
@@ -42,7 +42,10 @@ export function rosterRoutes(api: Api, context: Context): void {
 			},
 			async ({ caller, body, query }) => {
 				const table = await readTable((body as Buffer | undefined) ?? Buffer.alloc(0));
-				const { columns, doubt } = guessColumns(table);
+				const { columns, doubt } = guessColumns(
+					table,
+					await haveStreets(context.db.sql, caller.community.id),
+				);
 				if (doubt)
 					throw unreadable(
 						`${doubt} Change the file's headings, or choose the columns on the office's page.`,

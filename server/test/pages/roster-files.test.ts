@@ -80,6 +80,13 @@ test.each([
 test.each([
 	["a home phone", "Address,Home,Cell", ["12 Elm St,415-555-0134,415-555-0135"], ["12 Elm St"]],
 	[
+		"a local home phone",
+		"Address,Home",
+		["12 Elm St,555-0134", "9 Ash Ct,415-555-0101 x12"],
+		["12 Elm St", "9 Ash Ct"],
+	],
+	["owners' own addresses", "Unit,Owner Address", ["102,PO Box 7", "102,9 Far Rd"], ["102", "102"]],
+	[
 		"a number and a street",
 		"House Number,Street",
 		["12,Elm St", "12,Oak St"],
@@ -215,6 +222,11 @@ const REFUSALS: Record<string, [file: string | Buffer, status: number, words: st
 	],
 	"an owner's name with a tenant's email": [
 		"Unit,Owner Name,Tenant Email\n1,Lou Lord,al@example.com",
+		422,
+		"whose name and email",
+	],
+	"anyone's name with a tenant's email": [
+		"Unit,Name,Tenant Email\n1,Lou Lord,al@example.com",
 		422,
 		"whose name and email",
 	],

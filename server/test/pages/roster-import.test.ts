@@ -178,3 +178,30 @@ test("a corrected email makes no second account unless the office says so", asyn
 	expect(await find("mei")).toMatchObject([{ id: mei.id, email: "mei.chen@example.com" }]);
 	expect(await find("theo")).toHaveLength(2);
 });
+
+test("a part of a roster keeps the streets that the whole of it needed", async () => {
+	const [header, al, bo] = [
+		"Name,Email,Address,Unit",
+		"Al Roy,al@example.com,12 Elm St,1",
+		"Bo Yun,bo@example.com,12 Oak St,1",
+	];
+	await send([header, al, bo].join("\n"));
+	expect((await send(`${header}\n${al}`)).body).toMatchObject({ updated: 0, unchanged: 1 });
+	expect(await find("al+roy")).toMatchObject([{ unit: "12 Elm St, 1" }]);
+});
+
+test("a namesake is known in any spelling, and takes one new email at most", async () => {
+	await send("name,email,unit\nMei Chen,mei@example.com,B-204");
+	const [mei] = await find("mei");
+	const csv = 'name,email,unit\n"Chen, Mei",one@example.com,B 204\nmei chen,two@example.com,b204';
+	const preview = await site.office.post("/office/roster", upload(new Blob([csv])));
+	const answers = { "answer:one@example.com": mei.id, "answer:two@example.com": mei.id };
+	const done = await site.office.post("/office/roster/import", confirm(preview, answers));
+	expect(done.text).toContain("New0Changed1Unchanged0Skipped1");
+});
+
+test("the page keeps a chosen column that is empty", async () => {
+	const csv = "Unit,Name,Email,Name 2,Email 2\n1,Al Roy,al@example.com,Bo Roy,";
+	const { html } = await site.office.post("/office/roster", upload(new Blob([csv])));
+	expect(html).toContain('<option value="4" selected>Email 2: (empty)</option>');
+});
