@@ -3,6 +3,7 @@ import { instant } from "../core/clock";
 import { type Account, type Caller, type Context, todayIn } from "../core/context";
 import { newId } from "../core/ids";
 import { Problem } from "../core/problem";
+import { digest } from "../core/secrets";
 import type { Transaction } from "../db/database";
 import type { EntryRow, PassRow } from "../db/tables";
 import { recordVisit } from "../guests/guests";
@@ -33,12 +34,21 @@ async function findEntry(
 		.executeTakeFirst();
 }
 
-/** Logs an entry. A single-day pass is then used, and a multi-day pass stays ready. */
+/** Stands for what a guard checks, and differs once the pass has a new name or code. */
+export function identityOf({ guestName, code }: Pick<PassRow, "guestName" | "code">): string {
+	return digest(`${code} ${guestName}`).slice(0, 16);
+}
+
+/**
+ * Logs an entry. A single-day pass is then used, and a multi-day pass stays ready. Given the
+ * identity that was checked, it refuses a pass that has since become someone else's.
+ */
 export function admit(
 	context: Context,
 	{ account, community }: Caller,
 	id: string,
 	key?: string,
+	checked?: string,
 ): Promise<StaffPass> {
 	const idempotency = idempotencyColumns(key, { admit: id });
 	return context.db.transact(async (tx) => {
@@ -58,6 +68,7 @@ export function admit(
 		const now = instant(nowMs);
 		const today = todayIn(community, nowMs);
 		requireValid(pass, today);
+		if (checked && checked !== identityOf(pass)) throw new Problem(409, "pass_changed");
 
 		await tx.sql
 			.insertInto("entries")

@@ -1,4 +1,13 @@
-import { addCalendarDays, isOpen, OPEN_STATUSES, PASS_STATUSES, unitKey } from "@guest-pass/rules";
+import {
+	addCalendarDays,
+	isOpen,
+	matchesWords,
+	OPEN_STATUSES,
+	PASS_STATUSES,
+	searchKey,
+	searchWords,
+	unitKey,
+} from "@guest-pass/rules";
 import { sql } from "kysely";
 import { type Caller, type Context, todayIn } from "../core/context";
 import { matchesSearch, selectHostedPasses, staffPassView } from "../passes/staff-view";
@@ -45,6 +54,25 @@ export async function listExpected(
 	return inGateOrder(valid, q);
 }
 
+/** Guests who will have a pass only once the office approves its new name. */
+async function findWaitingNames(
+	context: Context,
+	caller: Caller,
+	q: string,
+): Promise<CheckedPass[]> {
+	const changing = await selectMatches(context, caller)
+		.where("passes.pendingChange", "is not", null)
+		.execute();
+	const words = searchWords(q);
+	return changing.flatMap((row) => {
+		const pass = staffPassView(context, row);
+		const asked = pass.pendingChange!;
+		const isWanted = (name: string): boolean => matchesWords(words, searchKey(name));
+		if (!isWanted(asked.guestName) || isWanted(pass.guestName)) return [];
+		return { ...pass, ...asked, verdict: "pending", nextDate: null, code: null, link: null };
+	});
+}
+
 /**
  * Every pass that a guest at the gate might be counting on: the open ones, and those that have
  * ended but were for yesterday or later. Only a pass that is valid today comes with its code.
@@ -67,5 +95,5 @@ export async function listCurrentPasses(
 		const pass = checkPass(staffPassView(context, row), today);
 		return pass.verdict === "valid" ? pass : { ...pass, code: null, link: null };
 	});
-	return inGateOrder(passes, q);
+	return inGateOrder([...passes, ...(q ? await findWaitingNames(context, caller, q) : [])], q);
 }

@@ -91,8 +91,14 @@ export function gatePages(site: Site, context: Context): void {
 		const isDone = (done === "admit" || done === "use") && read.pass[GATE_ACTIONS[done].doneAt];
 		return <Desk panel={isDone ? <Done action={done} {...read} /> : <VerdictPanel {...read} />} />;
 	});
-	offer("admit", ({ caller, id, typed }) =>
-		admit(context, caller, id, parseFields(addressText.max(255).optional(), typed.key)),
+	offer("admit", ({ caller, id, typed }) => {
+		const key = parseFields(addressText.max(255).optional(), typed.key);
+		return admit(context, caller, id, key, key?.split(".")[1]);
+	});
+	offer("use", ({ caller, id }) =>
+		markUsed(context, caller, id).catch((error: unknown) => {
+			// A retry after a lost reply finds its own work done.
+			if (!(error instanceof Problem) || error.code !== "used") throw error;
+		}),
 	);
-	offer("use", ({ caller, id }) => markUsed(context, caller, id));
 }

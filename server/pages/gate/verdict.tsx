@@ -3,6 +3,7 @@ import type { ComponentChildren, VNode } from "preact";
 import { formatIn } from "../../core/clock";
 import type { Caller } from "../../core/context";
 import { newId } from "../../core/ids";
+import { identityOf } from "../../gate/admit";
 import { couldBeCode } from "../../gate/look-up";
 import type { CheckedPass } from "../../gate/verdict";
 import type { Tone } from "../parts/chip";
@@ -86,8 +87,12 @@ function Admission({ pass }: { pass: CheckedPass }): VNode {
 	const use = `/gate/passes/${pass.id}/use`;
 	return (
 		<div class="admission">
-			{/* The key makes a second press of this very button log no second entry. */}
-			<Form action={`/gate/passes/${pass.id}/admit`} submit="Admit" hidden={{ key: newId() }} />
+			{/* The key names this press and what was checked, and every retry repeats it. */}
+			<Form
+				action={`/gate/passes/${pass.id}/admit`}
+				submit="Admit"
+				hidden={{ key: `${newId()}.${identityOf(pass)}` }}
+			/>
 			{pass.multiDay && (
 				<Disclosure summary="Mark used" action={use}>
 					<p>This ends the pass for its remaining days, and logs no entry.</p>

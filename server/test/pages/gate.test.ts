@@ -190,3 +190,35 @@ test("a guest whose extra days await approval is told so", async () => {
 	await site.resident.patch(`/passes/${id}`, { startDate: "2027-03-10" });
 	expect((await check(code)).text).toMatch(/Not valid yet.*A change to it is awaiting approval/);
 });
+
+test.each([{ guestName: "Other Person" }, { guestMobile: "+14155550103" }])(
+	"Admit refuses a pass that got %j after its verdict",
+	async (change) => {
+		const pass = await site.sendPass("Hal Roe", "dayVisitor", {
+			guestMobile: "+14155550102",
+			textRequested: true,
+		});
+		const key = hiddenField((await check(pass.code)).html, "key");
+		await site.resident.patch(`/passes/${pass.id}`, change);
+		expect((await site.office.post(`/gate/passes/${pass.id}/admit`, { key })).text).toContain(
+			"Not admitted",
+		);
+		expect(await site.community.office.get("/staff/entries")).toEqual([]);
+	},
+);
+
+test("a guest whose name awaits approval is found, with no code", async () => {
+	const pass = await site.sendPass("Pete Plumb", "contractor");
+	const { code } = await site.community.office.post(`/staff/passes/${pass.id}/approve`);
+	await site.resident.patch(`/passes/${pass.id}`, { guestName: "Eve Sparks" });
+	const { text, html } = await check("sparks eve");
+	expect(text).toMatch(/Eve Sparks.*Awaiting approval/);
+	expect(html).not.toContain(code.slice(0, 4));
+});
+
+test("marking a pass used again says that it is done", async () => {
+	const { id } = await site.sendPass("Priya Nair", "houseGuest");
+	await site.office.post(`/gate/passes/${id}/use`);
+	const { location } = await site.office.post(`/gate/passes/${id}/use`);
+	expect((await site.office.get(location)).text).toContain("Marked used");
+});
