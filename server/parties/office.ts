@@ -11,8 +11,8 @@ import { mailResident } from "../messages/mail";
 import { applyEdits } from "../passes/change";
 import { decideRequests, editForDecision, OUTCOMES } from "../passes/decisions";
 import { selectHostedPasses, staffPassSchema, staffPassView } from "../passes/staff-view";
-import { type LabelledPass, passView } from "../passes/view";
-import { lockParty, readPartyRow, saveParty, type StoredParty } from "./store";
+import type { LabelledPass } from "../passes/view";
+import { lockParty, readPartyRow, standingDates } from "./store";
 
 export const staffPartySchema = partySchema.extend({
 	version: z
@@ -49,17 +49,8 @@ export async function readStaffParty(
 		.execute();
 	const today = todayIn(community, context.clock());
 	const version = partyVersion(rows.filter((pass) => waitsForOffice(pass, today)));
-	return { ...party, version, passes: rows.map((pass) => staffPassView(context, pass)) };
-}
-
-/** A guest who is added later should get the dates that stand, and not those that were refused. */
-async function restoreDates(context: Context, tx: Transaction, party: StoredParty): Promise<void> {
-	const moving = party.passes.find((pass) => {
-		const asked = passView(context, pass).pendingChange;
-		return asked?.startDate === party.startDate && asked.endDate === party.endDate;
-	});
-	if (moving)
-		await saveParty(tx, party.id, { startDate: moving.startDate, endDate: moving.endDate });
+	const passes = rows.map((pass) => staffPassView(context, pass));
+	return { ...party, ...standingDates(party, rows), version, passes };
 }
 
 /** A change that can no longer be approved goes on waiting, to be denied or to lapse. */
@@ -99,10 +90,12 @@ export function decideParty(
 		const changing = waiting.filter(({ status }) => status === "ready");
 		const moved = await decideRequests(context, tx, caller, pending, decision);
 		const changed = await decideChanges(context, tx, caller, changing, decision);
-		if (decision.action === "deny") await restoreDates(context, tx, party);
+		if (waiting.length > 0 && moved.length + changed.length === 0)
+			throw new Problem(409, "change_outdated");
 
 		const action = moved.length > 0 ? decision.action : (`${decision.action}Change` as const);
-		await mailResident(context, tx, OUTCOMES[action].mail, [...moved, ...changed]);
+		// The mail is worded from the last of these.
+		await mailResident(context, tx, OUTCOMES[action].mail, [...changed, ...moved]);
 		return readStaffParty(context, tx.sql, caller, id);
 	});
 }

@@ -123,8 +123,9 @@ export function changeParty(
 
 		const movesDates = change.startDate !== undefined || change.endDate !== undefined;
 		// A past start may stay, and guests who were added since then keep their own.
-		const startStays = change.startDate === party.startDate && party.startDate < policy.today;
-		const forEachPass = startStays ? { ...change, startDate: undefined } : change;
+		const startStays = terms.startDate === party.startDate && party.startDate < policy.today;
+		const dates = { startDate: startStays ? undefined : terms.startDate, endDate: terms.endDate };
+		const forEachPass = movesDates ? { ...change, ...dates } : change;
 		const edits = party.passes.map((pass) => {
 			if (!isUpcoming(pass, policy.today)) return { pass, changes: { partyName: terms.name } };
 			// New dates replace a waiting change, and must not lose the name that it asks for.

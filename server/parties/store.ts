@@ -1,7 +1,8 @@
+import { type DateRange, isOpen } from "@guest-pass/rules";
 import type { Account } from "../core/context";
 import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
-import type { PartyRow } from "../db/tables";
+import type { PartyRow, PassRow } from "../db/tables";
 import { requireReach, selectPartyPasses } from "../passes/store";
 import type { LabelledPass } from "../passes/view";
 
@@ -12,9 +13,27 @@ export async function readPartyRow(sql: Sql, account: Account, id: string): Prom
 	return requireReach(account, party);
 }
 
+/**
+ * The party's dates as they stand. Those that it was last given count only while an open pass has or
+ * asks for them, so that a guest who is added later never gets dates that the office refused.
+ */
+export function standingDates(party: DateRange, passes: PassRow[]): DateRange {
+	const open = passes.filter(({ status }) => isOpen(status));
+	const held: DateRange[] = open.flatMap((pass) => [
+		pass,
+		...(pass.pendingChange ? [JSON.parse(pass.pendingChange)] : []),
+	]);
+	const isHeld = held.some(
+		({ startDate, endDate }) => startDate === party.startDate && endDate === party.endDate,
+	);
+	const { startDate, endDate } = isHeld ? party : (open[0] ?? party);
+	return { startDate, endDate };
+}
+
 export async function readParty(sql: Sql, account: Account, id: string): Promise<StoredParty> {
 	const party = await readPartyRow(sql, account, id);
-	return { ...party, passes: await selectPartyPasses(sql, id).execute() };
+	const passes = await selectPartyPasses(sql, id).execute();
+	return { ...party, ...standingDates(party, passes), passes };
 }
 
 /** Locks a party's passes. Its resident's lock, taken first, covers its own row and added guests. */
@@ -25,7 +44,7 @@ export async function lockParty(
 ): Promise<StoredParty> {
 	const party = await readPartyRow(tx.sql, account, id);
 	const passes = await selectPartyPasses(tx.sql, id).forNoKeyUpdate("passes").execute();
-	return { ...party, passes };
+	return { ...party, ...standingDates(party, passes), passes };
 }
 
 export async function saveParty(

@@ -276,3 +276,37 @@ test("erasure leaves nothing of a party, a change, a standing note or a key", as
 	}
 	expect(await office.get("/staff/passes?status=cancelled")).toHaveLength(2);
 });
+
+describe("an approved party that is moved", () => {
+	async function moveCrew(dates = { startDate: "2027-03-15", endDate: "2027-03-17" }, first = {}) {
+		const world = await openWithParties();
+		const crew = await world.sendCrew(first);
+		await world.decide(crew, "approve");
+		await world.resident.patch(`/parties/${crew.id}`, dates);
+		return { ...world, crew };
+	}
+
+	test("gives an added guest the dates that stand, when the move was denied guest by guest", async () => {
+		const { crew, act, add } = await moveCrew();
+		for (const pass of crew.passes) await act(pass, "change/deny", { reason: "No" });
+		const { body } = await add(crew, named("Dee Fox"));
+		expect([body, body.passes.at(-1)]).toMatchObject(
+			Array(2).fill({ startDate: "2027-03-10", endDate: "2027-03-12" }),
+		);
+	});
+
+	test("asks for the same dates on each pass when only its end then changes", async () => {
+		const { crew, resident } = await moveCrew();
+		const party = await resident.patch(`/parties/${crew.id}`, { endDate: "2027-03-18" });
+		expect([party, ...each(party, "pendingChange")]).toMatchObject(
+			Array(4).fill({ startDate: "2027-03-15", endDate: "2027-03-18" }),
+		);
+	});
+
+	test("cannot be approved for days that have passed, and the office is told", async () => {
+		const on = (date) => ({ startDate: date, endDate: date });
+		const { crew, decide, clock } = await moveCrew(on("2027-03-11"), on("2027-03-20"));
+		clock.advance(2 * DAY);
+		expect(await decide(crew, "approve")).toMatchObject(refusal(409, "change_outdated"));
+	});
+});

@@ -108,8 +108,8 @@ export function approvalPages(site: Site, context: Context): void {
 			await decideParty(context, ctx.caller, ctx.id, { ...decision(ctx), version: versionOf(ctx) });
 			return "/office?done=saved";
 		};
-		const explain = async (): Promise<string> =>
-			"Your decision wasn't saved, since the party has changed. Look at it again.";
+		const explain = async (_: PageContext, refusal: string): Promise<string> =>
+			`Your decision on the party wasn't saved. ${refusal}`;
 		site.form(`/office/parties/:id/${path}`, view, unlessTooLate(action, explain));
 	}
 
