@@ -58,6 +58,13 @@ function changesAnything({ pass, changes }: PassEdit): boolean {
 	return Object.entries(changes).some(([column, value]) => pass[column as keyof PassRow] !== value);
 }
 
+/** A new mobile belongs to the name that was asked for with it, even while that name waits. */
+function forSavedGuest(context: Context, { pass, changes }: PassEdit): PassRow {
+	const after = { ...pass, ...changes };
+	const waiting = after.guestMobile !== pass.guestMobile && passView(context, after).pendingChange;
+	return waiting ? { ...after, guestName: waiting.guestName } : after;
+}
+
 /**
  * Saves the edits that change anything, with all that follows for saved guests, texts and the
  * office. The passes and their one resident must be locked. Gives the passes that changed.
@@ -70,7 +77,12 @@ export async function applyEdits(
 	const edits: PassEdit[] = [];
 	for (const { pass, changes } of planned.filter(changesAnything)) {
 		const now = instant(context.clock());
-		const guestId = await followChangedPass(tx, pass, { ...pass, ...changes }, now);
+		const guestId = await followChangedPass(
+			tx,
+			pass,
+			forSavedGuest(context, { pass, changes }),
+			now,
+		);
 		edits.push({ pass, changes: { ...changes, guestId } });
 	}
 	const waiting = edits.find(({ changes }) => changes.pendingChange);
