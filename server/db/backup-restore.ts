@@ -41,6 +41,12 @@ async function insert(tx: Sql, { table, columns, rows }: Batch): Promise<void> {
 async function endSignIns(tx: Sql): Promise<void> {
 	await tx.deleteFrom("tokens").execute();
 	await tx.deleteFrom("passwordLinks").execute();
+	// So that the office can resend these together.
+	await tx
+		.updateTable("invitationMails")
+		.set({ status: "failed" })
+		.where("status", "=", "sent")
+		.execute();
 }
 
 /**

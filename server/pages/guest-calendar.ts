@@ -2,6 +2,7 @@ import {
 	addCalendarDays,
 	includesDay,
 	type Locale,
+	nextDateOf,
 	type Schedule,
 	spanInDays,
 	translator,
@@ -23,7 +24,9 @@ function countDays(schedule: Schedule): number {
 /** The visit as an all-day event. Calendars get shared, so it holds the link and not the code. */
 export function calendarFile(pass: GuestsView, locale: Locale, nowMs: number): string {
 	const t = translator(locale);
-	const { startDate, endDate, weekdays, hostName, link } = pass;
+	const { endDate, weekdays, hostName, link } = pass;
+	// The start is fixed once the guest has entered, and may since have become a day off.
+	const startDate = nextDateOf(pass, pass.startDate) ?? pass.startDate;
 	const calendar = ical({ prodId: { company: "Guest Pass", product: "Guest Pass" } });
 	calendar.createEvent({
 		// Adding the pass again after a change then replaces the event.

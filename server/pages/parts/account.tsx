@@ -18,7 +18,7 @@ const INVITATION_MAILS: Record<InvitationMailStatus, { look: string; words: stri
 	sent: { look: "dim", words: "Invitation mailed" },
 	delayed: { look: "error", words: "Invitation not mailed yet: the mail server isn't taking it" },
 	refused: { look: "error", words: "Invitation not mailed: the mail server refused this address" },
-	failed: { look: "error", words: "Invitation not mailed: the mail server never took it" },
+	failed: { look: "error", words: "Invitation not mailed, or no longer working: send it again" },
 };
 
 export function InvitationMail({ status }: { status: InvitationMailStatus | null }): VNode | null {

@@ -84,7 +84,8 @@ describe("backup and restore", () => {
 		const credentials = { email: "ana@example.com", password: PASSWORD };
 		const { refreshToken } = await createClient(before.url).post("/auth/login", credentials);
 		const person = { displayName: "Mei", email: "mei@example.com", unit: "7" };
-		const { link } = await office.at(before.url).post("/staff/residents", person);
+		const { id, link } = await office.at(before.url).post("/staff/residents", person);
+		await query(source, `insert into "invitationMails" values ('${id}', 'sent', '2027-01-01')`);
 		const request = pass("Harbor Roofing", { passTypeId: types.contractor.id });
 		const pending = await resident.at(before.url).post("/passes", request);
 		const file = join(scratchFolder(), "copy.backup");
@@ -104,6 +105,8 @@ describe("backup and restore", () => {
 		const { accessToken } = await anyone.post("/auth/login", credentials);
 		const signedInAgain = createClient(url, async () => accessToken);
 		expect(await signedInAgain.get("/passes?upcoming=true")).toEqual([pending]);
+		const toResend = await query(target, `select "accountId", status from "invitationMails"`);
+		expect(toResend).toEqual([{ accountId: id, status: "failed" }]);
 	});
 
 	test("copy one moment while passes are being sent", async () => {

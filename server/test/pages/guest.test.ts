@@ -113,3 +113,11 @@ test("the event names the host, holds no code or unit, and goes with its pass", 
 	});
 	expect((await site.visitor().get("/p/unknown/calendar.ics")).status).toBe(404);
 });
+
+test("the event never starts on what has become a day off", async () => {
+	const pass = await site.sendPass("Dana", "houseGuest");
+	await site.community.office.post(`/staff/passes/${pass.id}/admit`);
+	await site.resident.patch(`/passes/${pass.id}`, { weekdays: [3, 6] });
+	await site.resident.patch(`/passes/${pass.id}`, { weekdays: [6] });
+	expect(await calendarOf(pass.link)).toContain("DTSTART;VALUE=DATE:20270313");
+});
