@@ -62,11 +62,16 @@ export async function eraseEntries(tx: Transaction, residentId: string): Promise
 	await tx.sql.updateTable("entries").set(nobody).where("passId", "in", passes).execute();
 }
 
+/** Reads an entry's own columns alone, so that only the matches are joined to their passes. */
 function matchesEntry(typed: string): Expression<SqlBool> {
-	const eb = expressionBuilder<Tables, "passes">();
+	const eb = expressionBuilder<Tables, "entries">();
+	const coded = eb
+		.selectFrom("passes")
+		.select("passes.id")
+		.where("passes.code", "=", readCode(typed));
 	return eb.or([
 		matchesTyped(typed, "entries.guestKey", "entries.hostKey"),
-		eb("passes.code", "=", readCode(typed)),
+		eb("entries.passId", "=", coded),
 	]);
 }
 

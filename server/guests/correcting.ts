@@ -6,17 +6,16 @@ import { matchGuests, saveInvitedGuests } from "./saving";
 
 /** The pass's saved guest, if they are still saved and have had no other pass. */
 function findOneTimeGuest(tx: Transaction, pass: PassRow): Promise<GuestRow | undefined> {
-	const otherPasses = tx.sql
+	const passCount = tx.sql
 		.selectFrom("passes")
-		.select("passes.id")
+		.select(({ fn }) => fn.countAll<number>().as("count"))
 		.where("passes.residentId", "=", pass.residentId)
-		.where("passes.guestId", "=", pass.guestId)
-		.where("passes.id", "<>", pass.id);
+		.where("passes.guestId", "=", pass.guestId);
 	return tx.sql
 		.selectFrom("guests")
 		.selectAll()
 		.where("id", "=", pass.guestId)
-		.where(({ not, exists }) => not(exists(otherPasses)))
+		.where(passCount, "=", 1)
 		.executeTakeFirst();
 }
 

@@ -21,6 +21,28 @@ interface PassSearch extends PageRequest {
 // Begins the cursor of a page that ends among the passes of a unit that the search names.
 const AT_HOME = "home:";
 
+/** Reads each resident's latest apart, since one query for them all would sort their whole history. */
+async function readPassesOfUnits(
+	sql: Sql,
+	{ communityId, statuses }: { communityId: string; statuses: readonly PassStatus[] },
+	units: string[],
+	page: PageRequest,
+): Promise<HostedPass[]> {
+	const residents = await sql
+		.selectFrom("accounts")
+		.select("id")
+		.where("communityId", "=", communityId)
+		.where("unit", "in", units)
+		.execute();
+	const passes = selectHostedPasses(sql).where("passes.status", "in", statuses);
+	const found: HostedPass[] = [];
+	for (const { id } of residents) {
+		const own = passes.where("passes.residentId", "=", id);
+		found.push(...(await readRows(own, newestFirst("passes"), page)));
+	}
+	return found.sort((one, other) => (one.createdAt + one.id < other.createdAt + other.id ? 1 : -1));
+}
+
 async function readMatches(
 	sql: Sql,
 	communityId: string,
@@ -39,14 +61,8 @@ async function readMatches(
 		return readHistory(sql, ofOthers, history, { after, limit });
 	}
 
-	const ofHome = selectHostedPasses(sql)
-		.where("accounts.communityId", "=", communityId)
-		.where("accounts.unit", "in", units)
-		.where("passes.status", "in", statuses);
-	const home = await readRows(ofHome, newestFirst("passes"), {
-		after: after?.slice(AT_HOME.length),
-		limit,
-	});
+	const homePage = { after: after?.slice(AT_HOME.length), limit };
+	const home = await readPassesOfUnits(sql, history, units, homePage);
 	const others = home.length > limit ? null : await readHistory(sql, ofOthers, history, { limit });
 	if (others && home.length === 0) return others;
 	const { items, next } = toPage([...home, ...(others?.items ?? [])], "createdAt", limit);

@@ -59,6 +59,8 @@ export const extendPasses: Migration = async (db, text) => {
 		sql`update passes set decision = case "endedAs"
 			when 'denied' then 'denied' when 'cancelled_by_office' then 'cancelled' else 'approved'
 		end where "decidedBy" is not null`,
+		// With the guest in it, this also counts a guest's passes without reading any.
+		sql`create index "passesByVisit" on passes ("residentId", "startDate", "guestId")`,
 		sql`create index "passesByParty" on passes ("partyId") where "partyId" is not null`,
 		sql`create index "passesWithChanges" on passes ("communityId")
 			where "pendingChange" is not null`,
