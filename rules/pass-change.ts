@@ -19,10 +19,8 @@ import { passRequestSchema, type PassTerms } from "./pass-request";
 import type { Pass, PendingChange } from "./schemas";
 import { addsDays, isSameSchedule, type Schedule } from "./weekdays";
 
-/** A field that is left out stays as it is. */
-export const passChangeSchema = passRequestSchema
-	.omit({ passTypeId: true, guestId: true })
-	.partial();
+/** A field that is left out stays as it is. `guestId` names the saved guest who takes a new mobile. */
+export const passChangeSchema = passRequestSchema.omit({ passTypeId: true }).partial();
 export type PassChange = z.infer<typeof passChangeSchema>;
 
 /** What a change does, for the form to say beforehand and the server to carry out. */

@@ -53,6 +53,7 @@ export async function followChangedPass(
 	before: PassRow,
 	after: PassRow,
 	now: Instant,
+	chosenId: string | null,
 ): Promise<string> {
 	const sameName = after.guestName === before.guestName;
 	if (sameName && after.guestMobile === before.guestMobile) return before.guestId;
@@ -72,7 +73,7 @@ export async function followChangedPass(
 	else if (sameName && after.guestMobile === null) return before.guestId;
 
 	const isOwnReadyPass = after.status === "ready" && after.partyId === null;
-	const invitation = { ...after, guestId: null, isOwnReadyPass };
+	const invitation = { ...after, guestId: chosenId, isOwnReadyPass };
 	const [guestId] = await saveInvitedGuests(tx, after.residentId, [invitation], now);
 	return guestId!;
 }

@@ -73,6 +73,7 @@ export async function applyEdits(
 	context: Context,
 	tx: Transaction,
 	planned: PassEdit[],
+	chosenGuestId: string | null = null,
 ): Promise<LabelledPass[]> {
 	const edits: PassEdit[] = [];
 	for (const { pass, changes } of planned.filter(changesAnything)) {
@@ -82,6 +83,7 @@ export async function applyEdits(
 			pass,
 			forSavedGuest(context, { pass, changes }),
 			now,
+			chosenGuestId,
 		);
 		edits.push({ pass, changes: { ...changes, guestId } });
 	}
@@ -103,9 +105,8 @@ export function changePass(
 		idempotencyColumns(key, { id, change }),
 		async (tx, policy) => {
 			const pass = requireReach(caller.account, await lockPass(tx, id));
-			const [changed = pass] = await applyEdits(context, tx, [
-				planEdit(context, pass, change, policy),
-			]);
+			const edit = planEdit(context, pass, change, policy);
+			const [changed = pass] = await applyEdits(context, tx, [edit], change.guestId);
 			return changed;
 		},
 	);

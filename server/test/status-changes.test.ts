@@ -323,3 +323,12 @@ test.each(["approve", "deny"])(
 		expect(await saved()).toEqual([Object.values(eve)]);
 	},
 );
+
+test("with guestId, a regular's new number replaces the saved one", async () => {
+	const { send, dayPass, resident } = await openWorld();
+	const rosa = dayPass({ guestName: "Rosa Lind", guestMobile: "+14155550132" });
+	await send(rosa);
+	const { id, guestId } = await send(rosa);
+	await resident.patch(`/passes/${id}`, { guestId, guestMobile: "+14155550199" });
+	expect(await resident.get("/guests")).toMatchObject([{ id: guestId, mobile: "+14155550199" }]);
+});
