@@ -42,7 +42,7 @@ for (const time of ["2019-07-04T12:00:00Z", "2031-12-25T12:00:00Z"]) {
 
 		await enterAirplaneMode(page);
 		await page.goto("/app/");
-		await expect(app.passRows).toHaveAccessibleName("Dana Ruiz, Day visitor · Today, Ready");
+		await expect(app.passRows).toHaveAccessibleName("Dana Ruiz, Day visitor · Mar 10, Ready");
 	});
 }
 
@@ -86,6 +86,6 @@ test.describe("near the community's midnight", () => {
 		await page.clock.fastForward(HOUR_MS);
 
 		await expect(app.passRow("Dana Ruiz")).toBeHidden();
-		await expect(app.passRows).toHaveAccessibleName("Priya Nair, Day visitor · Today, Ready");
+		await expect(app.passRows).toHaveAccessibleName("Priya Nair, Day visitor · Mar 11, Ready");
 	});
 });

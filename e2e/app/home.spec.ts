@@ -38,6 +38,20 @@ test("offline on a small screen, with notices and long names, the first pass sho
 	await expect(app.sendAgainButton("Ada")).toBeInViewport();
 });
 
+test("beside three passes on a small screen, Send again needs no scrolling", async ({
+	app,
+	page,
+	household,
+}) => {
+	await page.setViewportSize({ width: 360, height: 640 });
+	await household.addPastGuest("Rosa Lindqvist");
+	await household.invite("Dana Ruiz");
+	await household.invite("Harbor Roofing", { type: "contractor", endDate: "2027-03-19" });
+	await household.invite("Priya Nair", { startDate: "2027-03-11" });
+	await app.signIn();
+	await expect(app.sendAgainButton("Rosa Lindqvist")).toBeInViewport({ ratio: 1 });
+});
+
 for (const list of ["Home", "Past guests"]) {
 	test(`a long list is drawn where it was left after a look at a pass: ${list}`, async ({
 		app,

@@ -50,9 +50,9 @@ test("passes stand under the day on which they next work, by start date", async 
 		expect(schedule()).toEqual([
 			"Today",
 			"Priya Nair, House guest · Mar 12–14, Ready",
-			"Saturday, Day visitor · Today, Ready",
+			"Saturday, Day visitor · Mar 13, Ready",
 			"Tomorrow",
-			"Sunday, Day visitor · Tomorrow, Ready",
+			"Sunday, Day visitor · Mar 14, Ready",
 			"Mon, Mar 15",
 			"Nanny, House guest · Mon–Fri, Mar 10–19, Ready",
 			"Monday, Day visitor · Mar 15, Ready",
@@ -156,9 +156,9 @@ describe("a party", () => {
 		await tap("Guest 1 and 1 more, 2 guests · Wed, Mar 10 · 1 arrived, Ready");
 		await see("Cancelled");
 		expect(rows()).toEqual([
-			"Guest 1, Day visitor · Today, Used",
-			"Guest 2, Day visitor · Today, Cancelled",
-			"Guest 3, Day visitor · Today, Ready",
+			"Guest 1, Day visitor · Mar 10, Used",
+			"Guest 2, Day visitor · Mar 10, Cancelled",
+			"Guest 3, Day visitor · Mar 10, Ready",
 		]);
 		await tap(/^Guest 3/);
 		await seeScreen("Guest 3");
@@ -182,7 +182,7 @@ describe("Earlier passes", () => {
 		await signIn();
 		await tap("Earlier passes");
 		await see("Long Ago");
-		expect(buttonNames(ROW)).toEqual(["Long Ago, Day visitor · Today, Cancelled"]);
+		expect(buttonNames(ROW)).toEqual(["Long Ago, Day visitor · Mar 10, Cancelled"]);
 	});
 
 	test("are in the order of their visits, and tell a guest who came from a no-show", async () => {

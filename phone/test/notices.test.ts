@@ -134,7 +134,7 @@ test("a text that fails after approval leads to sharing, and its row goes on say
 	await see("Share by text");
 	await tap("Back");
 	await tap("Dismiss: Couldn't text Bay Pools");
-	expect(buttonNames(/Bay Pools/)).toEqual(["Bay Pools, Contractor · Today, Text failed, Ready"]);
+	expect(buttonNames(/Bay Pools/)).toEqual(["Bay Pools, Contractor · Mar 10, Text failed, Ready"]);
 });
 
 test("a waiting change shows on its row, and its denial in a notice", async () => {
@@ -142,11 +142,11 @@ test("a waiting change shows on its row, and its denial in a notice", async () =
 	await approve(pass);
 	await signIn();
 	await resident.patch(`/passes/${pass.id}`, { endDate: "2027-03-12" });
-	await see("Change awaiting approval");
+	await see("Change awaiting approval: Mar 10–12");
 	await office.post(`/staff/passes/${pass.id}/change/deny`, { reason: "Paving on Friday" });
-	await gone("Change awaiting approval");
+	await gone("Change awaiting approval: Mar 10–12");
 	expect(buttonNames(/^(The office|Bay)/)).toEqual([
-		"The office denied your change for Bay Pools, Contractor · Today, Paving on Friday",
-		"Bay Pools, Contractor · Today, Ready",
+		"The office denied your change for Bay Pools, Contractor · Mar 10, Paving on Friday",
+		"Bay Pools, Contractor · Mar 10, Ready",
 	]);
 });

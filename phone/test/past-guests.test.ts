@@ -10,6 +10,7 @@ import {
 	inTime,
 	openApp,
 	openForm,
+	pickDate,
 	restartApp,
 	savedState,
 	see,
@@ -77,6 +78,17 @@ describe("the list", () => {
 			type("Search", typed);
 			expect([typed, ...offered()]).toEqual([typed, found]);
 		}
+	});
+
+	test("only picks for a form that has its own date", async () => {
+		await makePastGuest("Theo Okafor");
+		await signInToForm();
+		await pickDate("Start date", "2027-03-13");
+		await openPastGuests();
+		expect(offered()).toEqual([]);
+		await tap(/^Theo Okafor, /);
+		await seeScreen("New pass");
+		expect(field("Guest name")).toHaveDisplayValue("Theo Okafor");
 	});
 
 	test("shows the status of a pass for today, which opens it", async () => {

@@ -76,8 +76,8 @@ describe("live", () => {
 		await approve(pass);
 		await gone("Awaiting approval");
 		expect(buttonNames(/Ready$/)).toEqual([
-			"Bay Pools, Contractor · Today, Ready",
-			"Later, Day visitor · Tomorrow, Ready",
+			"Bay Pools, Contractor · Mar 10, Ready",
+			"Later, Day visitor · Mar 11, Ready",
 		]);
 		expect(announcements()).toEqual(["Bay Pools's pass was approved"]);
 		expect(Haptics.notificationAsync).toHaveBeenCalledWith("success");
@@ -219,7 +219,7 @@ describe("without the server", () => {
 		phone.setOnline(false);
 		phone.setClock("2027-11-08T07:15:00Z");
 		await restartApp();
-		await see("Day visitor · Today");
+		await see("Day visitor · Nov 7");
 		phone.setClock("2027-11-08T08:01:00Z");
 		await see(NO_PASSES);
 	});

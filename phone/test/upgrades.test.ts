@@ -50,10 +50,10 @@ test("a newer server's fields, statuses and endings still show the list, with no
 	await restartApp();
 
 	await see("Ready");
-	expect(buttonNames(/Day visitor · Today/)).toEqual([
-		"There is news of the pass for Barred, Day visitor · Today",
-		"Dana Ruiz, Day visitor · Today, Ready",
-		"On Hold, Day visitor · Today, Status unknown",
+	expect(buttonNames(/Day visitor · Mar 10/)).toEqual([
+		"There is news of the pass for Barred, Day visitor · Mar 10",
+		"Dana Ruiz, Day visitor · Mar 10, Ready",
+		"On Hold, Day visitor · Mar 10, Status unknown",
 	]);
 	expect(offered()).toContain("Theo Okafor");
 	await tap(/^On Hold, .*unknown$/);

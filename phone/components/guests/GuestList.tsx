@@ -10,11 +10,19 @@ import { AppText } from "@/components/ui/AppText";
 import { useTodaysPasses, useGuests } from "@/hooks/useGuests";
 import { useSendAgain } from "@/hooks/useSendAgain";
 import { useWording } from "@/i18n/wording";
+import { topmostForm } from "@/stores/draft/draft";
 import { searchGuests, shownMobile } from "@/stores/guests/lists";
 import { useGuestStore } from "@/stores/guests/guests";
 import { UndoBars } from "./UndoBars";
 import { PastGuestRow } from "./PastGuestRow";
 import { SendAgainOffline } from "./SendAgain";
+
+/** Whether the form beneath is for a party or for chosen dates, which a pass for today would miss. */
+function formHasOwnPlan(): boolean {
+	const form = topmostForm()?.getState();
+	if (!form) return false;
+	return form.target.kind !== "new" || form.guests.length > 1 || form.startDate !== null;
+}
 
 export function GuestList({ editing }: { editing: boolean }): ReactNode {
 	const { t } = useWording();
@@ -24,6 +32,7 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 	const send = useSendAgain();
 	const [query, setQuery] = useState("");
 	const found = useMemo(() => searchGuests(guests, query), [guests, query]);
+	const [picking] = useState(formHasOwnPlan);
 	const list = useRef<FlatList<Guest>>(null);
 
 	function search(typed: string): void {
@@ -68,11 +77,12 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 						mobile={shownMobile(item, guests)}
 						todaysPass={todaysPasses.get(item.id)}
 						editing={editing}
+						picking={picking}
 						onSend={send}
 					/>
 				)}
 			/>
-			<SendAgainOffline style={styles.status} />
+			{!picking && <SendAgainOffline style={styles.status} />}
 			<UndoBars />
 		</>
 	);

@@ -21,6 +21,8 @@ interface Props extends GuestRowProps {
 	todaysPass: Pass | undefined;
 	/** Edit and Delete take the place of Send again. */
 	editing: boolean;
+	/** The list only lends a guest to a form, so it offers no Send again. */
+	picking: boolean;
 }
 
 function openEditor({ id }: Guest): void {
@@ -29,6 +31,7 @@ function openEditor({ id }: Guest): void {
 
 export const PastGuestRow = memo(function PastGuestRow({
 	editing,
+	picking,
 	todaysPass,
 	...row
 }: Props): ReactNode {
@@ -74,7 +77,7 @@ export const PastGuestRow = memo(function PastGuestRow({
 								/>
 							</View>
 						) : (
-							<SendAgainButton {...row} onSend={() => swiping || row.onSend(guest)} />
+							!picking && <SendAgainButton {...row} onSend={() => swiping || row.onSend(guest)} />
 						)}
 					</GuestLine>
 					{todaysPass && (

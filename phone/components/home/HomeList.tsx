@@ -106,10 +106,10 @@ export function HomeList(): ReactNode {
 						{t(fetched ? "home.empty" : "common.loading")}
 					</AppText>
 				)}
-				<Links />
-				<HomeScreenOffer />
 			</View>
 			<RecentGuests />
+			<HomeScreenOffer />
+			<Links />
 		</>
 	);
 	return (

@@ -78,7 +78,7 @@ export function RecentGuests(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-	panel: { marginHorizontal: MARGIN, marginTop: 8, borderTopWidth: 1, paddingBottom: 10 },
+	panel: { marginHorizontal: MARGIN, marginTop: 8, borderTopWidth: 1 },
 	heading: {
 		flexDirection: "row",
 		flexWrap: "wrap",

@@ -1,4 +1,4 @@
-import { isUpcoming, localPassTypeLabel } from "@guest-pass/rules";
+import { formatDateRange, isSameSchedule, isUpcoming, localPassTypeLabel } from "@guest-pass/rules";
 import { memo, type ReactNode } from "react";
 import type { Pass } from "@/api/replies";
 import { openPass } from "@/hooks/navigation";
@@ -6,17 +6,34 @@ import { dotted, useWording, type Wording } from "@/i18n/wording";
 import { shownStatus } from "@/stores/passes/passes";
 import { type Remark, StatusRow } from "./StatusRow";
 
-/** "Contractor · Mar 12–19". */
-export function describePass(pass: Pass, { locale, dates }: Wording): string {
-	return dotted(localPassTypeLabel(pass.passTypeLabel, locale), dates(pass));
+/** "Contractor · Mar 12–19". It is Home's headings that say "Today". */
+export function describePass(pass: Pass, { locale, today }: Wording): string {
+	return dotted(
+		localPassTypeLabel(pass.passTypeLabel, locale),
+		formatDateRange(pass, locale, today),
+	);
+}
+
+function describeChange(pass: Pass, { locale, today }: Wording): string {
+	const asked = pass.pendingChange ?? pass;
+	return dotted(
+		asked.guestName !== pass.guestName && asked.guestName,
+		!isSameSchedule(asked, pass) && formatDateRange(asked, locale, today),
+	);
 }
 
 /** What a status alone would leave out, of one pass or of a party's. */
-export function remarksOn(passes: readonly Pass[], { t, today }: Wording): Remark[] {
+export function remarksOn(passes: readonly Pass[], wording: Wording): Remark[] {
+	const { t, today } = wording;
 	const open = passes.filter((pass) => isUpcoming(pass, today));
 	const remarks: Remark[] = [];
-	if (open.some((pass) => pass.pendingChange))
-		remarks.push({ text: t("home.changeWaits"), tone: "pending" });
+	const [change, another] = new Set(
+		open.filter((pass) => pass.pendingChange).map((pass) => describeChange(pass, wording)),
+	);
+	if (change) {
+		const text = another ? t("home.changesWait") : t("pass.changeWaiting", { change });
+		remarks.push({ text, tone: "pending" });
+	}
 	if (open.some((pass) => pass.textStatus === "failed"))
 		remarks.push({ text: t("home.textFailed"), tone: "error" });
 	return remarks;

@@ -13,7 +13,7 @@ export const home = {
 		offline: "Offline – showing saved passes",
 		updated: "Last updated {{when}}",
 		refresh: "Refresh",
-		changeWaits: "Change awaiting approval",
+		changesWait: "Changes awaiting approval",
 		textFailed: "Text failed",
 		recent: "Recent guests",
 	},

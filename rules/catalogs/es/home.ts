@@ -15,7 +15,7 @@ export const home: typeof en = {
 		offline: "Sin conexión – se muestran los pases guardados",
 		updated: "Última actualización {{when}}",
 		refresh: "Actualizar",
-		changeWaits: "Cambio por aprobar",
+		changesWait: "Cambios por aprobar",
 		textFailed: "Falló el mensaje",
 		recent: "Recientes",
 	},
