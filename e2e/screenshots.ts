@@ -22,14 +22,19 @@ try {
 	server.nextCodes.push(...[..."ABCDEFGHJKLM"].map((letter) => `K7M2Q9X${letter}`));
 	await furnish(household);
 
-	const page = await browser.newPage({ ...PHONE, baseURL: server.url, deviceScaleFactor: 2 });
+	const page = await browser.newPage({
+		...PHONE,
+		baseURL: server.url,
+		deviceScaleFactor: 2,
+		serviceWorkers: "block",
+	});
 	await setPhoneClock(page, NOW);
 	page.on("pageerror", (error) => {
 		throw error;
 	});
 	const app = new App(page, resident.email);
 
-	async function shoot(name: string, landmark: string) {
+	async function shoot(name: string, landmark: string | RegExp) {
 		await app.text(landmark).waitFor();
 		await page.mouse.move(0, 0);
 		await page.evaluate(() => document.fonts.ready);
@@ -42,7 +47,7 @@ try {
 	await shoot("home", "Rosa Lindqvist");
 
 	await app.passRow("Dana Ruiz").click();
-	await shoot("pass", "Texted to ••• 4567");
+	await shoot("pass", /^Texted .* 4567$/);
 	await app.button("Back").click();
 
 	await app.button("Past guests").click();

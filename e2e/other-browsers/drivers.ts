@@ -2,7 +2,7 @@ import { Builder, type WebDriver } from "selenium-webdriver";
 import firefox from "selenium-webdriver/firefox.js";
 import { findFreePort } from "selenium-webdriver/net/portprober.js";
 import { DriverService } from "selenium-webdriver/remote/index.js";
-import { findProgram } from "./programs";
+import { findProgram } from "../support/programs";
 
 export interface OpenBrowser {
 	driver: WebDriver;
