@@ -6,7 +6,7 @@ import type { Caller, Context } from "../core/context";
 import { type EntryFilters, listEntries } from "./entries";
 
 const HEADINGS = ["Date", "Time", "Guest", "Host", "Unit", "Admitted by"];
-const ENTRIES_AT_ONCE = 500;
+const ENTRIES_AT_ONCE = 100;
 // Where lists are parted by semicolons, a spreadsheet starts a new cell at one inside a name.
 const FORMULA_WITHIN = /;(?=[\s"]*[=+\-@])/g;
 
