@@ -1,11 +1,12 @@
 import type { Guest } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { useCallback } from "react";
-import { topmostForm } from "@/stores/draft/draft";
+import type { ActionResult } from "@/stores/actions/record";
+import { draft, topmostForm } from "@/stores/draft/draft";
 import { pickGuest } from "@/stores/draft/edits";
 import { editForm } from "@/stores/draft/sending";
 import { needsAnotherType, sendAgain, sendingAgain } from "@/stores/guests/send-again";
-import { openForm, showSent, useIsInFront, useKeyedAction } from "./navigation";
+import { openForm, openResult, showSent, useIsInFront, useKeyedAction } from "./navigation";
 
 /** Opens a form for this guest, or puts them into the form from which Past guests was opened. */
 export function inviteGuest(guest: Guest): void {
@@ -13,6 +14,13 @@ export function inviteGuest(guest: Guest): void {
 	if (!form) return openForm({ purpose: "guest", id: guest.id });
 	editForm(form, pickGuest(guest));
 	router.back();
+}
+
+/** Only the draft is kept once it closes, so any other form stays open beneath the pass. */
+function show(result: ActionResult): void {
+	const form = topmostForm();
+	if (form && form !== draft) openResult(result);
+	else showSent(result);
 }
 
 export function useSendAgain(): (guest: Guest) => Promise<void> {
@@ -28,7 +36,7 @@ export function useSendAgain(): (guest: Guest) => Promise<void> {
 				);
 				if (outcome && needsAnotherType(outcome) && isInFront()) inviteGuest(guest);
 				return outcome;
-			}, showSent),
+			}, show),
 		[isInFront, run],
 	);
 }

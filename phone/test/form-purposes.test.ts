@@ -4,6 +4,7 @@ import {
 	chooseType,
 	field,
 	gone,
+	inTime,
 	openForm,
 	pickDate,
 	picked,
@@ -195,7 +196,7 @@ describe("Change", () => {
 		await openChange(/^Dana Ruiz, /);
 		type(MOBILE, "415 555 0199");
 		await see(/the pass gets a new one/);
-		await tap("Save");
+		await tap("Save with a new code");
 		await see(/^Texted .* to ••• 0199$/);
 		expect((await upcoming())[0].code).not.toBe(code);
 	});
@@ -221,6 +222,31 @@ describe("Change", () => {
 		await office.post(`/staff/passes/${pass.id}/change/deny`, { reason: "Road works" });
 		await see("The office denied your change: Road works");
 		await gone(/awaiting approval/);
+	});
+
+	test("keeps what changed elsewhere while it was open, heard of or not", async () => {
+		const { id } = await makePass("Dana Riuz");
+		await openChange(/^Dana Riuz, /);
+		type(NAME, "Dana Ruiz");
+		network.refuse(/upcoming/);
+		await resident.patch(`/passes/${id}`, { startDate: "2027-03-13" });
+		await waitFor(() => expect(picked("Start date")).toBe("Sat, Mar 13"));
+		await resident.patch(`/passes/${id}`, { note: "Blue van" });
+		await tap("Save");
+		await seeScreen("Dana Ruiz");
+		expect(await upcoming()).toMatchObject([{ startDate: "2027-03-13", note: "Blue van" }]);
+	});
+
+	test("does not ask again for what the office denies while it is open", async () => {
+		const { id } = await approve(await makePass("Bay Pools", "contractor"));
+		await resident.patch(`/passes/${id}`, { endDate: "2027-03-12" });
+		await openChange(/^Bay Pools, /);
+		await office.post(`/staff/passes/${id}/change/deny`, { reason: "Road works" });
+		await waitFor(() => expect(picked("End date")).toBe("Wed, Mar 10"));
+		type(NOTE, "Side gate");
+		await tap("Save");
+		await see("The office denied your change: Road works");
+		expect(await upcoming()).toMatchObject([{ pendingChange: null, note: "Side gate" }]);
 	});
 
 	test("gives way when the pass ends meanwhile", async () => {
@@ -253,4 +279,16 @@ test("a server from before changes, weekdays and parties is offered none of them
 	await tap("Send");
 	await see("Pass ready");
 	expect(buttonNames(/^Change$/)).toEqual([]);
+});
+
+test("with a server that cannot settle keys, its list shows that a lost Send landed", async () => {
+	network.rewrite(/^GET \/me$/, ({ revisions: _, ...me }) => me);
+	network.refuse(/settle$/);
+	await signInToForm("Gil Amari");
+	network.loseReply(/^POST \/passes$/);
+	await tap("Send");
+	await inTime(() => screen.getByText("The pass for Gil Amari went through as first sent."));
+	await tap("Done");
+	await see("Pass ready");
+	expect(await upcoming()).toHaveLength(1);
 });

@@ -111,7 +111,6 @@ describe("after a lost reply", () => {
 		network.refuse(/settle$/);
 		await tap("Send 3 passes");
 		await see(UNREACHABLE);
-		network.restore();
 	});
 
 	test("a new date changes the party", async () => {
@@ -131,11 +130,13 @@ describe("after a lost reply", () => {
 		await see("Cal Eng");
 	});
 
-	test("a further guest is all that is left to add", async () => {
+	test("a further guest is all that is left to add, on the party's own date", async () => {
+		await pickDate("Start date", "2027-03-20");
 		fireEvent.press(screen.getByRole("button", { name: "Add guests" }));
 		type(NAME, "Dee Fox");
 		fireEvent.press(screen.getByRole("button", { name: "Send 4 passes" }));
 		await see(/Only these guests are left to add/);
+		await see("Day visitor · Today, Mar 10");
 		await tap("Send");
 		await seeParty();
 		expect(await invited()).toEqual(["Abe Cole", "Bea Diaz", "Cal Eng", "Dee Fox"]);
@@ -144,7 +145,7 @@ describe("after a lost reply", () => {
 
 test("a party's screen adds guests and changes its date through the same form", async () => {
 	const party = await resident.post("/parties", {
-		guests: [{ guestName: "Abe Cole" }, { guestName: "Bea Diaz" }],
+		guests: [{ guestName: "Abe Cole" }, { guestName: "Bea Diaz", guestMobile: "+14155550135" }],
 		passTypeId: world.types.dayVisitor.id,
 		startDate: TODAY,
 	});
@@ -152,9 +153,11 @@ test("a party's screen adds guests and changes its date through the same form", 
 	await signIn();
 	await tap(/2 guests/);
 	await tap("Add guests");
-	await waitFor(() => type(NAME, "Abe Cole\nCal Eng"));
+	await waitFor(() => type(NAME, "Abe Cole\nBea Diaz\nCal Eng"));
 	await see("This guest is already on the list.");
+	await see("The party already has a guest of this name.");
 	await tap("Remove Abe Cole");
+	await tap("Remove Bea Diaz");
 	await tap("Send");
 	await seeParty();
 
@@ -169,6 +172,24 @@ test("a party's screen adds guests and changes its date through the same form", 
 		{ guestName: "Bea Diaz", startDate },
 		{ guestName: "Cal Eng", startDate },
 	]);
+});
+
+test("a guest with a mobile who joins a party of names is texted, also after a Send again on the way", async () => {
+	await makePastGuest("Rosa Lindqvist");
+	await signInToForm("Abe Cole\nBea Diaz");
+	await tap("Send 2 passes");
+	await seeParty();
+	await tap("Add guests");
+	await waitFor(() => type(NAME, "Cal Eng"));
+	type(MOBILE, "415 555 0136");
+	await tap("Past guests");
+	await tap("Send again to Rosa Lindqvist");
+	await seeScreen("Rosa Lindqvist");
+	await tap("Back");
+	await seeScreen("Past guests");
+	await tap("Back");
+	await tap("Send");
+	await waitFor(async () => expect(await world.texts()).toMatchObject([{ to: "+14155550136" }]));
 });
 
 test("Renew makes the same weeks from the day after, under one key through a failed try", async () => {

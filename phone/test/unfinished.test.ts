@@ -22,7 +22,7 @@ import {
 } from "./support/app";
 import { network } from "./support/network";
 import { phone } from "./support/phone";
-import { makePass, makePastGuest, upcoming, world } from "./support/world";
+import { makePass, makePastGuest, resident, upcoming, world } from "./support/world";
 
 const CREATE = /^POST \/passes$/;
 const SETTLE = /settle$/;
@@ -169,12 +169,13 @@ describe("Send makes one pass and one text", () => {
 		expect((await request.arrive()).status).toBe(409);
 		await restartApp();
 		await see("Nothing was sent for Gil Amari.");
+		await tap("Close this message");
+		await gone(/Nothing was sent/);
 		expect(await upcoming()).toEqual([]);
 
 		await openForm();
 		await tap("Send");
 		await expectOne();
-		expect(screen.queryByText(/Nothing was sent/)).toBeNull();
 	});
 
 	test("and sends nothing while its key cannot be saved", async () => {
@@ -273,7 +274,7 @@ describe("on a pass", () => {
 		await seeInTime("The pass for Dana Ruiz wasn't cancelled.");
 		await request.arrive();
 		expect(await world.storedStatus(pass.id)).toBe("ready");
-		await tap("Close this message");
+		await resident.post(`/passes/${pass.id}/cancel`);
 		await gone(/wasn't cancelled/);
 	});
 

@@ -11,6 +11,7 @@ import { useTextsLeft } from "@/hooks/useTextsLeft";
 import { useWording } from "@/i18n/wording";
 import { acknowledgeResults } from "@/stores/actions/record";
 import { isFor, madePassOf, separated } from "@/stores/draft/landed";
+import { serverIsCurrent } from "@/stores/draft/view";
 import { useAppState } from "@/stores/session/app-state";
 
 /** Tells of an earlier try that went through, and of what Send now does. */
@@ -25,7 +26,12 @@ function EarlierTry({ form, made }: { form: PassForm; made: Pass }): ReactNode {
 
 	return (
 		<View>
-			<Alert tone="text" message={t(`form.wentThrough.${kind}`, { name: made.guestName })} />
+			<Alert
+				tone="text"
+				message={t(`form.wentThrough.${serverIsCurrent() ? kind : "final"}`, {
+					name: made.guestName,
+				})}
+			/>
 			<View style={styles.links}>
 				<Button
 					look="link"
@@ -40,13 +46,14 @@ function EarlierTry({ form, made }: { form: PassForm; made: Pass }): ReactNode {
 	);
 }
 
-function sendLabel({ view, fields }: PassForm, t: TFunction): string {
+function sendLabel({ view, fields, submission }: PassForm, t: TFunction): string {
 	const { target, guests, passes } = view;
 	if (target.kind === "new" || target.kind === "addGuests") {
 		const count = guests.filter(({ blank }) => !blank).length;
 		return count > 1 ? t("form.sendMany", { count }) : t("form.send");
 	}
-	if (!fields.madePassId) return t("form.save");
+	if (!serverIsCurrent()) return t("common.done");
+	if (!fields.madePassId) return t(submission.plan?.newCode ? "form.saveWithNewCode" : "form.save");
 	const renames = target.kind === "change" && !isFor(passes[0]!, guests[0]!);
 	return renames ? t("form.changeTheirs", { name: passes[0]!.guestName }) : t("form.send");
 }

@@ -1,3 +1,4 @@
+import { isOpen, nameKey } from "@guest-pass/rules";
 import { memo, type ReactNode, useCallback } from "react";
 import { StyleSheet, View } from "react-native";
 import { Alert } from "@/components/ui/Alert";
@@ -35,6 +36,8 @@ function RemoveButton({ guestName, line, locked, onRemove }: LineProps): ReactNo
 interface ClosedLineProps extends LineProps {
 	country: string;
 	error: string | undefined;
+	/** The party already has a guest of this name. */
+	hasNamesake: boolean;
 	onOpen(line: number): void;
 }
 
@@ -44,7 +47,10 @@ const ClosedLine = memo(function ClosedLine(props: ClosedLineProps): ReactNode {
 	const { t } = useWording();
 	const { cramped } = useTheme();
 	const name = guestName || t("form.noName");
-	const warnings = useMobileWarnings(props, country);
+	const warnings = [
+		...useMobileWarnings(props, country),
+		...(props.hasNamesake && !error ? [t("form.namesakeInParty")] : []),
+	];
 
 	return (
 		<View style={styles.line}>
@@ -77,6 +83,9 @@ export function GuestLines({ form }: { form: PassForm }): ReactNode {
 	const { t } = useWording();
 	const { view, locked, openLine, setOpenLine, edit, bind } = form;
 	const count = view.guests.filter(({ blank }) => !blank).length;
+	const invited = new Set(
+		view.passes.filter(({ status }) => isOpen(status)).map(({ guestName }) => nameKey(guestName)),
+	);
 	const onRemove = useCallback(
 		(line: number) => {
 			edit(removeLine(line));
@@ -109,6 +118,7 @@ export function GuestLines({ form }: { form: PassForm }): ReactNode {
 				{...props}
 				country={view.policy.country}
 				error={error}
+				hasNamesake={invited.has(nameKey(guest.guestName))}
 				onOpen={setOpenLine}
 			/>
 		);

@@ -15,7 +15,7 @@ import { useGuests } from "@/hooks/useGuests";
 import type { PassForm } from "@/hooks/usePassForm";
 import { useWording } from "@/i18n/wording";
 import { typeMobile } from "@/stores/draft/edits";
-import type { GuestView } from "@/stores/draft/view";
+import { type GuestView, serverIsCurrent } from "@/stores/draft/view";
 import { ErrorAnchor } from "./ErrorAnchor";
 
 /** What the resident should know, before sending, about a number that they have typed. */
@@ -35,7 +35,9 @@ export function useMobileWarnings(
 		owner && owner.id !== changed?.guestId && nameKey(owner.name) !== nameKey(guestName);
 	return [
 		isDoubtfulMobile(mobile) && t("form.checkMobile"),
-		saved?.mobile && t("form.replaces", { number: maskPhoneNumber(saved.mobile) }),
+		saved?.mobile &&
+			serverIsCurrent() &&
+			t("form.replaces", { number: maskPhoneNumber(saved.mobile) }),
 		renames && t("form.savedAs", { name: owner.name }),
 	].filter((warning) => typeof warning === "string");
 }

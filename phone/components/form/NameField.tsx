@@ -40,7 +40,10 @@ function useOverlapWarning(view: FormView, line: number): string | undefined {
 	}
 	const held = passes.find(
 		(pass) =>
-			isOpen(pass.status) && overlaps(pass, view) && isTheirs(pass) && !view.passes.includes(pass),
+			isOpen(pass.status) &&
+			overlaps(pass, view) &&
+			isTheirs(pass) &&
+			(view.list || !view.passes.includes(pass)),
 	);
 	return held && t("form.alreadyHasPass", { name: held.guestName, dates: dates(held) });
 }

@@ -69,7 +69,7 @@ function OneGuest({ form }: Props): ReactNode {
 			<NameField
 				form={form}
 				line={0}
-				aside={isNew && <GuestLinks form={form} />}
+				aside={isNew && <GuestLinks form={form} brief />}
 				onReturn={form.send}
 			/>
 			<TypeLine form={form} />
@@ -129,9 +129,15 @@ function AddedGuests({ form }: Props): ReactNode {
 				{view.passType?.requiresApproval && (
 					<AppText tone="pending">{t("form.needsApproval")}</AppText>
 				)}
+				{view.note !== "" && <AppText tone="dim">{t("pass.note", { note: view.note })}</AppText>}
 				<Alert message={fixed.map((field) => form.bind(field).error).find(Boolean)} />
 			</View>
 			<GuestLines form={form} />
+			{view.canText && (
+				<AppText tone="dim">
+					{t(view.textRequested ? "form.partyTexted" : "form.partyNotTexted")}
+				</AppText>
+			)}
 		</>
 	);
 }

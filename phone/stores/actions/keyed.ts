@@ -54,6 +54,8 @@ export interface KeyedAction<Input> {
 	adopt(input: Input, key: string): Promise<boolean>;
 	/** The inputs of those that have landed unseen, or may have. */
 	unseen(): Input[];
+	/** Drops the outcomes that later events have overtaken. */
+	forget(isOvertaken: (input: Input, action: Action) => boolean): void;
 	isSending(subject: string): boolean;
 	useSending(subject: string): boolean;
 }
@@ -152,6 +154,11 @@ export function keyedAction<Input>(definition: KeyedDefinition<Input>): KeyedAct
 	return {
 		start,
 		isSending,
+		forget: (isOvertaken) =>
+			allActions()
+				.filter((action) => action.kind === kind && action.stage !== "open")
+				.filter((action) => isOvertaken(inputOf(action), action))
+				.forEach(forgetAction),
 		useSending(subject) {
 			const key = useActionRecord(() => findAction({ kind, subject })?.key ?? "");
 			return useActivity((activity) => activity[key] === "sending");

@@ -1,8 +1,10 @@
 import {
 	addCalendarDays,
+	checkPassRequest,
 	isUpcoming,
 	partyGuestsSchema,
 	partyRequestSchema,
+	type PassRequest,
 	passRequestSchema,
 	spanInDays,
 } from "@guest-pass/rules";
@@ -12,11 +14,12 @@ import type { Pass } from "@/api/replies";
 import type { Outcome, ShowsItself } from "@/stores/actions/keyed";
 import { finishDeletions } from "@/stores/guests/deletion";
 import { passAction, passesOf } from "@/stores/passes/keyed-actions";
+import { usePassStore } from "@/stores/passes/passes";
 import { currentDate } from "@/stores/session/day";
 import { formsWithId } from "./draft";
 import { afterLanding } from "./landed";
 import { rememberType } from "./pass-types";
-import { currentPolicy, savedGuest } from "./view";
+import { currentPolicy, savedGuest, serverIsCurrent } from "./view";
 
 const createRequestSchema = z.discriminatedUnion("kind", [
 	z.object({ kind: z.literal("pass"), body: passRequestSchema }),
@@ -28,6 +31,27 @@ export type CreateRequest = z.infer<typeof createRequestSchema>;
 function nameOf(request: CreateRequest): string | null {
 	if (request.kind === "pass") return request.body.guestName.trim();
 	return (request.kind === "party" && request.body.name?.trim()) || null;
+}
+
+/** A 0.1.0 server cannot be asked about a key, but its list shows the very pass that was asked for. */
+function listedPassFor(body: PassRequest): Pass | undefined {
+	const checked = checkPassRequest(body, currentPolicy());
+	if (!checked.ok) return undefined;
+	const asked = { ...checked.value, passTypeId: body.passTypeId };
+	const fields = [
+		"guestName",
+		"guestMobile",
+		"passTypeId",
+		"startDate",
+		"endDate",
+		"note",
+	] as const;
+	return usePassStore
+		.getState()
+		.passes.find(
+			(pass) =>
+				isUpcoming(pass, currentDate()) && fields.every((field) => pass[field] === asked[field]),
+		);
 }
 
 /** One kind serves a pass and a party, since a form can turn from one into the other between tries. */
@@ -44,6 +68,8 @@ export const creation = passAction({
 		return api.addGuests(request.partyId, request.body.guests, key);
 	},
 	suffices: (passes) => passes.some((pass) => isUpcoming(pass, currentDate())),
+	proof: ({ request }) =>
+		request.kind === "pass" && !serverIsCurrent() ? listedPassFor(request.body) : undefined,
 	onDone({ formId }, result) {
 		const made = passesOf(result);
 		rememberType(made[0]!.passTypeId);

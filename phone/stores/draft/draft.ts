@@ -1,7 +1,9 @@
 import { createStore } from "zustand";
+import { usePassStore } from "@/stores/passes/passes";
 import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
 import { unsentPart } from "./landed";
 import { BLANK_FORM, type Form, formSchema, type FormStore } from "./form";
+import { followPass } from "./sources";
 
 /** The blank form, which alone is kept. */
 export const draft: FormStore = erasedOnSignOut(
@@ -21,7 +23,17 @@ export function storeFor(start: Form | undefined): FormStore {
 /** Counts a form as open until the returned function is called. */
 export function keepOpen(store: FormStore): () => void {
 	openForms = [...openForms, store];
+	const stopFollowing = usePassStore.subscribe((now, previous) => {
+		const form = store.getState();
+		const { target } = form;
+		if (target.kind !== "change" || form.madePassId) return;
+		const [before, after] = [previous, now].map(({ passes }) =>
+			passes.find(({ id }) => id === target.passId),
+		);
+		if (before && after && before !== after) store.setState(followPass(form, before, after));
+	});
 	return () => {
+		stopFollowing();
 		openForms = openForms.filter((other) => other !== store);
 	};
 }

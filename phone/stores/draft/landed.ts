@@ -32,7 +32,11 @@ export function afterLanding(form: Form, made: readonly Pass[]): Form {
 	const left = form.guests.filter((_, at) => !view.guests[at]!.blank && !hasPass(view.guests[at]!));
 	const rest = { ...form, id: null, madePassId, guests: left.length > 0 ? left : [NO_GUEST] };
 	if (!partyId) return rest;
-	if (left.length > 0) return { ...rest, target: { kind: "addGuests", partyId } };
+	if (left.length > 0) {
+		// Added guests get the party's terms, so these are what the form must show.
+		const terms = { partyName: name ?? "", startDate, endDate, note: note ?? "" };
+		return { ...rest, ...terms, target: { kind: "addGuests", partyId } };
+	}
 	const before = { name, startDate, endDate, note };
 	return { ...rest, target: { kind: "changeParty", partyId, before } };
 }

@@ -11,7 +11,7 @@ import type { Edit } from "./edits";
 import { BLANK_FORM, type Form, type FormStore } from "./form";
 import { usualType } from "./pass-types";
 import { type Request, submissionOf } from "./submission";
-import { viewOf } from "./view";
+import { serverIsCurrent, viewOf } from "./view";
 
 type Progress = Pick<KeyedAction<unknown>, "isSending" | "useSending">;
 
@@ -67,9 +67,12 @@ async function submit(
 	// After a lost reply, what the phone knows of a pass is no guide to what needs changing.
 	if (request.kind === "change") {
 		const { id, guestName: name } = request.pass;
-		const inDoubt = passChange.unseen().some((change) => change.id === id);
-		if (request.changesNothing && !inDoubt) return alreadySo({ passId: id, partyId: null });
-		return passChange.start({ id, name, change: request.body }, showsItself);
+		const change = passChange.unseen().some((earlier) => earlier.id === id)
+			? request.body
+			: request.edited;
+		if (Object.keys(change).length === 0 || !serverIsCurrent())
+			return alreadySo({ passId: id, partyId: null });
+		return passChange.start({ id, name, change }, showsItself);
 	}
 	if (request.kind === "changeParty") {
 		const { partyId: id, pass, body, edited } = request;
@@ -98,7 +101,8 @@ export async function sendForm(
 			(target.kind === "changeParty" &&
 				passes.length === shown.guests.filter(({ blank }) => !blank).length) ||
 			(target.kind === "change" && isFor(passes[0]!, shown.guests[0]!));
-		return sameGuests && passTypeId === shown.passTypeId ? sendForm(store, showsItself) : null;
+		const canApply = sameGuests && passTypeId === shown.passTypeId && serverIsCurrent();
+		return canApply ? sendForm(store, showsItself) : null;
 	}
 	if (outcome?.result && store === draft && draft.getState().madePassId) clearForm(draft);
 	// The phone found nothing wrong, so the office has changed the rules or a saved guest has gone.

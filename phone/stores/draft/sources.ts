@@ -57,6 +57,23 @@ export function formForChange(pass: Pass): Form {
 	};
 }
 
+/** When a pass changes under its Change form, the fields that the resident has not edited follow. */
+export function followPass(form: Form, before: Pass, after: Pass): Form {
+	const [old, fresh] = [formForChange(before), formForChange(after)];
+	const groups = [["startDate", "endDate", "weekdays"], ["textRequested"], ["note"]] as const;
+	const unedited = groups.filter((group) =>
+		group.every((field) => String(form[field]) === String(old[field])),
+	);
+	const guest = form.guests[0]!;
+	const guestName =
+		guest.guestName === old.guests[0]!.guestName ? fresh.guests[0]!.guestName : guest.guestName;
+	return {
+		...form,
+		guests: [{ ...guest, guestName }],
+		...Object.fromEntries(unedited.flat().map((field) => [field, fresh[field]])),
+	};
+}
+
 function formForParty(party: Party): Form {
 	return {
 		...BLANK_FORM,

@@ -19,7 +19,7 @@ import type { FormView } from "./view";
 
 export type Request =
 	| CreateRequest
-	| { kind: "change"; pass: Pass; body: PassChange; changesNothing: boolean }
+	| { kind: "change"; pass: Pass; body: PassChange; edited: PassChange }
 	| { kind: "changeParty"; partyId: string; pass: Pass; body: PartyChange; edited: PartyChange };
 
 /** The request that a form stands for, and what the server would make of it. */
@@ -80,7 +80,13 @@ export function passRequestOf(view: FormView): PassRequest {
 function newPasses(view: FormView): Submission {
 	const guests = guestsOf(view);
 	if (guests.length > 1) {
-		const body = { ...sharedTerms(view), name: view.partyName, guests };
+		// The choice also holds for guests who are added later.
+		const body = {
+			...sharedTerms(view),
+			textRequested: view.wantsTexts,
+			name: view.partyName,
+			guests,
+		};
 		const errors = errorsOf(checkPartyRequest(body, view.policy), view);
 		return { request: { kind: "party", body }, errors };
 	}
@@ -90,15 +96,26 @@ function newPasses(view: FormView): Submission {
 	return { request: { kind: "pass", body }, errors };
 }
 
-function changesNothing(pass: Pass, { terms, pendingChange }: ChangePlan): boolean {
+/** The part of a change that differs from the pass. The rest may have changed unheard of, and stays. */
+function editedPart(
+	pass: Pass,
+	change: PassChange,
+	{ terms, pendingChange }: ChangePlan,
+): PassChange {
+	const { guestName, startDate, endDate, weekdays, guestMobile, textRequested, note } = change;
 	const [before, after] = [pass.pendingChange ?? pass, pendingChange ?? terms];
-	return (
-		before.guestName === after.guestName &&
-		isSameSchedule(before, after) &&
-		(["guestMobile", "textRequested", "note"] as const).every(
-			(field) => pass[field] === terms[field],
-		)
-	);
+	const renamed = before.guestName !== after.guestName;
+	const moved = !isSameSchedule(before, after);
+	// A waiting change is replaced as a whole.
+	const replacesWaiting = pass.pendingChange !== null && (renamed || moved);
+	const retexted =
+		pass.guestMobile !== terms.guestMobile || pass.textRequested !== terms.textRequested;
+	return {
+		...((renamed || replacesWaiting) && { guestName }),
+		...((moved || replacesWaiting) && { startDate, endDate, weekdays }),
+		...(retexted && { guestMobile, textRequested }),
+		...(pass.note !== terms.note && { note }),
+	};
 }
 
 function changedPass(view: FormView): Submission {
@@ -116,7 +133,7 @@ function changedPass(view: FormView): Submission {
 	const checked = planChange(pass, body, view.policy);
 	const plan = checked.ok ? checked.value : undefined;
 	return {
-		request: { kind: "change", pass, body, changesNothing: !!plan && changesNothing(pass, plan) },
+		request: { kind: "change", pass, body, edited: plan ? editedPart(pass, body, plan) : body },
 		errors: errorsOf(checked, view),
 		plan,
 	};

@@ -43,6 +43,8 @@ export interface FormView extends Schedule {
 	multiDay: boolean;
 	/** There is a mobile to text, and a channel to text it by. */
 	canText: boolean;
+	/** The choice about texting, whether or not there is a mobile yet. */
+	wantsTexts: boolean;
 	textRequested: boolean;
 	note: string;
 	policy: PassPolicy;
@@ -103,21 +105,21 @@ export function viewOf(form: Form): FormView {
 	const passType = policy.passTypes.find(({ id }) => id === passTypeId);
 	const multiDay = (passes[0] ?? passType)?.multiDay ?? false;
 	const startDate = form.startDate ?? policy.today;
-	const canText =
-		(useAccount.getState().me?.canText ?? false) &&
-		guests.some(({ guestMobile }) => guestMobile.trim() !== "");
+	const hasChannel = useAccount.getState().me?.canText ?? false;
+	const canText = hasChannel && guests.some(({ guestMobile }) => guestMobile.trim() !== "");
 	const isCurrentServer = serverIsCurrent();
 	const takesList = isCurrentServer && target.kind !== "change";
 	const takesWeekdays = isCurrentServer && multiDay && !list && target.kind !== "changeParty";
 	const usuallyTexted = picked?.mobile ? picked.lastTextRequested : true;
+	const wantsTexts = hasChannel && (form.textRequested ?? usuallyTexted);
 
 	return {
 		...{ target, passes, lapsed, list, takesList, takesWeekdays, guests },
-		...{ passTypeId, passType, multiDay, startDate, canText, policy },
+		...{ passTypeId, passType, multiDay, startDate, canText, wantsTexts, policy },
 		partyName: form.partyName,
 		endDate: (multiDay && form.endDate) || startDate,
 		weekdays: takesWeekdays ? form.weekdays : null,
-		textRequested: canText && (form.textRequested ?? usuallyTexted),
+		textRequested: canText && wantsTexts,
 		note: form.note,
 	};
 }

@@ -1,9 +1,9 @@
-import { type Catalog, partyChangeSchema, passChangeSchema } from "@guest-pass/rules";
+import { type Catalog, isOpen, partyChangeSchema, passChangeSchema } from "@guest-pass/rules";
 import * as z from "zod";
 import * as api from "@/api/pass-actions";
 import type { Pass } from "@/api/replies";
 import { type KeyedAction, type KeyedDefinition, keyedAction } from "@/stores/actions/keyed";
-import type { ActionResult } from "@/stores/actions/record";
+import type { Action, ActionResult } from "@/stores/actions/record";
 import { keepPasses, usePassStore } from "./passes";
 
 interface Definition<Input> extends Pick<
@@ -38,7 +38,7 @@ export function passAction<Input>(definition: Definition<Input>): KeyedAction<In
 		return { passId: first.id, partyId: definition.onePass ? null : first.partyId };
 	}
 
-	return keyedAction({
+	const action = keyedAction({
 		...definition,
 		perform: async (input, key) => keep(await definition.request(input, key))!,
 		async findOut(input, key, refusal) {
@@ -52,6 +52,16 @@ export function passAction<Input>(definition: Definition<Input>): KeyedAction<In
 				name: definition.name(input) ?? t("outcome.yourParty"),
 			}),
 	});
+
+	/** "Not done" goes once the passes show it done, and "sent" once they have all ended. */
+	function isOvertaken(input: Input, { result }: Action): boolean {
+		const isProven = definition.proof?.(input) !== undefined;
+		if (!result) return isProven;
+		const passes = passesOf(result);
+		return !isProven && passes.length > 0 && !passes.some(({ status }) => isOpen(status));
+	}
+	usePassStore.subscribe(() => action.forget(isOvertaken));
+	return action;
 }
 
 const target = z.object({ id: z.string(), name: z.string().nullable() });
@@ -66,6 +76,7 @@ function actionOn<Input extends Target>(
 
 // A change or a cancellation names the state that it wants, so a further one does no harm.
 const never = (): boolean => false;
+const isCancelled = ({ status }: Pass): boolean => status === "cancelled";
 
 export const passChange = actionOn({
 	kind: "change-pass",
@@ -90,8 +101,7 @@ export const passCancellation = actionOn({
 	onePass: true,
 	input: target,
 	request: ({ id }, key) => api.cancelPass(id, key),
-	proof: ({ id }) =>
-		passesOf({ passId: id, partyId: null }).find(({ status }) => status === "cancelled"),
+	proof: ({ id }) => passesOf({ passId: id, partyId: null }).find(isCancelled),
 	suffices: never,
 });
 
@@ -100,6 +110,10 @@ export const partyCancellation = actionOn({
 	wording: "cancelParty",
 	input: target,
 	request: ({ id }, key) => api.cancelParty(id, key),
+	proof({ id }) {
+		const passes = usePassStore.getState().passes.filter(({ partyId }) => partyId === id);
+		return passes.some(({ status }) => isOpen(status)) ? undefined : passes.find(isCancelled);
+	},
 	suffices: never,
 });
 
