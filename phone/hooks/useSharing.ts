@@ -7,11 +7,14 @@ import { passText } from "@/stores/passes/keyed-actions";
 import { useAccount } from "@/stores/session/account";
 import { useConnected } from "@/stores/sync/sync-loop";
 import { useKeyedAction } from "./navigation";
+import { useGuests } from "./useGuests";
 
 export interface Sharing {
 	/** "Share by text": through the texting service where that can work, else the share sheet. */
 	share(): Promise<void>;
 	openSheet(): Promise<void>;
+	/** The number that `share` would text, or null if it would open the sheet. */
+	textsTo: string | null;
 	busy: boolean;
 	notice: string | null;
 }
@@ -22,6 +25,13 @@ export function useSharing(pass: Pass): Sharing {
 	const connected = useConnected();
 	const busy = passText.useSending(pass.id);
 	const [copied, setCopied] = useState(false);
+	const hasChannel = useAccount(({ me }) => me?.canText);
+	const saved = useGuests().find(({ id }) => id === pass.guestId);
+	// The guest's number may have been corrected since the pass was made.
+	const isTheirNumber = !saved || saved.mobile === pass.guestMobile;
+	const serviceIsFree = pass.textStatus === "none" || pass.textStatus === "sent";
+	const textsTo =
+		connected && hasChannel && serviceIsFree && isTheirNumber ? pass.guestMobile : null;
 
 	async function openSheet(): Promise<void> {
 		const { me } = useAccount.getState();
@@ -35,9 +45,7 @@ export function useSharing(pass: Pass): Sharing {
 	async function share(): Promise<void> {
 		if (passText.isSending(pass.id)) return;
 		setCopied(false);
-		const serviceIsFree = pass.textStatus === "none" || pass.textStatus === "sent";
-		const canText = useAccount.getState().me?.canText && pass.guestMobile !== null;
-		if (!connected || !canText || !serviceIsFree) return openSheet();
+		if (!textsTo) return openSheet();
 		await run(async (showsItself) => {
 			const outcome = await passText.start({ id: pass.id, name: pass.guestName }, showsItself);
 			if (outcome?.problem?.code === "text_limit") await openSheet();
@@ -45,5 +53,5 @@ export function useSharing(pass: Pass): Sharing {
 		});
 	}
 
-	return { share, openSheet, busy, notice: copied ? t("pass.copied") : null };
+	return { share, openSheet, textsTo, busy, notice: copied ? t("pass.copied") : null };
 }

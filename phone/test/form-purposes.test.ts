@@ -224,6 +224,17 @@ describe("Change", () => {
 		await gone(/awaiting approval/);
 	});
 
+	test("gives a regular's new number to the saved guest, and makes no second one", async () => {
+		await makePastGuest("Rosa Lindqvist", "dayVisitor", texted);
+		await makePass("Rosa Lindqvist", "dayVisitor", texted);
+		await openChange(/^Rosa Lindqvist, .*Ready$/);
+		type(MOBILE, "415 555 0199");
+		await see("Replaces ••• 0142");
+		await tap(/^Save/);
+		await seeScreen("Rosa Lindqvist");
+		expect(await resident.get("/guests")).toMatchObject([{ mobile: "+14155550199" }]);
+	});
+
 	test("keeps what changed elsewhere while it was open, heard of or not", async () => {
 		const { id } = await makePass("Dana Riuz");
 		await openChange(/^Dana Riuz, /);

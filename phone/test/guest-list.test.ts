@@ -113,9 +113,15 @@ describe("after a lost reply", () => {
 		await see(UNREACHABLE);
 	});
 
+	/** The connection is back, and the resident is quicker than the app's next question. */
+	function retry() {
+		network.restore();
+		fireEvent.press(screen.getByRole("button", { name: /^Send \d passes$/ }));
+	}
+
 	test("a new date changes the party", async () => {
 		await pickDate("Start date", "2027-03-13");
-		await tap(/^Send/);
+		retry();
 		await seeParty();
 		expect((await upcoming()).map(({ startDate }) => startDate)).toEqual(
 			Array(3).fill("2027-03-13"),
@@ -124,7 +130,7 @@ describe("after a lost reply", () => {
 
 	test("a guest who was removed meanwhile is not passed over in silence", async () => {
 		fireEvent.press(screen.getByRole("button", { name: "Remove Cal Eng" }));
-		fireEvent.press(screen.getByRole("button", { name: "Send 2 passes" }));
+		retry();
 		await see(/^The party went through/);
 		await tap("Open");
 		await see("Cal Eng");
@@ -134,7 +140,7 @@ describe("after a lost reply", () => {
 		await pickDate("Start date", "2027-03-20");
 		fireEvent.press(screen.getByRole("button", { name: "Add guests" }));
 		type(NAME, "Dee Fox");
-		fireEvent.press(screen.getByRole("button", { name: "Send 4 passes" }));
+		retry();
 		await see(/Only these guests are left to add/);
 		await see("Day visitor · Today, Mar 10");
 		await tap("Send");
@@ -179,7 +185,8 @@ test("a guest with a mobile who joins a party of names is texted, also after a S
 	await signInToForm("Abe Cole\nBea Diaz");
 	await tap("Send 2 passes");
 	await seeParty();
-	await tap("Add guests");
+	await tap(/^Abe Cole/);
+	await tap("Add guests to the party");
 	await waitFor(() => type(NAME, "Cal Eng"));
 	type(MOBILE, "415 555 0136");
 	await tap("Past guests");

@@ -6,6 +6,7 @@ import {
 	buttonNames,
 	chooseType,
 	closeApp,
+	gone,
 	openApp,
 	see,
 	signIn,
@@ -14,7 +15,7 @@ import {
 	travelTo,
 } from "./support/app";
 import { phone } from "./support/phone";
-import { admit, makePass, office, world } from "./support/world";
+import { admit, makePass, office, resident, world } from "./support/world";
 
 async function open(pass: any) {
 	await signIn();
@@ -46,6 +47,16 @@ describe("Share by text", () => {
 		const [{ body: message }, ...more] = await world.texts();
 		expect(jest.mocked(Share.share).mock.calls).toEqual([[{ message }], [{ message }]]);
 		expect(more).toEqual([]);
+	});
+
+	test("names the number first, and never texts one that the guest no longer has", async () => {
+		const { guestId } = await openDana({ guestMobile: "+14155550142" });
+		await see("Texts go to ••• 0142");
+		await resident.patch(`/guests/${guestId}`, { mobile: "+14155550199" });
+		await gone(/^Texts go to/);
+		await tap("Share by text");
+		expect(Share.share).toHaveBeenCalledTimes(1);
+		expect(await world.texts()).toEqual([]);
 	});
 
 	test("opens the share sheet while a text is queued, and once it has failed", async () => {

@@ -36,6 +36,7 @@ export function useMobileWarnings(
 	return [
 		isDoubtfulMobile(mobile) && t("form.checkMobile"),
 		saved?.mobile &&
+			saved.mobile !== mobile &&
 			serverIsCurrent() &&
 			t("form.replaces", { number: maskPhoneNumber(saved.mobile) }),
 		renames && t("form.savedAs", { name: owner.name }),

@@ -1,4 +1,4 @@
-import { formatPhoneNumber, isOpen } from "@guest-pass/rules";
+import { formatPhoneNumber, isOpen, maskPhoneNumber } from "@guest-pass/rules";
 import { router } from "expo-router";
 import { type ReactNode, useState } from "react";
 import { View } from "react-native";
@@ -62,6 +62,11 @@ export function PassActions({
 			) : (
 				<CallButton />
 			)}
+			{status === "ready" && sharing.textsTo && pass.textStatus === "none" && (
+				<AppText tone="dim">
+					{t("form.textsGoTo", { number: maskPhoneNumber(sharing.textsTo) })}
+				</AppText>
+			)}
 			{canChange && (
 				<Button
 					label={t("pass.change")}
@@ -70,7 +75,7 @@ export function PassActions({
 				/>
 			)}
 			<Button
-				label={t("pass.sameDates")}
+				label={t(partyId ? "pass.addToParty" : "pass.sameDates")}
 				disabled={offline}
 				onPress={() =>
 					openForm(partyId ? { purpose: "addGuests", id: partyId } : { purpose: "sameDates", id })

@@ -11,6 +11,7 @@ import {
 	type PassChange,
 	type PassRequest,
 	planChange,
+	readMobile,
 } from "@guest-pass/rules";
 import type { Pass } from "@/api/replies";
 import type { CreateRequest } from "./creation";
@@ -113,14 +114,16 @@ function editedPart(
 	return {
 		...((renamed || replacesWaiting) && { guestName }),
 		...((moved || replacesWaiting) && { startDate, endDate, weekdays }),
-		...(retexted && { guestMobile, textRequested }),
+		...(retexted && { guestMobile, textRequested, guestId: change.guestId }),
 		...(pass.note !== terms.note && { note }),
 	};
 }
 
 function changedPass(view: FormView): Submission {
 	const pass = view.passes[0]!;
-	const { guestName, guestMobile, startDate, endDate, textRequested, note } = passRequestOf(view);
+	const { guestName, guestMobile, guestId, startDate, endDate, textRequested, note } =
+		passRequestOf(view);
+	const mobile = readMobile(guestMobile ?? "", view.policy.country);
 	const body = {
 		guestName,
 		guestMobile,
@@ -129,6 +132,8 @@ function changedPass(view: FormView): Submission {
 		textRequested,
 		note,
 		weekdays: view.weekdays,
+		// A new number for the same person replaces their saved one, and makes no second guest.
+		...(mobile && mobile !== pass.guestMobile && guestId === pass.guestId && { guestId }),
 	};
 	const checked = planChange(pass, body, view.policy);
 	const plan = checked.ok ? checked.value : undefined;

@@ -2,6 +2,7 @@ import {
 	formatPhoneNumber,
 	type Guest,
 	isOpen,
+	nameKey,
 	type PassPolicy,
 	type PassType,
 	type Schedule,
@@ -82,7 +83,8 @@ export function viewOf(form: Form): FormView {
 	const changed = target.kind === "change" && !form.madePassId ? passes[0] : undefined;
 
 	const guests = form.guests.map((guest): GuestView => {
-		const saved = savedGuest(guest.guestId);
+		const keepsName = changed && nameKey(changed.guestName) === nameKey(guest.guestName);
+		const saved = savedGuest(keepsName ? changed.guestId : guest.guestId);
 		const stored = (changed ? changed.guestMobile : saved?.mobile) ?? "";
 		return {
 			guestName: guest.guestName,

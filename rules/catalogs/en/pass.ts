@@ -119,6 +119,7 @@ export const pass = {
 		copied: "Message copied. Paste it into a text to your guest.",
 		change: "Change",
 		sameDates: "Another guest, same dates",
+		addToParty: "Add guests to the party",
 		sameGuest: "New pass for this guest",
 		cancel: "Cancel pass",
 		offline: "Changing and cancelling need a connection.",

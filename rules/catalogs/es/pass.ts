@@ -121,6 +121,7 @@ export const pass: typeof en = {
 		copied: "Mensaje copiado. Pégalo en un mensaje para tu invitado.",
 		change: "Cambiar",
 		sameDates: "Otro invitado, mismas fechas",
+		addToParty: "Agregar invitados al grupo",
 		sameGuest: "Nuevo pase para este invitado",
 		cancel: "Cancelar pase",
 		offline: "Para cambiar o cancelar necesitas conexión.",
