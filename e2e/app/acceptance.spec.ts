@@ -32,7 +32,7 @@ test("3. Pass that needs no approval", async ({ app, page, household }) => {
 	await expect(app.text("Pass ready")).toBeVisible();
 
 	await app.button("Back").click();
-	await expect(app.passRows).toHaveAccessibleName("Dana Ruiz, Day visitor · Today, Ready");
+	await expect(app.passRows).toHaveAccessibleName("Dana Ruiz, Day visitor · Mar 10, Ready");
 	await app.passRows.click();
 	const [pass] = await household.passes();
 	expect(await app.readCode()).toBe(pass.code);
@@ -52,7 +52,7 @@ test("4. Pass that needs approval", async ({ app, household }) => {
 	await app.button("Back").click();
 	await household.approve((await household.passes())[0]);
 	await app.button("Refresh").click();
-	await expect(app.passRows).toHaveAccessibleName("Harbor Roofing, Contractor · Today, Ready");
+	await expect(app.passRows).toHaveAccessibleName("Harbor Roofing, Contractor · Mar 10, Ready");
 	await app.passRows.click();
 	expect(await app.readCode()).toBe((await household.passes())[0].code);
 });

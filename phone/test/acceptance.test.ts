@@ -62,7 +62,7 @@ test("3. Pass that needs no approval", async () => {
 	expect(screen.getByRole("img", { name: "QR code" }).findByType(QRCode).props.value).toBe(code);
 	await tap("Back");
 	await seeScreen("Cypress Point");
-	expect(buttonNames(/Ready$/)).toEqual(["Dana Ruiz, Day visitor · Today, Ready"]);
+	expect(buttonNames(/Ready$/)).toEqual(["Dana Ruiz, Day visitor · Mar 10, Ready"]);
 });
 
 test("4. Pass that needs approval", async () => {
