@@ -115,6 +115,8 @@ export function HomeList(): ReactNode {
 	return (
 		<SavedPassList
 			data={rows}
+			// Headings and notices count as rows, so a screenful here is more of them.
+			initialNumToRender={13}
 			refreshControl={
 				<PullToRefresh refreshing={refreshing} onRefresh={refreshNow} tintColor={dim} />
 			}
@@ -140,5 +142,6 @@ const styles = StyleSheet.create({
 		justifyContent: "space-between",
 		columnGap: 16,
 		marginHorizontal: MARGIN,
+		marginTop: 10,
 	},
 });
