@@ -23,6 +23,19 @@ const fill = (wording: string, value: string | number) => wording.replace(/{{\w+
 
 function stepsOf({ app, words, inspect }: Tour) {
 	const tap = (name: string | RegExp) => app.button(name).click();
+	/** A list draws only the rows near the screen. */
+	async function scrollTo(name: RegExp) {
+		await app.page.mouse.move(160, 300);
+		await expect
+			.poll(
+				async () => {
+					await app.page.mouse.wheel(0, 300);
+					return app.button(name).count();
+				},
+				{ intervals: [100] },
+			)
+			.toBe(1);
+	}
 	async function stop(screen: string, landmark: string | RegExp) {
 		await expect(app.text(landmark).first()).toBeVisible();
 		await inspect(screen);
@@ -36,7 +49,7 @@ function stepsOf({ app, words, inspect }: Tour) {
 		await app.page.goto("/app/");
 		await submitSignIn();
 	}
-	return { tap, stop, submitSignIn, signIn, back: () => tap(words.common.back) };
+	return { tap, scrollTo, stop, submitSignIn, signIn, back: () => tap(words.common.back) };
 }
 
 async function account(tour: Tour) {
@@ -74,7 +87,7 @@ async function account(tour: Tour) {
 
 async function passes(tour: Tour) {
 	const { app, standIn, community, household, words } = tour;
-	const { tap, back, stop, signIn } = stepsOf(tour);
+	const { tap, scrollTo, back, stop, signIn } = stepsOf(tour);
 	const hours = { officePhone: "+14155550100", officeHours: "Mon–Fri, 9 to 5" };
 	await community.office.patch("/staff/community", hours);
 	standIn.clock.advance(-7 * DAY_MS);
@@ -93,6 +106,7 @@ async function passes(tour: Tour) {
 	await tap(new RegExp(`^${fill(words.notice.denied, "Bay Pools")}`));
 	await stop("a denied pass", words.status.denied);
 	await back();
+	await scrollTo(/^Harbor Roofing, .*12/);
 	await tap(/^Harbor Roofing, .*12/);
 	await stop("a pending pass", words.pass.callOffice);
 	await back();
