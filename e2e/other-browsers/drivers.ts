@@ -1,8 +1,12 @@
+import { createRequire } from "node:module";
 import { Builder, type WebDriver } from "selenium-webdriver";
 import firefox from "selenium-webdriver/firefox.js";
-import { findFreePort } from "selenium-webdriver/net/portprober.js";
-import { DriverService } from "selenium-webdriver/remote/index.js";
 import { findProgram } from "../support/programs";
+
+// These have no types under the paths that `import` needs.
+const require = createRequire(import.meta.url);
+const { findFreePort } = require("selenium-webdriver/net/portprober");
+const { DriverService } = require("selenium-webdriver/remote");
 
 export interface OpenBrowser {
 	driver: WebDriver;

@@ -1,22 +1,6 @@
 import type { Page } from "@playwright/test";
-import { test as base } from "./staff/fixtures";
-import { expect, PASSWORD } from "./support/fixtures";
-
-/** A second member of the office, signed in to a browser of their own. */
-const test = base.extend<{ colleague: Page }>({
-	async colleague({ browser, baseURL, community }, provide) {
-		const { email } = await community.addStaff("office", "Lee Park");
-		const context = await browser.newContext({ baseURL });
-		const page = await context.newPage();
-		await page.goto("/office/settings");
-		await page.getByLabel("Email").fill(email);
-		await page.getByLabel("Password").fill(PASSWORD);
-		await page.getByRole("button", { name: "Sign in" }).click();
-		await page.waitForURL("/office/settings");
-		await provide(page);
-		await context.close();
-	},
-});
+import { expect, PASSWORD } from "../support/fixtures";
+import { test } from "./fixtures";
 
 async function save(page: Page, button: string, fields: Record<string, string>) {
 	for (const [label, value] of Object.entries(fields))
@@ -31,11 +15,12 @@ test("settings left open undo nothing, even after a refusal or a new sign-in", a
 	staff,
 	page,
 	context,
-	colleague,
+	colleague: { page: colleague },
 	community,
 }) => {
 	const settings = () => community.office.get("/staff/community");
 	await staff.signIn(community.officeEmail, "/office/settings");
+	await colleague.goto("/office/settings");
 	await save(colleague, "Save settings", { "Security number": "415 555 0100" });
 	await save(page, "Save settings", { "Office hours": "9 to 5", "Longest pass, in days": "0" });
 	await expect(staff.field("Security number")).toHaveValue("+1 415 555 0100");
@@ -56,7 +41,7 @@ test("settings left open undo nothing, even after a refusal or a new sign-in", a
 test("whoever changes a field second sees the first change before replacing it", async ({
 	staff,
 	page,
-	colleague,
+	colleague: { page: colleague },
 	community,
 }) => {
 	const path = `/office/residents/${(await community.invite()).id}`;
@@ -74,10 +59,11 @@ test("whoever changes a field second sees the first change before replacing it",
 test("renaming a type in a form left open keeps the approval that a colleague asked for", async ({
 	staff,
 	page,
-	colleague,
+	colleague: { page: colleague },
 	community,
 }) => {
 	await staff.signIn(community.officeEmail, "/office/settings");
+	await colleague.goto("/office/settings");
 	const theirs = colleague.getByRole("listitem").filter({ hasText: "Day visitor" });
 	await theirs.getByText("Change").click();
 	await theirs.getByRole("switch", { name: "Needs approval" }).check();
@@ -96,19 +82,19 @@ test("renaming a type in a form left open keeps the approval that a colleague as
 test("of two office accounts that deactivate each other, one stays signed in", async ({
 	staff,
 	page,
-	colleague,
+	colleague: { page: colleague },
 	community,
 }) => {
 	await staff.signIn(community.officeEmail, "/office/staff");
 	await colleague.goto("/office/staff");
-	await staff.row("Lee Park").getByText("Deactivate", { exact: true }).click();
+	await staff.row("Pat Lee").getByText("Deactivate", { exact: true }).click();
 	await colleague
 		.getByRole("listitem")
 		.filter({ hasText: community.officeEmail })
 		.getByText("Deactivate", { exact: true })
 		.click();
 	await Promise.all([
-		save(page, "Yes, deactivate: Lee Park", {}),
+		save(page, "Yes, deactivate: Pat Lee", {}),
 		save(colleague, "Yes, deactivate: Office", {}),
 	]);
 
