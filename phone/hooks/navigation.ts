@@ -61,7 +61,7 @@ export function useIsInFront(): () => boolean {
 type Start = (showsItself: (outcome: Outcome) => boolean) => Promise<Outcome | null>;
 
 /**
- * Runs a keyed action from this screen, and calls `show` with its result if the resident is still
+ * Runs a keyed action from this screen, and has `show` go on to its result if the resident is still
  * here. Any other outcome is left to be told on whichever screen they are on.
  */
 export function useKeyedAction(): (
@@ -69,13 +69,19 @@ export function useKeyedAction(): (
 	show?: (result: ActionResult) => void,
 ) => Promise<void> {
 	const isInFront = useIsInFront();
+	const navigation = useNavigation();
+	// The router acts a moment after it is asked, and the control is live again meanwhile.
+	const leaving = useRef(false);
+	useEffect(() => navigation.addListener("blur", () => (leaving.current = false)), [navigation]);
 	return useCallback(
 		async (start, show) => {
-			// The second tap of a double tap can come after a quick reply has opened the next screen.
-			if (!isInFront()) return;
+			// The second tap of a double tap can come after a quick reply.
+			if (!isInFront() || leaving.current) return;
 			const outcome = await start(({ result }) => result !== undefined && isInFront());
 			if (outcome) outcomeHaptic(!outcome.problem);
-			if (outcome?.result && isInFront()) show?.(outcome.result);
+			if (!outcome?.result || !show || !isInFront()) return;
+			leaving.current = true;
+			show(outcome.result);
 		},
 		[isInFront],
 	);

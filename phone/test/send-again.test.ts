@@ -1,4 +1,4 @@
-import { act, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import {
 	button,
@@ -131,8 +131,12 @@ describe("Home's offers", () => {
 test("Send again makes one pass of a double tap, and another of a later tap", async () => {
 	await makeRosa();
 	await signIn();
-	await tap(ROSA);
-	await tap(ROSA);
+	const sendAgain = await screen.findByRole("button", { name: ROSA });
+	// The second tap can fall at any moment until the pass is on screen.
+	while (!screen.queryByText("Pass ready")) {
+		fireEvent.press(sendAgain);
+		await new Promise((resolve) => setTimeout(resolve));
+	}
 	await see(/^Texted .*0132$/);
 	const passes = await upcoming();
 	expect(passes).toHaveLength(1);
