@@ -47,7 +47,7 @@ try {
 	await shoot("home", "Rosa Lindqvist");
 
 	await app.passRow("Dana Ruiz").click();
-	await shoot("pass", /^Texted .* 4567$/);
+	await shoot("pass", /^Texted .*4567$/);
 	await app.button("Back").click();
 
 	await app.button("Past guests").click();
