@@ -5,7 +5,7 @@ export const pass: typeof en = {
 		changePass: "Cambiar pase",
 		changeParty: "Cambiar grupo",
 		clear: "Borrar",
-		name: "Nombre del invitado",
+		name: "Invitado",
 		nameExample: "Persona o empresa",
 		oneName: "Este formulario admite un solo nombre.",
 		useGuest: "Completar con {{guest}}",

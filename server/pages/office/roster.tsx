@@ -136,9 +136,11 @@ function ColumnsRead({ table, columns }: { table: Table; columns: Columns }): VN
 	const unread = unreadEmailColumns(table, columns);
 	return (
 		<>
-			<p class="dim">{wordColumns(table, columns)}</p>
-			{unread.length > 0 && <p>Not read, though it holds emails: “{unread.join("”, “")}”.</p>}
-			<details>
+			<div class="field">
+				<p class="dim">{wordColumns(table, columns)}</p>
+				{unread.length > 0 && <p>Not read, though it holds emails: “{unread.join("”, “")}”.</p>}
+			</div>
+			<details class="field">
 				<summary class="button">Change the columns</summary>
 				<div class="disclosed">
 					<ColumnFields table={table} columns={columns} />
