@@ -33,7 +33,7 @@ export async function buildServer(folder) {
 		absWorkingDir: ROOT,
 		entryPoints: {
 			"guest-pass": "server/cli/main.ts",
-			"sqlite-purge": "server/db/sqlite-purge.js",
+			"sqlite-worker": "server/db/sqlite-worker.js",
 			"workbook-worker": "server/residents/roster/workbook-worker.js",
 		},
 		outdir: folder,

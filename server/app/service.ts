@@ -4,7 +4,7 @@ import type { Context } from "../core/context";
 import { type App, buildApp } from "./build";
 import { openContext, type Substitutes } from "./context";
 import { startJobs } from "./jobs";
-import { keepPurging, purge } from "./purging";
+import { startPurging } from "./purging";
 import { publicUrlOf, type Settings } from "./settings";
 
 // The build puts the app's web files beside the bundled server.
@@ -44,7 +44,7 @@ export async function startService(
 	const { port } = app.server.server.address() as AddressInfo;
 	context.publicUrl = publicUrlOf(settings, port);
 	const stopJobs = startJobs(context);
-	const purging = keepPurging(context);
+	const finishPurging = startPurging(context);
 
 	return {
 		...app,
@@ -53,8 +53,8 @@ export async function startService(
 		async stop() {
 			stopping.abort();
 			context.db.signals.wake();
-			await Promise.all([app.server.close(), stopJobs(), purging]);
-			await purge(context);
+			await Promise.all([app.server.close(), stopJobs()]);
+			await finishPurging();
 			await context.db.close();
 		},
 	};

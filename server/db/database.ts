@@ -21,8 +21,10 @@ export interface Database {
 	 * So `work` checks for what it must not repeat, and waits on nothing but its own queries.
 	 */
 	transact<Result>(work: (transaction: Transaction) => Promise<Result>): Promise<Result>;
-	/** Carries out a scheduled purge. One that a backup holds up stays scheduled. */
-	purge(): Promise<void>;
+	/** Carries out a scheduled purge while writes go on. One that a backup or `stopping` ends stays scheduled. */
+	purge(stopping?: AbortSignal): Promise<void>;
+	/** A quicker purge that holds up every write, for when no one is being served. */
+	purgeAtOnce(): Promise<void>;
 	close(): Promise<void>;
 }
 
@@ -71,6 +73,6 @@ export async function openDatabase(location: string): Promise<Database> {
 		}
 	}
 
-	const { sql, signals, purge, close } = engine;
-	return { sql, signals, transact, purge, close };
+	const { sql, signals, purge, purgeAtOnce, close } = engine;
+	return { sql, signals, transact, purge, purgeAtOnce, close };
 }

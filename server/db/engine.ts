@@ -15,10 +15,13 @@ export interface Engine {
 	textType: RawBuilder<unknown>;
 	/** Keeps other processes from changing the schema until this transaction ends. */
 	lockSchema(transaction: Sql): Promise<void>;
+	/** Clears away whatever a migration would not expect to find. */
+	tidySchema(transaction: Sql): Promise<void>;
 	/** Whether a transaction failed only because another got there first. */
 	lostRace(error: unknown): boolean;
 	schedulePurge(transaction: Sql): Promise<void>;
-	purge(): Promise<void>;
+	purge(stopping?: AbortSignal): Promise<void>;
+	purgeAtOnce(): Promise<void>;
 	close(): Promise<void>;
 }
 

@@ -31,6 +31,7 @@ export async function migrate(
 			`The database is at version ${current}, newer than this program's ${SCHEMA_VERSION}. Install a newer guest-pass.`,
 		);
 	}
+	if (current < target) await engine.tidySchema(transaction);
 	for (const [index, migration] of MIGRATIONS.slice(current, target).entries()) {
 		await migration(transaction, engine.textType);
 		await sql`insert into migrations values (${current + index + 1})`.execute(transaction);

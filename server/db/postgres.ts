@@ -88,12 +88,14 @@ export async function openPostgres(url: string): Promise<Engine> {
 			await sql`set local idle_in_transaction_session_timeout = '60s'`.execute(transaction);
 			await sql`select pg_advisory_xact_lock(${sql.lit(SCHEMA_LOCK)})`.execute(transaction);
 		},
+		tidySchema: async () => {},
 		lostRace: (error) =>
 			error instanceof pg.DatabaseError &&
 			(error.code === UNIQUE_VIOLATION || error.code === DEADLOCK),
 		// PostgreSQL's files belong to its own server, which vacuums them.
 		schedulePurge: async () => {},
 		purge: async () => {},
+		purgeAtOnce: async () => {},
 		async close() {
 			await Promise.all([relay.close(), pool.end(), maintenancePool.end()]);
 		},

@@ -1,22 +1,19 @@
-import { once } from "node:events";
 import { closeSync, existsSync, mkdirSync, openSync } from "node:fs";
 import { dirname } from "node:path";
-import { Worker } from "node:worker_threads";
 import BetterSqlite from "better-sqlite3";
 import { sql } from "kysely";
 import type { Engine, Sql } from "./engine";
 import { Signals } from "./signals";
+import { Background, LONG_LOG_PAGES } from "./sqlite-background";
 import { codeOf, kyselyOn } from "./sqlite-dialect";
+import { purgeAtOnce, purgeInSteps, schedulePurge } from "./sqlite-purge";
+import { removeMarks } from "./sqlite-rewrite";
 
 export const IN_MEMORY = ":memory:";
 const WATCH_MS = 250;
 // A pass changes a dozen scattered pages, each written whole, so these are half the usual size.
 const PAGE_BYTES = 2048;
-// The log is copied into the main file inside a commit, so this trades pauses for repeated writing.
-const CHECKPOINT_PAGES = 2000;
 const WAL_SWITCH_WAIT_MS = 5000;
-// The build puts this file beside the bundled server too.
-const PURGE_WORKER = new URL("sqlite-purge.js", import.meta.url);
 
 // SQLite does not wait for this lock, which processes that open a new file together all want.
 function switchToWal(file: BetterSqlite.Database): void {
@@ -44,32 +41,41 @@ function openFile(path: string): BetterSqlite.Database {
 	file.pragma("secure_delete = ON");
 	// An insert of several rows keeps an undo journal, which would otherwise spill to a file.
 	file.pragma("temp_store = MEMORY");
-	file.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`);
+	// A commit stops to copy the log only if the background has fallen far behind.
+	file.pragma(`wal_autocheckpoint = ${4 * LONG_LOG_PAGES}`);
 	// The driver waits for locks instead.
 	file.pragma("busy_timeout = 0");
 	return file;
 }
 
-/** Erasures that await a purge are counted in the file's header, so a restart forgets none. */
-async function countErasures(db: Sql): Promise<number> {
-	const { rows } = await sql<{ user_version: number }>`pragma user_version`.execute(db);
-	return rows[0]!.user_version;
+/** Gives a test of whether this query's answer differs from the last time. */
+function watchFor(file: BetterSqlite.Database, db: Sql, query: string): () => Promise<boolean> {
+	let seen = file.prepare(query).pluck().get();
+	return async () => {
+		const before = seen;
+		const { rows } = await sql.raw<object>(query).execute(db);
+		[seen] = Object.values(rows[0]!);
+		return seen !== before;
+	};
 }
 
 export function openSqlite(path: string): Engine {
 	const file = openFile(path);
 	const kysely = kyselyOn(file);
 	const signals = new Signals();
+	const background = file.memory ? null : new Background(path);
 
+	const weWrote = watchFor(file, kysely, "select total_changes()");
 	// A command run beside the server cannot signal it, but its commits change the data version.
-	let seenVersion = file.pragma("data_version", { simple: true });
-	async function wakeIfOthersWrote(): Promise<void> {
-		const { rows } = await sql<{ data_version: number }>`pragma data_version`.execute(kysely);
-		if (rows[0]!.data_version !== seenVersion) signals.wake();
-		seenVersion = rows[0]!.data_version;
+	const othersWrote = watchFor(file, kysely, "pragma data_version");
+	async function attend(): Promise<void> {
+		// A purge copies the log itself, and each of its steps would wake every held request.
+		if (!background?.isIdle) return;
+		if (await othersWrote()) signals.wake();
+		if (await weWrote()) await background.copyLog();
 	}
 	// Requests report an outage; here there is only waiting for its end.
-	const watch = setInterval(() => wakeIfOthersWrote().catch(() => {}), WATCH_MS).unref();
+	const watch = setInterval(() => attend().catch(() => {}), WATCH_MS).unref();
 
 	return {
 		sql: kysely,
@@ -77,21 +83,18 @@ export function openSqlite(path: string): Engine {
 		signals,
 		textType: sql`text`,
 		lockSchema: async () => {},
+		tidySchema: removeMarks,
 		lostRace: (error) => /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)/.test(codeOf(error)),
-		async schedulePurge(transaction) {
-			const count = (await countErasures(transaction)) + 1;
-			await sql`pragma user_version = ${sql.lit(count)}`.execute(transaction);
+		schedulePurge,
+		async purge(stopping) {
+			if (background) await purgeInSteps(kysely, background, stopping);
 		},
-		async purge() {
-			if (file.memory || (await countErasures(kysely)) === 0) return;
-			// The whole rebuilt file passes through the log, and a commit here must not stop to copy it.
-			file.pragma("wal_autocheckpoint = 0");
-			await once(new Worker(PURGE_WORKER, { workerData: path }), "exit").finally(() =>
-				file.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGES}`),
-			);
+		async purgeAtOnce() {
+			if (background) await purgeAtOnce(kysely, background);
 		},
 		async close() {
 			clearInterval(watch);
+			await background?.close();
 			await kysely.destroy();
 			file.close();
 		},
