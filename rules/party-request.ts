@@ -121,10 +121,10 @@ export function checkPartyRequest(
 	const { startDate, endDate } = schedule;
 	const shared = { passType, startDate, endDate, note: note.value };
 	const passes = list.guests.map((guest) => ({
-		...guest,
-		...shared,
 		weekdays: null,
 		textRequested: textRequested && guest.guestMobile !== null,
+		...guest,
+		...shared,
 	}));
 	return { ok: true, value: { ...shared, name: name.value, textRequested, passes } };
 }

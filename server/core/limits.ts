@@ -1,4 +1,5 @@
 import { DAY_MS, type ProblemCode } from "@guest-pass/rules";
+import { type RawBuilder, sql } from "kysely";
 import type { Sql } from "../db/engine";
 import type { CounterRow } from "../db/tables";
 import { HOUR_MS, instant, MINUTE_MS, SECOND_MS } from "./clock";
@@ -77,25 +78,19 @@ function sumByCounter(usages: Usage[], nowMs: number): CounterRow[] {
  * Repeats add up in the order given, so the first of them may fit where the last does not.
  */
 export async function countEach(
-	sql: Sql,
+	db: Sql,
 	usages: Usage[],
 	nowMs: number,
 ): Promise<(Problem | null)[]> {
 	if (usages.length === 0) return [];
-	const counters = await sql
+	const isLive = sql`counters."expiresAt" > ${instant(nowMs)}`;
+	const counters = await db
 		.insertInto("counters")
 		.values(sumByCounter(usages, nowMs))
 		.onConflict((conflict) =>
-			conflict.columns(["subject", "scope"]).doUpdateSet((eb) => {
-				const whenLive = eb.case().when("counters.expiresAt", ">", instant(nowMs));
-				const earlier = whenLive.then(eb.ref("counters.count")).else(0).end();
-				return {
-					count: eb(earlier, "+", eb.ref("excluded.count")),
-					expiresAt: whenLive
-						.then(eb.ref("counters.expiresAt"))
-						.else(eb.ref("excluded.expiresAt"))
-						.end(),
-				};
+			conflict.columns(["subject", "scope"]).doUpdateSet({
+				count: sql`excluded.count + case when ${isLive} then counters.count else 0 end`,
+				expiresAt: sql`case when ${isLive} then counters."expiresAt" else excluded."expiresAt" end`,
 			}),
 		)
 		.returningAll()
@@ -112,10 +107,10 @@ export async function countEach(
 }
 
 /** The counter of each usage as it stands. */
-async function readCounters(sql: Sql, usages: Usage[], nowMs: number): Promise<CounterRow[]> {
+async function readCounters(db: Sql, usages: Usage[], nowMs: number): Promise<CounterRow[]> {
 	const keys = usages.map(counterOf);
 	const subjects = keys.map(({ subject }) => subject);
-	const live = await sql
+	const live = await db
 		.selectFrom("counters")
 		.selectAll()
 		.where("subject", "in", subjects)
@@ -127,22 +122,32 @@ async function readCounters(sql: Sql, usages: Usage[], nowMs: number): Promise<C
 }
 
 /** How much more this subject may use before its window ends. */
-export async function remaining(sql: Sql, usage: Usage, nowMs: number): Promise<number> {
-	const [counter] = await readCounters(sql, [usage], nowMs);
+export async function remaining(db: Sql, usage: Usage, nowMs: number): Promise<number> {
+	const [counter] = await readCounters(db, [usage], nowMs);
 	return Math.max(0, LIMITS[usage.limit].most - counter!.count);
 }
 
 /** Gives a refusal for each usage that, taken alone, would go past its limit. Counts nothing. */
 export async function checkEach(
-	sql: Sql,
+	db: Sql,
 	usages: Usage[],
 	nowMs: number,
 ): Promise<(Problem | null)[]> {
-	const counters = await readCounters(sql, usages, nowMs);
+	const counters = await readCounters(db, usages, nowMs);
 	return usages.map((usage, index) => {
 		const { count, expiresAt } = counters[index]!;
 		return refusalAt(usage, count + (usage.amount ?? 1), expiresAt, nowMs);
 	});
+}
+
+/** For a query to carry, and so save `checkEach` a trip: how many of these subjects are at the limit. */
+export function countAtLimit(
+	limit: Usage["limit"],
+	subjects: string[],
+	nowMs: number,
+): RawBuilder<number> {
+	return sql`(select count(*) from counters where subject in (${sql.join(subjects)})
+		and scope = ${limit} and count >= ${LIMITS[limit].most} and "expiresAt" > ${instant(nowMs)})`;
 }
 
 /** Throws the refusal with the longest wait, since an earlier try would only meet that one. */
@@ -153,9 +158,9 @@ export function throwAnyRefusal(outcomes: (Problem | null)[]): void {
 }
 
 /** Takes back what `countEach` added. */
-export async function uncountEach(sql: Sql, usages: Usage[]): Promise<void> {
+export async function uncountEach(db: Sql, usages: Usage[]): Promise<void> {
 	for (const { subject, scope, count } of sumByCounter(usages, 0)) {
-		await sql
+		await db
 			.updateTable("counters")
 			.set((eb) => ({ count: eb("count", "-", count) }))
 			.where((eb) => eb.and({ subject, scope }))
@@ -164,6 +169,6 @@ export async function uncountEach(sql: Sql, usages: Usage[]): Promise<void> {
 	}
 }
 
-export async function forgetCounts(sql: Sql, subject: string): Promise<void> {
-	await sql.deleteFrom("counters").where("subject", "=", subject).execute();
+export async function forgetCounts(db: Sql, subject: string): Promise<void> {
+	await db.deleteFrom("counters").where("subject", "=", subject).execute();
 }

@@ -6,6 +6,7 @@ import {
 	type PostgresPoolClient,
 	replaceWithNoncontingentExpression,
 } from "kysely";
+import { LRUCache } from "lru-cache";
 import pg from "pg";
 import { DatabaseUnavailable, type Sql, StorageFull } from "./engine";
 
@@ -21,10 +22,15 @@ export function outage(error: unknown): DatabaseUnavailable {
 	return new DatabaseUnavailable(`PostgreSQL is unavailable: ${message || code}`, { cause: error });
 }
 
+const names = new LRUCache<string, string>({
+	max: 1000,
+	memoMethod: (text) => hash("sha256", text, "base64url"),
+});
+
 /** PostgreSQL parses and plans a named statement once for each connection. */
 function statementName(text: string, values: unknown[]): string | undefined {
 	const worthKeeping = values.length > 0 && values.length <= MOST_NAMED_PARAMETERS;
-	return worthKeeping ? hash("sha256", text, "base64url") : undefined;
+	return worthKeeping ? names.memo(text) : undefined;
 }
 
 async function connect(pool: pg.Pool): Promise<PostgresPoolClient> {
@@ -35,7 +41,8 @@ async function connect(pool: pg.Pool): Promise<PostgresPoolClient> {
 		// On a silent connection, the rollback would otherwise wait out a time limit of its own.
 		if (lost) throw lost;
 		try {
-			return await client.query({ name: statementName(text, values), text, values });
+			const name = statementName(text, values);
+			return await client.query(name ? { name, text } : text, values);
 		} catch (error) {
 			if (!(error instanceof pg.DatabaseError)) throw (lost = outage(error));
 			if (error.code === DISK_FULL) throw new StorageFull("The disk is full.", { cause: error });

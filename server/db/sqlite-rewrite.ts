@@ -33,7 +33,7 @@ function redefine({ type, name, tableName, text }: Definition, mark: string): st
 
 /** Conditions that each pick a step's rows. The last is open-ended, so new rows cannot prolong it. */
 async function* stretchesOf(db: Sql, table: string): AsyncGenerator<string> {
-	for (let start = 0; ; ) {
+	for (let start = 0; ;) {
 		const { rows } = await sql<{ next: number }>`
 			select rowid as next from ${sql.id(table)} where rowid >= ${start}
 			order by rowid limit 1 offset ${ROWS_IN_A_STEP}`.execute(db);
@@ -64,7 +64,9 @@ async function dropSpares(db: Sql, step: Step): Promise<void> {
 async function rewriteTable(db: Sql, step: Step, table: string): Promise<void> {
 	const mark = `~${randomBytes(4).toString("hex")}`;
 	const copy = table + mark;
-	const info = await sql<{ name: string }>`select name from pragma_table_info(${table})`.execute(db);
+	const info = await sql<{ name: string }>`select name from pragma_table_info(${table})`.execute(
+		db,
+	);
 	const columns = ["rowid", ...info.rows.map(({ name }) => `"${name}"`)].join();
 	const copyRows = `insert into "${copy}" (${columns}) select ${columns} from "${table}"`;
 	const add = `${copyRows} where rowid = new.rowid;`;

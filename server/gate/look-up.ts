@@ -1,7 +1,7 @@
 import { CODE_ALPHABET, CODE_LENGTH, readCode } from "@guest-pass/rules";
 import { batched } from "../core/batching";
 import { type Caller, type Context, todayIn } from "../core/context";
-import { checkEach, countEach, throwAnyRefusal, type Usage } from "../core/limits";
+import { checkEach, countAtLimit, countEach, throwAnyRefusal, type Usage } from "../core/limits";
 import { notFound, type Problem } from "../core/problem";
 import { StorageFull } from "../db/engine";
 import { type HostedPass, selectHostedPasses, staffPassView } from "../passes/staff-view";
@@ -19,10 +19,12 @@ const findRow = batched<{ caller: Caller; code: string }, HostedPass | undefined
 	async ({ db, clock }, lookUps) => {
 		const codes = lookUps.map(({ code }) => code);
 		const misses = lookUps.map(({ caller }) => missesOf(caller));
-		const [refusals, rows] = await Promise.all([
-			checkEach(db.sql, misses, clock()),
-			selectHostedPasses(db.sql).where("passes.code", "in", codes).execute(),
-		]);
+		const guards = misses.map(({ subject }) => subject);
+		const rows = await selectHostedPasses(db.sql)
+			.select(countAtLimit("missedCodes", guards, clock()).as("guardsAtLimit"))
+			.where("passes.code", "in", codes)
+			.execute();
+		const refusals = rows[0]?.guardsAtLimit === 0 ? [] : await checkEach(db.sql, misses, clock());
 		return lookUps.map(
 			({ caller, code }, index): Problem | HostedPass | undefined =>
 				refusals[index] ??

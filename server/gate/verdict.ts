@@ -12,5 +12,5 @@ export type CheckedPass = z.infer<typeof checkedPassSchema>;
 
 export function checkPass(pass: StaffPass, today: CalendarDate): CheckedPass {
 	const verdict = verdictOn(pass, today);
-	return { ...pass, verdict, nextDate: verdict === "not_yet" ? nextDateOf(pass, today) : null };
+	return { verdict, nextDate: verdict === "not_yet" ? nextDateOf(pass, today) : null, ...pass };
 }

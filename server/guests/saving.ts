@@ -1,4 +1,5 @@
 import { matchGuest, nameKey, type PassDetails } from "@guest-pass/rules";
+import { sql } from "kysely";
 import { newId } from "../core/ids";
 import { notFound } from "../core/problem";
 import type { Transaction } from "../db/database";
@@ -19,29 +20,14 @@ function findCandidates(
 	residentId: string,
 	invitees: Invitee[],
 ): Promise<GuestRow[]> {
+	const ids = invitees.flatMap(({ guestId }) => guestId ?? []);
+	const keys = invitees.map(({ guestName }) => nameKey(guestName));
+	const mobiles = invitees.flatMap(({ guestMobile }) => guestMobile ?? []);
 	return tx.sql
 		.selectFrom("guests")
 		.selectAll()
 		.where("residentId", "=", residentId)
-		.where((eb) =>
-			eb.or([
-				eb(
-					"id",
-					"in",
-					invitees.flatMap(({ guestId }) => guestId ?? []),
-				),
-				eb(
-					"nameKey",
-					"in",
-					invitees.map(({ guestName }) => nameKey(guestName)),
-				),
-				eb(
-					"mobile",
-					"in",
-					invitees.flatMap(({ guestMobile }) => guestMobile ?? []),
-				),
-			]),
-		)
+		.where((eb) => eb("id", "in", ids).or("nameKey", "in", keys).or("mobile", "in", mobiles))
 		.orderBy("lastInvitedAt", "desc")
 		.orderBy("id", "desc")
 		.execute();
@@ -73,7 +59,7 @@ export async function matchGuests(
 			const free = candidates.filter(
 				(guest) => (hasName(guest) || (mobile && guest.mobile === mobile)) && !taken.has(guest.id),
 			);
-			const match = matchGuest(free, { name, mobile });
+			const match = free.length > 0 && matchGuest(free, { name, mobile });
 			if (!match || (needs !== "either" && !hasName(match))) return;
 			if (needs === "name and mobile" && match.mobile !== mobile) return;
 			matches[index] = match;
@@ -85,23 +71,39 @@ export async function matchGuests(
 
 function afterInvitation(
 	residentId: string,
-	{ guestId, guestName, guestMobile, ...invitation }: Invitation,
+	invitation: Invitation,
 	saved: GuestRow | undefined,
 	now: Instant,
 ): GuestRow {
+	const { guestId, guestName, guestMobile } = invitation;
 	const matchedByMobile = !guestId && guestMobile !== null && saved?.mobile === guestMobile;
 	const name = !saved || matchedByMobile ? guestName : saved.name;
 	return {
-		...(saved ?? { id: newId(), residentId, note: null, lastVisitAt: null, createdAt: now }),
+		id: saved?.id ?? newId(),
+		residentId,
 		name,
 		nameKey: nameKey(name),
 		mobile: guestMobile ?? saved?.mobile ?? null,
 		lastTextRequested: guestMobile ? invitation.textRequested : (saved?.lastTextRequested ?? false),
 		lastPassTypeId: invitation.passTypeId,
 		hadOwnPass: invitation.isOwnReadyPass,
+		note: saved?.note ?? null,
 		lastInvitedAt: now,
+		lastVisitAt: saved?.lastVisitAt ?? null,
+		createdAt: saved?.createdAt ?? now,
 	};
 }
+
+// What an invitation changes in a guest who is already saved.
+const ON_INVITATION = {
+	name: sql.ref<string>("excluded.name"),
+	nameKey: sql.ref<string>("excluded.nameKey"),
+	mobile: sql.ref<string | null>("excluded.mobile"),
+	lastPassTypeId: sql.ref<string>("excluded.lastPassTypeId"),
+	lastTextRequested: sql.ref<boolean>("excluded.lastTextRequested"),
+	lastInvitedAt: sql.ref<Instant>("excluded.lastInvitedAt"),
+	hadOwnPass: sql<boolean>`guests."hadOwnPass" or excluded."hadOwnPass"`,
+};
 
 /** Saves or updates the guest of each invitation, and gives their ids. The resident must be locked. */
 export async function saveInvitedGuests(
@@ -118,17 +120,7 @@ export async function saveInvitedGuests(
 	await tx.sql
 		.insertInto("guests")
 		.values(guests)
-		.onConflict((conflict) =>
-			conflict.column("id").doUpdateSet(({ ref, or }) => ({
-				name: ref("excluded.name"),
-				nameKey: ref("excluded.nameKey"),
-				mobile: ref("excluded.mobile"),
-				lastPassTypeId: ref("excluded.lastPassTypeId"),
-				lastTextRequested: ref("excluded.lastTextRequested"),
-				hadOwnPass: or([ref("guests.hadOwnPass"), ref("excluded.hadOwnPass")]).$castTo<boolean>(),
-				lastInvitedAt: ref("excluded.lastInvitedAt"),
-			})),
-		)
+		.onConflict((conflict) => conflict.column("id").doUpdateSet(ON_INVITATION))
 		.execute();
 	return guests.map(({ id }) => id);
 }

@@ -25,24 +25,22 @@ interface Origin {
 function newPass(
 	context: Context,
 	resident: Account,
-	{ passType, guestId, ...terms }: PassDetails & { guestId: string },
+	details: PassDetails,
+	guestId: string,
 	{ idempotency = NO_KEY, party }: Origin,
 	now: Instant,
 ): PassRow {
+	const { passType } = details;
 	return {
 		id: newId(),
 		communityId: resident.communityId,
 		residentId: resident.id,
 		guestId,
-		...termColumns(terms),
 		passTypeId: passType.id,
 		multiDay: passType.multiDay,
 		partyId: party?.id ?? null,
 		partyName: party?.name ?? null,
 		status: passType.requiresApproval ? "pending" : "ready",
-		...(passType.requiresApproval ? { code: null, linkToken: null } : drawCredentials(context)),
-		...NOT_TEXTED,
-		...NO_PENDING_CHANGE,
 		changeDenyReason: null,
 		denyReason: null,
 		endedAs: null,
@@ -57,11 +55,15 @@ function newPass(
 		dismissed: false,
 		noticeVersion: 1,
 		renewalDismissed: false,
-		listedUntil: terms.endDate,
-		...idempotency,
+		listedUntil: details.endDate,
 		version: 1,
 		createdAt: now,
 		updatedAt: now,
+		...termColumns(details),
+		...(passType.requiresApproval ? { code: null, linkToken: null } : drawCredentials(context)),
+		...NOT_TEXTED,
+		...NO_PENDING_CHANGE,
+		...idempotency,
 	};
 }
 
@@ -78,11 +80,16 @@ export async function createPasses(
 	const usage = { limit: "passes", subject: resident.id, amount: requested.length } as const;
 	throwAnyRefusal(await countEach(tx.sql, [usage], nowMs));
 
-	const invitations = requested.map(({ passType, ...details }) => ({
-		...details,
-		passTypeId: passType.id,
-		isOwnReadyPass: !origin.party && !passType.requiresApproval,
-	}));
+	const invitations = requested.map(
+		({ passType, guestId, guestName, guestMobile, textRequested }) => ({
+			guestId,
+			guestName,
+			guestMobile,
+			textRequested,
+			passTypeId: passType.id,
+			isOwnReadyPass: !origin.party && !passType.requiresApproval,
+		}),
+	);
 	const guestIds = await saveInvitedGuests(
 		tx,
 		resident.id,
@@ -91,7 +98,7 @@ export async function createPasses(
 		origin.party?.guestIds,
 	);
 	const passes = requested.map((details, index) =>
-		newPass(context, resident, { ...details, guestId: guestIds[index]! }, origin, now),
+		newPass(context, resident, details, guestIds[index]!, origin, now),
 	);
 
 	const texts = await queueTexts(
@@ -108,10 +115,9 @@ export async function createPasses(
 	if (passes.some(({ status }) => status === "pending"))
 		await mailOffice(context, tx, resident.communityId);
 	tx.signal(resident.id);
-	return passes.map((pass, index) => ({
-		...pass,
-		passTypeLabel: requested[index]!.passType.label,
-	}));
+	return passes.map((pass, index) =>
+		Object.assign(pass, { passTypeLabel: requested[index]!.passType.label }),
+	);
 }
 
 /** Makes a pass. The same key never makes two. */
