@@ -1,4 +1,5 @@
 import { type Allowance, isUpcoming, type Pass } from "@guest-pass/rules";
+import { sql } from "kysely";
 import { batched } from "../core/batching";
 import { type Caller, type Context, todayIn } from "../core/context";
 import { remaining } from "../core/limits";
@@ -16,13 +17,12 @@ export function bySoonestStart(one: LabelledPass, other: LabelledPass): number {
 
 const readListed = batched<{ residentId: string; today: string }, LabelledPass[]>(
 	async ({ db }, lists) => {
+		const residentIds = lists.map(({ residentId }) => residentId);
+		// With the date as a parameter, PostgreSQL would plan the query afresh every time.
+		const firstDay = sql.lit(lists.map(({ today }) => today).sort()[0]!);
 		const rows = await selectPasses(db.sql)
-			.where(
-				"residentId",
-				"in",
-				lists.map(({ residentId }) => residentId),
-			)
-			.where("listedUntil", ">=", lists.map(({ today }) => today).sort()[0]!)
+			.where("residentId", "in", residentIds)
+			.where("listedUntil", ">=", firstDay)
 			.execute();
 		return lists.map(({ residentId, today }) =>
 			rows.filter((row) => row.residentId === residentId && row.listedUntil! >= today),

@@ -1,9 +1,9 @@
-import { mkdtempSync, rmSync } from "node:fs";
+import { copyFileSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import BetterSqlite from "better-sqlite3";
 import fc from "fast-check";
-import { describe, expect, onTestFinished, test } from "vitest";
+import { describe, expect, onTestFinished, test, vi } from "vitest";
 import { HOUR_MS } from "../core/clock";
 import { checkEach, countEach, remaining, uncountEach } from "../core/limits";
 import { openDatabase } from "../db/database";
@@ -72,6 +72,35 @@ test("on SQLite, reads go on while writes wait for another process", async () =>
 	await Promise.all(writes);
 	expect(await subjects()).toHaveLength(2);
 	await db.close();
+});
+
+test("SQLite's main file catches up with commits by itself, and that wakes no one", async () => {
+	const folder = mkdtempSync(join(tmpdir(), "guest-pass-"));
+	onTestFinished(() => rmSync(folder, { recursive: true }));
+	const [live, copy] = [join(folder, "live"), join(folder, "copy")];
+	const db = await openDatabase(live);
+	const woken = vi.fn();
+	db.signals.listen("anyone", woken);
+
+	function subjectsWithoutTheLog() {
+		copyFileSync(live, copy);
+		const file = new BetterSqlite(copy);
+		try {
+			return file.prepare("select subject from counters").pluck().all();
+		} finally {
+			file.close();
+		}
+	}
+
+	const subjects = ["first", "second", "third"];
+	for (const [index, subject] of subjects.entries()) {
+		await db.sql.insertInto("counters").values(counter(subject)).execute();
+		await expect.poll(subjectsWithoutTheLog).toEqual(subjects.slice(0, index + 1));
+	}
+	expect(woken).not.toHaveBeenCalled();
+
+	await db.close();
+	expect(readdirSync(folder)).toEqual(["copy", "live"]);
 });
 
 describe("a limit of five", () => {

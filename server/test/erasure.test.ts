@@ -25,8 +25,13 @@ function plantStaleCopies(database: string) {
 	const file = new BetterSqlite(database);
 	file.exec(`
 		pragma secure_delete = off;
-		create table stale as select replace(hex(zeroblob(50000)), '00', 'Zorblat') as name;
-		drop table stale`);
+		update accounts set "searchKey" = "searchKey" || ' Zorblat', unit = unit || ' Zorblat';
+		update accounts set
+			"searchKey" = substr("searchKey", 1, length("searchKey") - 8),
+			unit = substr(unit, 1, length(unit) - 8);
+		insert into counters values ('Zorblat', 'planted', 1, '');
+		delete from counters where scope = 'planted';
+		pragma wal_checkpoint(truncate)`);
 	file.close();
 }
 
@@ -78,6 +83,17 @@ describe.skipIf(POSTGRES_URL)("SQLite's files", () => {
 		await purging;
 		expect(tracesBeside(database)).toEqual([]);
 		for (const { code } of sent) await office.get(`/staff/codes/${code}`);
+	});
+
+	test("are purged at once when the server stops midway", async () => {
+		const { database, db, eraseLeavers, office, kept } = await worldWithLeavers();
+		await eraseLeavers();
+		await db.purge(AbortSignal.abort());
+		expect(tracesBeside(database)).not.toEqual([]);
+
+		await db.purgeAtOnce();
+		expect(tracesBeside(database)).toEqual([]);
+		expect(await office.get(`/staff/codes/${kept.code}`)).toMatchObject({ verdict: "valid" });
 	});
 
 	test("are purged once a backup that was reading them ends", async () => {
