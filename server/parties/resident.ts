@@ -25,7 +25,7 @@ import { dismissalColumns } from "../passes/notices";
 import { lockResident } from "../passes/policy";
 import { savePasses } from "../passes/store";
 import { movePasses } from "../passes/transitions";
-import { ownPassView, passView } from "../passes/view";
+import { ownPassView, readPendingChange } from "../passes/view";
 import { lockParty, readParty, saveParty, type StoredParty, withPasses } from "./store";
 
 function partyView(context: Context, account: Account, party: StoredParty): Party {
@@ -129,7 +129,7 @@ export function changeParty(
 		const edits = party.passes.map((pass) => {
 			if (!isUpcoming(pass, policy.today)) return { pass, changes: { partyName: terms.name } };
 			// New dates replace a waiting change, and must not lose the name that it asks for.
-			const guestName = movesDates ? passView(context, pass).pendingChange?.guestName : undefined;
+			const guestName = movesDates ? readPendingChange(pass)?.guestName : undefined;
 			const { changes } = planEdit(context, pass, { ...forEachPass, guestName }, policy);
 			return { pass, changes: { ...changes, partyName: terms.name } };
 		});

@@ -4,7 +4,7 @@ import type { Transaction } from "../db/database";
 import type { Sql } from "../db/engine";
 import type { PartyRow, PassRow } from "../db/tables";
 import { requireReach, selectPartyPasses } from "../passes/store";
-import type { LabelledPass } from "../passes/view";
+import { type LabelledPass, readPendingChange } from "../passes/view";
 
 export type StoredParty = PartyRow & { passes: LabelledPass[] };
 
@@ -19,10 +19,7 @@ export async function readPartyRow(sql: Sql, account: Account, id: string): Prom
  */
 export function standingDates(party: DateRange, passes: PassRow[]): DateRange {
 	const open = passes.filter(({ status }) => isOpen(status));
-	const held: DateRange[] = open.flatMap((pass) => [
-		pass,
-		...(pass.pendingChange ? [JSON.parse(pass.pendingChange)] : []),
-	]);
+	const held: DateRange[] = open.flatMap((pass) => [pass, readPendingChange(pass) ?? pass]);
 	const isHeld = held.some(
 		({ startDate, endDate }) => startDate === party.startDate && endDate === party.endDate,
 	);

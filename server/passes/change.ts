@@ -17,7 +17,7 @@ import { mailOffice } from "../messages/mail";
 import { idempotencyColumns, oncePerKey } from "./idempotency";
 import { lockPass, type PassEdit, requireReach, saveAndText, termColumns } from "./store";
 import { drawCredentials, NO_PENDING_CHANGE } from "./transitions";
-import { type LabelledPass, passView } from "./view";
+import { type LabelledPass, passView, readPendingChange } from "./view";
 
 function pendingColumns({ clock }: Context, pass: PassRow, plan: ChangePlan): Partial<PassRow> {
 	const pendingChange = plan.pendingChange && JSON.stringify(plan.pendingChange);
@@ -59,9 +59,9 @@ function changesAnything({ pass, changes }: PassEdit): boolean {
 }
 
 /** A new mobile belongs to the name that was asked for with it, even while that name waits. */
-function forSavedGuest(context: Context, { pass, changes }: PassEdit): PassRow {
+function forSavedGuest({ pass, changes }: PassEdit): PassRow {
 	const after = { ...pass, ...changes };
-	const waiting = after.guestMobile !== pass.guestMobile && passView(context, after).pendingChange;
+	const waiting = after.guestMobile !== pass.guestMobile && readPendingChange(after);
 	return waiting ? { ...after, guestName: waiting.guestName } : after;
 }
 
@@ -81,7 +81,7 @@ export async function applyEdits(
 		const guestId = await followChangedPass(
 			tx,
 			pass,
-			forSavedGuest(context, { pass, changes }),
+			forSavedGuest({ pass, changes }),
 			now,
 			chosenGuestId,
 		);

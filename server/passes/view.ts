@@ -23,6 +23,10 @@ function readWeekdays({ weekdays }: ScheduleColumns): Schedule["weekdays"] {
 	return weekdays === null ? null : tidyWeekdays(Array.from(weekdays, Number));
 }
 
+export function readPendingChange({ pendingChange }: PassRow): PendingChange | null {
+	return pendingChange ? JSON.parse(pendingChange) : null;
+}
+
 export function guestLink(publicUrl: string, linkToken: string): string {
 	return `${publicUrl}/p/${linkToken}`;
 }
@@ -52,7 +56,7 @@ export function passView({ publicUrl }: Context, row: LabelledPass): Pass {
 		denyReason: row.denyReason,
 		endedAs: row.endedAs,
 		update: row.update,
-		pendingChange: row.pendingChange ? (JSON.parse(row.pendingChange) as PendingChange) : null,
+		pendingChange: readPendingChange(row),
 		changeRequestedAt: row.changeRequestedAt,
 		changeDenyReason: row.changeDenyReason,
 		textRequested: row.textRequested,

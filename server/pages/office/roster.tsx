@@ -6,12 +6,12 @@ import {
 	type Columns,
 	guessColumns,
 	type Guess,
-	haveStreets,
 	missingColumns,
 	unreadEmailColumns,
 } from "../../residents/roster/columns";
 import {
 	type Answers,
+	haveStreets,
 	importRoster,
 	type Question,
 	type RosterReport,

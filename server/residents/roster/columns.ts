@@ -1,4 +1,3 @@
-import type { Sql } from "../../db/engine";
 import {
 	type Heading,
 	type HomeField,
@@ -152,17 +151,6 @@ function wordMissing({ headings }: Table, columns: Columns): string | null {
 	return missing.length > 0
 		? `It isn't clear which columns hold the ${missing.join(" and ")}.`
 		: null;
-}
-
-/** Whether the community's units already include a street, as in "12 Elm St, 1". */
-export async function haveStreets(sql: Sql, communityId: string): Promise<boolean> {
-	const home = sql
-		.selectFrom("accounts")
-		.select("id")
-		.where("communityId", "=", communityId)
-		.where("realm", "=", "resident")
-		.where("unit", "like", "%, %");
-	return !!(await home.limit(1).executeTakeFirst());
 }
 
 /** With `homesHaveStreets`, a part of a roster is read as the whole of it was. */

@@ -10,7 +10,6 @@ import {
 import type { Caller, Context } from "../../core/context";
 import type { Transaction } from "../../db/database";
 import type { Sql } from "../../db/engine";
-
 import { readPage } from "../../db/paging";
 import { mailInvitations } from "../../messages/links";
 import { changeResident } from "../residents";
@@ -220,4 +219,15 @@ export function skippedRows({ errors, questions }: RosterReport): RowError[] {
 		message: `${displayName} of unit ${unit} already has an account, as ${email}. If this is the same person, change their email. If not, invite them apart.`,
 	}));
 	return errors.concat(unanswered).sort((one, other) => one.row - other.row);
+}
+
+/** Whether the community's units already include a street, as in "12 Elm St, 1". */
+export async function haveStreets(sql: Sql, communityId: string): Promise<boolean> {
+	const home = sql
+		.selectFrom("accounts")
+		.select("id")
+		.where("communityId", "=", communityId)
+		.where("realm", "=", "resident")
+		.where("unit", "like", "%, %");
+	return !!(await home.limit(1).executeTakeFirst());
 }

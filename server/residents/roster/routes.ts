@@ -1,8 +1,8 @@
 import * as z from "zod";
 import type { Context } from "../../core/context";
 import { type Api, flag } from "../../http/api";
-import { guessColumns, haveStreets, unreadEmailColumns } from "./columns";
-import { importRoster, skippedRows } from "./import";
+import { guessColumns, unreadEmailColumns } from "./columns";
+import { haveStreets, importRoster, skippedRows } from "./import";
 import { MOST_BYTES, unreadable } from "./limits";
 import { readRoster } from "./read";
 import { readTable } from "./table";
