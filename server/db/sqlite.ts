@@ -2,7 +2,7 @@ import { closeSync, existsSync, mkdirSync, openSync } from "node:fs";
 import { dirname } from "node:path";
 import BetterSqlite from "better-sqlite3";
 import { sql } from "kysely";
-import type { Engine, Sql } from "./engine";
+import type { Engine } from "./engine";
 import { Signals } from "./signals";
 import { Background, LONG_LOG_PAGES } from "./sqlite-background";
 import { codeOf, kyselyOn } from "./sqlite-dialect";
@@ -11,6 +11,9 @@ import { removeMarks } from "./sqlite-rewrite";
 
 export const IN_MEMORY = ":memory:";
 const WATCH_MS = 250;
+const LOG_WATCH_MS = 50;
+// A commit waits at the disk behind a copy of the log, so each copy is kept small.
+const ROWS_TO_A_COPY = 200;
 // A pass changes a dozen scattered pages, each written whole, so these are half the usual size.
 const PAGE_BYTES = 2048;
 const WAL_SWITCH_WAIT_MS = 5000;
@@ -48,34 +51,42 @@ function openFile(path: string): BetterSqlite.Database {
 	return file;
 }
 
-/** Gives a test of whether this query's answer differs from the last time. */
-function watchFor(file: BetterSqlite.Database, db: Sql, query: string): () => Promise<boolean> {
-	let seen = file.prepare(query).pluck().get();
-	return async () => {
-		const before = seen;
-		const { rows } = await sql.raw<object>(query).execute(db);
-		[seen] = Object.values(rows[0]!);
-		return seen !== before;
-	};
+/** Has the log copied whenever writes pause or many rows have changed. */
+function keepLogShort(file: BetterSqlite.Database, background: Background): NodeJS.Timeout {
+	const countChanges = file.prepare<[], number>("select total_changes()").pluck();
+	let copied = 0;
+	let seen = 0;
+	return setInterval(() => {
+		const changes = countChanges.get()!;
+		const isDue = changes === seen ? changes > copied : changes - copied >= ROWS_TO_A_COPY;
+		seen = changes;
+		if (!isDue || !background.isIdle) return;
+		copied = changes;
+		// If this fails, a commit will copy the log in the end, and its request report any outage.
+		background.copyLog().catch(() => {});
+	}, LOG_WATCH_MS).unref();
 }
 
 export function openSqlite(path: string): Engine {
 	const file = openFile(path);
 	const kysely = kyselyOn(file);
 	const signals = new Signals();
-	const background = file.memory ? null : new Background(path);
+	const background = new Background(path);
+	const logWatch = file.memory ? undefined : keepLogShort(file, background);
 
-	const weWrote = watchFor(file, kysely, "select total_changes()");
+	let purging = false;
+
 	// A command run beside the server cannot signal it, but its commits change the data version.
-	const othersWrote = watchFor(file, kysely, "pragma data_version");
-	async function attend(): Promise<void> {
-		// A purge copies the log itself, and each of its steps would wake every held request.
-		if (!background?.isIdle) return;
-		if (await othersWrote()) signals.wake();
-		if (await weWrote()) await background.copyLog();
+	let seenVersion = file.pragma("data_version", { simple: true });
+	async function wakeIfOthersWrote(): Promise<void> {
+		// Each step of a purge would otherwise wake every held request.
+		if (purging) return;
+		const { rows } = await sql<{ data_version: number }>`pragma data_version`.execute(kysely);
+		if (rows[0]!.data_version !== seenVersion) signals.wake();
+		seenVersion = rows[0]!.data_version;
 	}
 	// Requests report an outage; here there is only waiting for its end.
-	const watch = setInterval(() => attend().catch(() => {}), WATCH_MS).unref();
+	const watch = setInterval(() => wakeIfOthersWrote().catch(() => {}), WATCH_MS).unref();
 
 	return {
 		sql: kysely,
@@ -87,14 +98,17 @@ export function openSqlite(path: string): Engine {
 		lostRace: (error) => /^SQLITE_CONSTRAINT_(UNIQUE|PRIMARYKEY)/.test(codeOf(error)),
 		schedulePurge,
 		async purge(stopping) {
-			if (background) await purgeInSteps(kysely, background, stopping);
+			if (file.memory) return;
+			purging = true;
+			await purgeInSteps(kysely, background, stopping).finally(() => (purging = false));
 		},
 		async purgeAtOnce() {
-			if (background) await purgeAtOnce(kysely, background);
+			if (!file.memory) await purgeAtOnce(kysely, background);
 		},
 		async close() {
 			clearInterval(watch);
-			await background?.close();
+			clearInterval(logWatch);
+			await background.close();
 			await kysely.destroy();
 			file.close();
 		},
