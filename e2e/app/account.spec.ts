@@ -1,6 +1,6 @@
 import type { StandIn } from "../../server/test/stand-in";
 import type { App } from "../support/app";
-import { expect, test } from "../support/fixtures";
+import { expect, PASSWORD, test } from "../support/fixtures";
 
 const NEW_PASSWORD = "gulls over the marina";
 const LINK_EXPIRED = "Ask your community office to resend your invitation.";
@@ -125,6 +125,19 @@ test.describe("on a Spanish phone", () => {
 		await page.keyboard.press("Enter");
 		await expect(app.text("El correo o la contraseña no son correctos.")).toBeVisible();
 		await expect(page.locator("html")).toHaveAttribute("lang", "es");
+	});
+
+	test("Home's header is one line on a small screen", async ({ app, page }) => {
+		await page.setViewportSize({ width: 360, height: 640 });
+		await page.goto("/");
+		await app.field("Correo electrónico").fill(app.email);
+		await app.field("Contraseña").fill(PASSWORD);
+		await page.keyboard.press("Enter");
+		await expect(app.title).toHaveText("Cypress Point");
+		const title = (await app.title.boundingBox())!;
+		const call = (await app.button("Llamar a seguridad").boundingBox())!;
+		expect(call.x).toBeGreaterThanOrEqual(title.x + title.width);
+		expect(call.y).toBeLessThanOrEqual(title.y);
 	});
 });
 

@@ -19,7 +19,7 @@ export default function Home(): ReactNode {
 	const callSecurity = (
 		<Touchable aria-label={t("security.call")} onPress={security.call} style={styles.call}>
 			<Icon name="call" size={20} />
-			<AppText size="body">{t("security.call")}</AppText>
+			<AppText size="body">{t("security.brief")}</AppText>
 		</Touchable>
 	);
 	return (

@@ -44,6 +44,7 @@ export const app = {
 	},
 	security: {
 		call: "Call security",
+		brief: "Call security",
 		noNumber: "Your community hasn't set a security number.",
 		noDialer: "Couldn't open the dialer. Security's number is {{number}}.",
 	},

@@ -47,6 +47,7 @@ export const app: typeof en = {
 	},
 	security: {
 		call: "Llamar a seguridad",
+		brief: "Seguridad",
 		noNumber: "Tu comunidad no ha indicado un número de seguridad.",
 		noDialer: "No se pudo abrir el teléfono. El número de seguridad es {{number}}.",
 	},
