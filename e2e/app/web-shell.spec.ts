@@ -3,7 +3,7 @@ import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Page } from "@playwright/test";
 import { writeServiceWorker } from "../../scripts/build-web.js";
-import { expect, PASSWORD, readQr, test } from "../support/fixtures";
+import { expect, PASSWORD, readQr, test, TODAY } from "../support/fixtures";
 import { startServer, WEB_ROOT } from "../support/server";
 
 const installed = (page: Page) =>
@@ -176,6 +176,21 @@ test("a mailed link opens its pass after signing in, with Home behind it", async
 	await page.goto(`/app/pass/${id}`);
 	await app.submitSignIn(app.email, PASSWORD);
 	expect(await app.readCode()).toBe(code);
+	await app.button("Back").click();
+	await expect(app.title).toHaveText("Cypress Point");
+});
+
+test("so does a link to a party", async ({ app, page, community, resident }) => {
+	const { id } = await resident.post("/parties", {
+		name: "Birthday",
+		passTypeId: community.types.dayVisitor.id,
+		startDate: TODAY,
+		guests: [{ guestName: "Abe Cole" }, { guestName: "Bea Diaz" }],
+	});
+	await page.goto(`/app/party/${id}`);
+	await app.submitSignIn(app.email, PASSWORD);
+	await expect(app.title).toHaveText("Birthday");
+	await expect(app.passRows).toHaveCount(2);
 	await app.button("Back").click();
 	await expect(app.title).toHaveText("Cypress Point");
 });

@@ -1,5 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { redirectSystemPath } from "@/app/+native-intent";
+import { makeParty } from "./household";
 import {
 	closeApp,
 	field,
@@ -154,4 +155,14 @@ describe("a mailed link to a pass", () => {
 		await submitSignIn();
 		await seeScreen("Dana Ruiz");
 	});
+});
+
+test("a mailed link to a party opens it after signing in, above Home", async () => {
+	const { id } = await makeParty(2, { name: "Birthday" });
+	await openLink(`https://passes.example.com/app/party/${id}`);
+	await submitSignIn();
+	await seeScreen("Birthday");
+	await see("Guest 2");
+	await tap("Back");
+	await seeScreen("Cypress Point");
 });

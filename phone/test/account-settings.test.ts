@@ -1,5 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import Constants from "expo-constants";
+import { Linking } from "react-native";
 import {
 	closeApp,
 	inTime,
@@ -32,6 +34,28 @@ test("Settings shows the resident, and keeps the theme", async () => {
 	fireEvent.press(toggle("Light theme"));
 	await restartApp();
 	expect(await seeScreen("Cypress Point")).toHaveStyle({ color: "#000000" });
+});
+
+describe("the privacy link", () => {
+	const link = () => screen.queryByRole("link", { name: "Privacy policy" });
+	afterEach(() => delete Constants.expoConfig!.extra);
+
+	test("is absent from a build that was given none", async () => {
+		await openSettings();
+		expect(link()).toBeNull();
+	});
+
+	test("opens the build's policy, before signing in and from Settings", async () => {
+		const privacyPolicy = "https://passes.example.com/privacy";
+		Constants.expoConfig!.extra = { privacyPolicy };
+		await openApp();
+		fireEvent.press(link()!);
+		await submitSignIn();
+		await tap("Settings");
+		await seeScreen("Settings");
+		fireEvent.press(link()!);
+		expect(jest.mocked(Linking.openURL).mock.calls).toEqual([[privacyPolicy], [privacyPolicy]]);
+	});
 });
 
 describe("the language", () => {
