@@ -1,15 +1,13 @@
 import { type Guest, type GuestEdit, guestSchema } from "@guest-pass/rules";
-import { readBody } from "./http";
+import { readBody, readList } from "./http";
 import { request } from "./session";
-
-const guestsSchema = guestSchema.array();
 
 function pathOf(id: string): string {
 	return `/guests/${encodeURIComponent(id)}`;
 }
 
-export async function fetchGuests(): Promise<Guest[]> {
-	return readBody(guestsSchema, await request({ path: "/guests" }));
+export async function fetchGuests(known: readonly Guest[]): Promise<Guest[]> {
+	return readList(guestSchema, await request({ path: "/guests" }), known);
 }
 
 export async function editGuest(id: string, body: GuestEdit): Promise<Guest> {

@@ -1,4 +1,5 @@
-import type * as z from "zod";
+import isEqual from "fast-deep-equal";
+import * as z from "zod";
 import { SERVER_ADDRESS } from "@/device/server-address";
 import { Problem, readProblem, toProblem } from "./problem";
 
@@ -53,8 +54,23 @@ export async function exchange(call: Call): Promise<Reply> {
 }
 
 /** A body that the app cannot read is a fault of ours, and not of the connection. */
-export function readBody<Body>(schema: z.ZodType<Body>, reply: Reply): Body {
+export function readBody<Body>(schema: z.ZodType<Body>, reply: Pick<Reply, "body">): Body {
 	const result = schema.safeParse(reply.body);
 	if (!result.success) throw toProblem(result.error);
 	return result.data;
+}
+
+const listSchema = z.array(z.custom<{ id?: string } | null>());
+
+/** Reads a long list of which little has changed. An item that equals its known copy stays that. */
+export function readList<Item extends { id: string }>(
+	schema: z.ZodType<Item>,
+	reply: Reply,
+	known: readonly Item[],
+): Item[] {
+	const byId = new Map<unknown, Item>(known.map((item) => [item.id, item]));
+	return readBody(listSchema, reply).map((body) => {
+		const copy = byId.get(body?.id);
+		return copy && isEqual(body, copy) ? copy : readBody(schema, { body });
+	});
 }

@@ -1,4 +1,4 @@
-import { readBody } from "./http";
+import { readBody, readList } from "./http";
 import { type Party, partyReply, type Pass, passesReply, passReply } from "./replies";
 import { request } from "./session";
 
@@ -29,7 +29,7 @@ export async function fetchHomeList(
 	});
 	if (known && reply.status === 304) return known;
 	return {
-		passes: readBody(passesReply, reply),
+		passes: readList(passReply, reply, known?.passes ?? []),
 		etag: reply.headers.get("ETag"),
 		revisions: reply.headers.get("Revisions"),
 	};

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-import { PassRow } from "@/components/pass/PassRow";
+import { VisitRow } from "@/components/party/PartyRow";
 import { Button } from "@/components/ui/Button";
 import { Screen } from "@/components/ui/Screen";
 import { MARGIN } from "@/theme/tokens";
@@ -13,14 +13,14 @@ import { useConnected } from "@/stores/sync/sync-loop";
 
 export default function EarlierPasses(): ReactNode {
 	const { t } = useWording();
-	const { passes, complete, busy, failure, loadMore } = useEarlierPasses();
+	const { visits, complete, busy, failure, loadMore } = useEarlierPasses();
 	const connected = useConnected();
 
 	function footer(): ReactNode {
 		if (!connected && !complete) return null;
 		if (busy || failure) return <Waiting failure={failure} onRetry={loadMore} />;
 		if (!complete) return <Button look="link" label={t("earlier.more")} onPress={loadMore} />;
-		if (passes.length > 0) return null;
+		if (visits.length > 0) return null;
 		return (
 			<AppText size="title" tone="dim">
 				{t("earlier.empty")}
@@ -31,9 +31,9 @@ export default function EarlierPasses(): ReactNode {
 	return (
 		<Screen title={t("earlier.title")} back list>
 			<SavedPassList
-				data={passes}
+				data={visits}
 				keyExtractor={({ id }) => id}
-				renderItem={({ item }) => <PassRow pass={item} />}
+				renderItem={({ item }) => <VisitRow {...item} />}
 				onEndReached={connected && !failure ? loadMore : undefined}
 				ListFooterComponent={<View style={styles.footer}>{footer()}</View>}
 			/>

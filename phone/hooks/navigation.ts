@@ -1,4 +1,4 @@
-import { type Href, router, useNavigation } from "expo-router";
+import { type Href, router, useNavigationContainerRef, useRoute } from "expo-router";
 import { useCallback, useEffect, useRef } from "react";
 import { outcomeHaptic } from "@/device/haptics";
 import type { Outcome } from "@/stores/actions/keyed";
@@ -48,14 +48,14 @@ export function showSent(result: ActionResult): void {
 	router.push(screenOf(result, { sent: "yes" }));
 }
 
-/** Gives a function that says whether the screen is in front. It stays the same as the screen opens. */
+/** Gives a function that says whether the screen is in front. Navigating redraws nothing for it. */
 export function useIsInFront(): () => boolean {
-	const navigation = useNavigation();
-	const latest = useRef(navigation);
-	useEffect(() => {
-		latest.current = navigation;
-	}, [navigation]);
-	return useCallback(() => latest.current.isFocused(), []);
+	const container = useNavigationContainerRef();
+	const { key } = useRoute();
+	return useCallback(() => {
+		const current = container.getCurrentRoute() as { key: string } | undefined;
+		return current?.key === key;
+	}, [container, key]);
 }
 
 type Start = (showsItself: (outcome: Outcome) => boolean) => Promise<Outcome | null>;
@@ -69,10 +69,13 @@ export function useKeyedAction(): (
 	show?: (result: ActionResult) => void,
 ) => Promise<void> {
 	const isInFront = useIsInFront();
-	const navigation = useNavigation();
+	const container = useNavigationContainerRef();
 	// The router acts a moment after it is asked, and the control is live again meanwhile.
 	const leaving = useRef(false);
-	useEffect(() => navigation.addListener("blur", () => (leaving.current = false)), [navigation]);
+	useEffect(
+		() => container.addListener("state", () => (leaving.current &&= isInFront())),
+		[container, isInFront],
+	);
 	return useCallback(
 		async (start, show) => {
 			// The second tap of a double tap can come after a quick reply.

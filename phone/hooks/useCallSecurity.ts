@@ -1,10 +1,11 @@
 import { formatPhoneNumber, problemMessage, type ProblemCode } from "@guest-pass/rules";
-import { useFocusEffect, useNavigation } from "expo-router";
+import { useFocusEffect } from "expo-router";
 import { useCallback, useState } from "react";
 import { toProblem } from "@/api/problem";
 import { dial } from "@/device/dialer";
 import { useWording } from "@/i18n/wording";
 import { refreshAccount, useAccount } from "@/stores/session/account";
+import { useIsInFront } from "./navigation";
 
 type Failure = "noNumber" | "noDialer" | ProblemCode;
 
@@ -13,7 +14,7 @@ const securityNumber = (): string | null | undefined =>
 
 export function useCallSecurity(): { call(): Promise<void>; notice: string | null } {
 	const { t, locale } = useWording();
-	const navigation = useNavigation();
+	const isInFront = useIsInFront();
 	const community = useAccount(({ me }) => me?.community);
 	const [failure, setFailure] = useState<Failure | null>(null);
 	useFocusEffect(useCallback(() => () => setFailure(null), []));
@@ -25,7 +26,7 @@ export function useCallSecurity(): { call(): Promise<void>; notice: string | nul
 			await refreshAccount().catch((error) => setFailure(toProblem(error).code));
 		}
 		const number = securityNumber();
-		if (number && navigation.isFocused()) setFailure((await dial(number)) ? null : "noDialer");
+		if (number && isInFront()) setFailure((await dial(number)) ? null : "noDialer");
 	}
 
 	function notice(): string | null {

@@ -1,8 +1,8 @@
 import { isUpcoming, type ProblemCode } from "@guest-pass/rules";
 import { useCallback, useEffect, useEffectEvent, useMemo, useState } from "react";
 import type { Pass } from "@/api/replies";
-import { loadPassPage, usePassStore } from "@/stores/passes/passes";
-import { earlierPasses } from "@/stores/passes/schedule";
+import { loadPassPage, useFetchedParties, usePassStore } from "@/stores/passes/passes";
+import { earlierVisits, type Visit } from "@/stores/passes/schedule";
 import { currentDate, useToday } from "@/stores/session/day";
 import { useConnected } from "@/stores/sync/sync-loop";
 import { useAction } from "./useAction";
@@ -10,23 +10,26 @@ import { useAction } from "./useAction";
 const FIRST_PAGE = "?order=visit";
 
 interface EarlierPasses {
-	passes: Pass[];
+	visits: Visit[];
 	complete: boolean;
 	busy: boolean;
 	failure: ProblemCode | null;
 	loadMore(): void;
 }
 
-/** Reads on past pages that hold nothing but upcoming passes, and gives the query for the next. */
+/** Reads on past pages that hold nothing but upcoming passes or one party, and gives the query for the next. */
 async function loadEarlierPage(query: string): Promise<string | null> {
 	const { passes, next } = await loadPassPage(query);
 	const today = currentDate();
-	return next && passes.every((pass) => isUpcoming(pass, today)) ? loadEarlierPage(next) : next;
+	const addsNoRow = (pass: Pass): boolean =>
+		isUpcoming(pass, today) || (pass.partyId !== null && pass.partyId === passes[0]!.partyId);
+	return next && passes.every(addsNoRow) ? loadEarlierPage(next) : next;
 }
 
 /** Pages through the passes that have left Home. It carries on by itself after reconnecting. */
 export function useEarlierPasses(): EarlierPasses {
 	const { passes, listedIds } = usePassStore();
+	const parties = useFetchedParties();
 	const today = useToday();
 	const connected = useConnected();
 	const { busy, problem, run } = useAction();
@@ -43,7 +46,10 @@ export function useEarlierPasses(): EarlierPasses {
 	}, [connected]);
 
 	return {
-		passes: useMemo(() => earlierPasses(passes, listedIds, today), [passes, listedIds, today]),
+		visits: useMemo(
+			() => earlierVisits(passes, listedIds, Object.keys(parties), today),
+			[passes, listedIds, parties, today],
+		),
 		complete: next === null,
 		busy,
 		failure: problem?.code ?? null,

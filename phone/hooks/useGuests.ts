@@ -16,7 +16,7 @@ export function useGuests(): readonly Guest[] {
 	return useMemo(() => {
 		// The same array for every screen, so that they share what is worked out for it.
 		if (deletions.length === 0) return guests;
-		const hidden = new Set(deletions.map(({ input }) => input.id));
+		const hidden = new Set(deletions.map(({ id }) => id));
 		return guests.filter(({ id }) => !hidden.has(id));
 	}, [guests, deletions]);
 }

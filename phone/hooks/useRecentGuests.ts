@@ -28,9 +28,10 @@ export function useRecentGuests(): Offer[] {
 	const inView = useIsFocused() && inFront && !refreshing;
 
 	const ready = tried || !online;
+	const ranked = useMemo(() => likeliestGuests(guests), [guests]);
 	const likeliest = useMemo(
-		() => (ready ? likeliestGuests(guests, withPass) : []),
-		[ready, guests, withPass],
+		() => (ready ? ranked.filter(({ id }) => !withPass.has(id)) : []),
+		[ready, ranked, withPass],
 	);
 	const [held, hold] = useState({ likeliest, today, inView });
 	const free = !held.inView || held.likeliest.length === 0 || held.today !== today;

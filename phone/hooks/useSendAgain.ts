@@ -16,7 +16,7 @@ export function inviteGuest(guest: Guest): void {
 	router.back();
 }
 
-/** Only the draft is kept once it closes, so any other form stays open beneath the pass. */
+/** Only the draft is a tap away once it closes, so any other form stays open beneath the pass. */
 function show(result: ActionResult): void {
 	const form = topmostForm();
 	if (form && form !== draft) openResult(result);

@@ -3,11 +3,11 @@ import { useState } from "react";
 import type { Pass } from "@/api/replies";
 import { shareMessage } from "@/device/share-sheet";
 import { useWording } from "@/i18n/wording";
+import { useGuestStore } from "@/stores/guests/guests";
 import { passText } from "@/stores/passes/keyed-actions";
 import { useAccount } from "@/stores/session/account";
 import { useConnected } from "@/stores/sync/sync-loop";
 import { useKeyedAction } from "./navigation";
-import { useGuests } from "./useGuests";
 
 export interface Sharing {
 	/** "Share by text": through the texting service where that can work, else the share sheet. */
@@ -26,7 +26,7 @@ export function useSharing(pass: Pass): Sharing {
 	const busy = passText.useSending(pass.id);
 	const [copied, setCopied] = useState(false);
 	const hasChannel = useAccount(({ me }) => me?.canText);
-	const saved = useGuests().find(({ id }) => id === pass.guestId);
+	const saved = useGuestStore(({ guests }) => guests?.find(({ id }) => id === pass.guestId));
 	// The guest's number may have been corrected since the pass was made.
 	const isTheirNumber = !saved || saved.mobile === pass.guestMobile;
 	const serviceIsFree = pass.textStatus === "none" || pass.textStatus === "sent";

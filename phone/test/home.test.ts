@@ -185,6 +185,27 @@ describe("Earlier passes", () => {
 		expect(buttonNames(ROW)).toEqual(["Long Ago, Day visitor · Mar 10, Cancelled"]);
 	});
 
+	test("give a party that is over one row, with its whole count, though it spans pages", async () => {
+		await makePastGuest("Long Ago");
+		const { id } = await makeParty(120, { name: "Birthday" });
+		await resident.post(`/parties/${id}/cancel`);
+		const { passes } = await makeParty(2, { name: "Picnic" });
+		await resident.post(`/passes/${passes[0].id}/cancel`);
+		await signIn();
+		await tap("Earlier passes");
+		const rows = [
+			"Guest 1, Day visitor · Mar 10, Cancelled",
+			"Birthday, 120 guests · Wed, Mar 10, Cancelled",
+		];
+		await waitFor(() => expect(buttonNames(ROW)).toEqual(rows));
+		await tap("Show more");
+		await see("Long Ago");
+		expect(buttonNames(ROW)).toEqual([...rows, "Long Ago, Day visitor · Mar 10, Cancelled"]);
+		expect(network.named(new RegExp(`^GET /parties/${id}`))).toHaveLength(1);
+		await tap(/^Birthday, /);
+		await seeScreen("Birthday");
+	});
+
 	test("are in the order of their visits, and tell a guest who came from a no-show", async () => {
 		await makePass("Booked First", "dayVisitor", { startDate: "2027-03-14" });
 		await admit(await makePass("Priya Nair", "houseGuest", { endDate: "2027-03-12" }));

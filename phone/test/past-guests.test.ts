@@ -189,6 +189,18 @@ describe("deleting", () => {
 		);
 	});
 
+	test("so do two namesakes without a mobile", async () => {
+		await makePastGuest("Maria Garcia");
+		const { guestId } = await makePastGuest("Maria G", "contractor");
+		await resident.patch(`/guests/${guestId}`, { name: "Maria Garcia" });
+		await signInToEditing();
+		fireEvent.press(screen.getAllByRole("button", { name: "Delete Maria Garcia" })[0]!);
+		await tap("Delete Maria Garcia");
+		await see("Deleted Maria Garcia (No visits yet · Day visitor)");
+		await tap("Undo deleting Maria Garcia (No visits yet · Contractor · needs approval)");
+		await inTime(async () => expect(await savedGuests()).toMatchObject([{ id: guestId }]));
+	});
+
 	test("a guest invited again during Undo is saved afresh", async () => {
 		const { guestId } = await makeRosa();
 		await signInToEditing();

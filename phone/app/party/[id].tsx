@@ -1,5 +1,5 @@
 import { useLocalSearchParams } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useMemo } from "react";
 import { PartyList } from "@/components/party/PartyList";
 import { AppText } from "@/components/ui/AppText";
 import { Screen } from "@/components/ui/Screen";
@@ -12,11 +12,12 @@ export default function PartyScreen(): ReactNode {
 	const { t, today } = useWording();
 	const { id } = useLocalSearchParams<{ id: string }>();
 	const { passes, answered, failure, load } = useParty(id);
+	const party = useMemo(() => passes[0] && summariseParty(passes, today), [passes, today]);
 
-	if (passes.length > 0) {
+	if (party) {
 		return (
-			<Screen title={summariseParty(passes, today).name ?? t("partyList.title")} back list>
-				<PartyList id={id} passes={passes} />
+			<Screen title={party.name ?? t("partyList.title")} back list passes={passes}>
+				<PartyList id={id} party={party} passes={passes} />
 			</Screen>
 		);
 	}

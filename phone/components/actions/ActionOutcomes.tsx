@@ -1,22 +1,31 @@
 import { problemMessage } from "@guest-pass/rules";
 import { useIsFocused } from "expo-router";
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
+import type { Pass } from "@/api/replies";
 import { Alert } from "@/components/ui/Alert";
 import { Button, IconButton } from "@/components/ui/Button";
 import { openResult } from "@/hooks/navigation";
 import { useWording } from "@/i18n/wording";
-import { acknowledge, actionKinds, useUntoldAction } from "@/stores/actions/record";
+import {
+	acknowledge,
+	acknowledgeResults,
+	actionKinds,
+	useUntoldAction,
+} from "@/stores/actions/record";
 import { useColors, useTheme } from "@/theme/context";
 import { COLUMN_WIDTH, MARGIN } from "@/theme/tokens";
 
 /** Tells, on the screen in front, what became of something that the resident did on any screen. */
-export function ActionOutcomes(): ReactNode {
+export function ActionOutcomes({ shownPasses }: { shownPasses?: readonly Pass[] }): ReactNode {
 	const { t, locale } = useWording();
 	const { dim } = useColors();
 	const { cramped } = useTheme();
 	const action = useUntoldAction();
 	const inFront = useIsFocused();
+	useEffect(() => {
+		if (inFront) shownPasses?.forEach(({ id }) => acknowledgeResults(id));
+	});
 	const line = action && actionKinds.get(action.kind)?.describe(action, t);
 	if (!inFront || !action || !line) return null;
 

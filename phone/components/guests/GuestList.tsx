@@ -66,6 +66,7 @@ export function GuestList({ editing }: { editing: boolean }): ReactNode {
 				data={found}
 				// A search refills the rows that are there, since a new swipeable row is slow to make.
 				keyExtractor={(_guest, place) => guests[place]!.id}
+				initialNumToRender={8}
 				windowSize={3}
 				keyboardShouldPersistTaps="handled"
 				ListEmptyComponent={

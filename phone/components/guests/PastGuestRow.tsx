@@ -9,12 +9,12 @@ import { Button, IconButton } from "@/components/ui/Button";
 import { Touchable } from "@/components/ui/Touchable";
 import { openPass } from "@/hooks/navigation";
 import { inviteGuest } from "@/hooks/useSendAgain";
-import { dotted, useWording } from "@/i18n/wording";
+import { useWording } from "@/i18n/wording";
 import { serverIsCurrent } from "@/stores/draft/view";
 import { deleteGuest } from "@/stores/guests/deletion";
 import { useAppState } from "@/stores/session/app-state";
 import { GuestLine } from "./GuestLine";
-import { guestLabel, type GuestRowProps, SendAgainButton, useLastType } from "./SendAgain";
+import { guestLabel, type GuestRowProps, SendAgainButton, useGuestDetails } from "./SendAgain";
 import { SwipeToDelete } from "./SwipeToDelete";
 
 interface Props extends GuestRowProps {
@@ -36,17 +36,11 @@ export const PastGuestRow = memo(function PastGuestRow({
 	...row
 }: Props): ReactNode {
 	const { guest, mobile } = row;
-	const { t, dayOf } = useWording();
+	const { t } = useWording();
+	const details = useGuestDetails(guest, mobile);
 	const online = useAppState((app) => app.online);
 	const label = guestLabel(row);
 	const editable = editing && serverIsCurrent();
-
-	const visit = guest.lastVisitAt
-		? t("guests.lastVisit", { date: dayOf(guest.lastVisitAt) })
-		: t("guests.noVisits");
-	const texting = mobile && t(guest.lastTextRequested ? "guests.textsGuest" : "guests.noText");
-	const details = [dotted(mobile, visit), dotted(useLastType(guest), texting)];
-	if (guest.note) details.push(t("guests.note", { note: guest.note }));
 
 	return (
 		<SwipeToDelete guest={guest}>

@@ -33,6 +33,17 @@ export function useLastType(guest: Guest): string {
 	);
 }
 
+/** The lines under a name in Past guests. */
+export function useGuestDetails(guest: Guest, mobile: string | null): string[] {
+	const { t, dayOf } = useWording();
+	const visit = guest.lastVisitAt
+		? t("guests.lastVisit", { date: dayOf(guest.lastVisitAt) })
+		: t("guests.noVisits");
+	const texting = mobile && t(guest.lastTextRequested ? "guests.textsGuest" : "guests.noText");
+	const details = [dotted(mobile, visit), dotted(useLastType(guest), texting)];
+	return guest.note ? [...details, t("guests.note", { note: guest.note })] : details;
+}
+
 export function SendAgainButton(row: GuestRowProps): ReactNode {
 	const { t } = useWording();
 	const online = useAppState((app) => app.online);

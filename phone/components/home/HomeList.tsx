@@ -1,26 +1,25 @@
 import { addCalendarDays, type CalendarDate } from "@guest-pass/rules";
 import { router } from "expo-router";
-import { type ReactNode, useMemo, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { HomeScreenOffer } from "@/components/account/HomeScreenOffer";
-import { PartyRow } from "@/components/party/PartyRow";
-import { PassRow } from "@/components/pass/PassRow";
+import { VisitRow } from "@/components/party/PartyRow";
 import { SavedPassList } from "@/components/pass/RowList";
 import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { Entrance } from "@/components/ui/Entrance";
 import { PullToRefresh } from "@/device/PullToRefresh";
-import { type HomeRow, useNoticeRows, useScheduleRows } from "@/hooks/useHomeRows";
+import { type HomeContent, type HomeRow, noticeRows, useHomeContent } from "@/hooks/useHomeRows";
 import { useWording } from "@/i18n/wording";
 import { useAppState } from "@/stores/session/app-state";
-import { refreshNow, useConnected, useLastUpdate, useSyncStatus } from "@/stores/sync/sync-loop";
+import { refreshNow, useConnected, useSyncStatus } from "@/stores/sync/sync-loop";
 import { useColors } from "@/theme/context";
 import { MARGIN } from "@/theme/tokens";
 import { NoticeFold, NoticeRow } from "./NoticeRow";
 import { RecentGuests } from "./RecentGuests";
 import { RenewalOffer } from "./RenewalOffer";
 
-function DayHeading({ day }: { day: CalendarDate }): ReactNode {
+const DayHeading = memo(function DayHeading({ day }: { day: CalendarDate }): ReactNode {
 	const { t, today, weekday } = useWording();
 	const names = { [today]: t("common.today"), [addCalendarDays(today, 1)]: t("common.tomorrow") };
 	return (
@@ -28,7 +27,7 @@ function DayHeading({ day }: { day: CalendarDate }): ReactNode {
 			{names[day] ?? weekday(day)}
 		</AppText>
 	);
-}
+});
 
 function Links(): ReactNode {
 	const { t } = useWording();
@@ -54,17 +53,13 @@ function Links(): ReactNode {
 	);
 }
 
-/** Notices, the upcoming passes, and then the guests to send again, at the foot if there is room. */
-export function HomeList(): ReactNode {
+const Rows = memo(function Rows({ notices, schedule, fetched }: HomeContent): ReactNode {
 	const { t } = useWording();
 	const { dim } = useColors();
 	const connected = useConnected();
 	const refreshing = useSyncStatus((sync) => sync.refreshing);
-	const fetched = useLastUpdate(({ atMs }) => atMs !== null);
 	const [unfolded, setUnfolded] = useState(false);
-	const notices = useNoticeRows(unfolded);
-	const schedule = useScheduleRows();
-	const rows = useMemo(() => [...notices, ...schedule], [notices, schedule]);
+	const rows = [...noticeRows(notices, unfolded), ...schedule];
 	if (unfolded && notices.length < 2) setUnfolded(false);
 
 	// The rows of the first list just appear. Those that join it later ease in.
@@ -85,14 +80,8 @@ export function HomeList(): ReactNode {
 				);
 			case "day":
 				return <DayHeading day={row.day} />;
-			case "visit": {
-				const { id, passes } = row.visit;
-				return passes[0].partyId ? (
-					<PartyRow id={id} passes={passes} />
-				) : (
-					<PassRow pass={passes[0]} />
-				);
-			}
+			case "visit":
+				return <VisitRow {...row.visit} />;
 			case "renewal":
 				return <RenewalOffer pass={row.pass} />;
 		}
@@ -130,7 +119,12 @@ export function HomeList(): ReactNode {
 			)}
 		/>
 	);
-}
+});
+
+/** Notices, the upcoming passes, and then the guests to send again, at the foot if there is room. */
+export const HomeList = memo(function HomeList(): ReactNode {
+	return <Rows {...useHomeContent()} />;
+});
 
 const styles = StyleSheet.create({
 	grows: { flexGrow: 1 },

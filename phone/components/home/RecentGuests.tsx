@@ -1,5 +1,5 @@
 import { router } from "expo-router";
-import { type ReactNode, useState } from "react";
+import { memo, type ReactNode, useState } from "react";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { GuestLine } from "@/components/guests/GuestLine";
 import {
@@ -21,7 +21,8 @@ import { MARGIN } from "@/theme/tokens";
 /** The heights, at the usual text size, from which a second and a third guest are offered. */
 const HEIGHTS_FOR_MORE = [640, 780];
 
-function RecentGuest({ withdrawn, ...row }: GuestRowProps & Offer): ReactNode {
+const RecentGuest = memo(function RecentGuest(props: GuestRowProps & Offer): ReactNode {
+	const { withdrawn, ...row } = props;
 	const { guest, mobile } = row;
 	const { t } = useWording();
 	const [height, setHeight] = useState(0);
@@ -32,13 +33,14 @@ function RecentGuest({ withdrawn, ...row }: GuestRowProps & Offer): ReactNode {
 
 	if (withdrawn && !sending) return <View key="place" style={{ height }} />;
 	return (
-		<View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+		// A browser measures a covered screen as empty.
+		<View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setHeight(layout.height)}>
 			<GuestLine guest={guest} details={[plan]} onPress={() => inviteGuest(guest)}>
 				<SendAgainButton {...row} />
 			</GuestLine>
 		</View>
 	);
-}
+});
 
 export function RecentGuests(): ReactNode {
 	const { t } = useWording();

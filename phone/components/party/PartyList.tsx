@@ -1,5 +1,5 @@
-import { router, useIsFocused } from "expo-router";
-import { type ReactNode, useEffect } from "react";
+import { router } from "expo-router";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Pass } from "@/api/replies";
 import { PassRow } from "@/components/pass/PassRow";
@@ -8,8 +8,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Button } from "@/components/ui/Button";
 import { openForm } from "@/hooks/navigation";
 import { useWording } from "@/i18n/wording";
-import { acknowledgeResults, useActionRecord } from "@/stores/actions/record";
-import { summariseParty } from "@/stores/passes/parties";
+import type { PartySummary } from "@/stores/passes/parties";
 import { useAppState } from "@/stores/session/app-state";
 import { MARGIN } from "@/theme/tokens";
 import { describeParty } from "./PartyRow";
@@ -37,15 +36,15 @@ function PartyActions({ id }: { id: string }): ReactNode {
 	);
 }
 
+interface Props {
+	id: string;
+	passes: Pass[];
+	party: PartySummary;
+}
+
 /** The actions come first, since the list can be 200 long. */
-export function PartyList({ id, passes }: { id: string; passes: Pass[] }): ReactNode {
+export const PartyList = memo(function PartyList({ id, passes, party }: Props): ReactNode {
 	const wording = useWording();
-	const party = summariseParty(passes, wording.today);
-	const inFront = useIsFocused();
-	const { actions } = useActionRecord();
-	useEffect(() => {
-		if (inFront) passes.forEach((pass) => acknowledgeResults(pass.id));
-	}, [inFront, passes, actions]);
 
 	const header = (
 		<View style={styles.header}>
@@ -61,7 +60,7 @@ export function PartyList({ id, passes }: { id: string; passes: Pass[] }): React
 			renderItem={({ item }) => <PassRow pass={item} />}
 		/>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	header: { marginHorizontal: MARGIN, paddingTop: 8 },

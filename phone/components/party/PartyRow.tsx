@@ -1,11 +1,12 @@
 import { router } from "expo-router";
 import type { ReactNode } from "react";
-import type { Pass } from "@/api/replies";
-import { remarksOn } from "@/components/pass/PassRow";
+import { PassRow, remarksOn } from "@/components/pass/PassRow";
 import type { StatusChipProps } from "@/components/pass/StatusChip";
 import { StatusRow } from "@/components/pass/StatusRow";
 import { dotted, useWording, type Wording } from "@/i18n/wording";
 import { type PartySummary, summariseParty } from "@/stores/passes/parties";
+import { shownStatus } from "@/stores/passes/passes";
+import type { Visit } from "@/stores/passes/schedule";
 
 export function openParty(id: string): void {
 	router.navigate({ pathname: "/party/[id]", params: { id } });
@@ -28,8 +29,15 @@ export function describeParty({ guests, dates, arrived }: PartySummary, wording:
 	);
 }
 
-function chipsOf({ ready, pending }: PartySummary, { t }: Wording): StatusChipProps[] {
-	if (pending === 0) return [{ status: ready > 0 ? "ready" : "unknown" }];
+function chipsOf(
+	{ guests, ready, pending }: PartySummary,
+	{ t, today }: Wording,
+): StatusChipProps[] {
+	if (ready + pending === 0)
+		return [...new Set(guests.map((pass) => shownStatus(pass, today)))].map((status) => ({
+			status,
+		}));
+	if (pending === 0) return [{ status: "ready" }];
 	if (ready === 0) return [{ status: "pending" }];
 	return [
 		{ status: "ready", label: t("partyList.ready", { count: ready }) },
@@ -37,7 +45,7 @@ function chipsOf({ ready, pending }: PartySummary, { t }: Wording): StatusChipPr
 	];
 }
 
-export function PartyRow({ id, passes }: { id: string; passes: readonly Pass[] }): ReactNode {
+function PartyRow({ id, passes }: Visit): ReactNode {
 	const wording = useWording();
 	const party = summariseParty(passes, wording.today);
 	return (
@@ -48,5 +56,13 @@ export function PartyRow({ id, passes }: { id: string; passes: readonly Pass[] }
 			remarks={remarksOn(passes, wording)}
 			onPress={() => openParty(id)}
 		/>
+	);
+}
+
+export function VisitRow({ id, passes }: Visit): ReactNode {
+	return id === passes[0].partyId ? (
+		<PartyRow id={id} passes={passes} />
+	) : (
+		<PassRow pass={passes[0]} />
 	);
 }

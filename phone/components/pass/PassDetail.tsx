@@ -1,5 +1,4 @@
-import { useIsFocused } from "expo-router";
-import { type ReactNode, useEffect, useState } from "react";
+import { memo, type ReactNode, useEffect, useState } from "react";
 import { StyleSheet, View } from "react-native";
 import type { Pass } from "@/api/replies";
 import { Alert } from "@/components/ui/Alert";
@@ -10,7 +9,6 @@ import { Screen } from "@/components/ui/Screen";
 import { announce } from "@/device/screen-reader";
 import { useSharing } from "@/hooks/useSharing";
 import { useWording } from "@/i18n/wording";
-import { acknowledgeResults, useActionRecord } from "@/stores/actions/record";
 import { shownStatus } from "@/stores/passes/passes";
 import { MARGIN } from "@/theme/tokens";
 import { AwaitedCodePanel, CodePanel } from "./CodePanel";
@@ -19,7 +17,12 @@ import { PassActions } from "./PassActions";
 import { endingOf, PassFacts } from "./PassFacts";
 import { StatusChip } from "./StatusChip";
 
-export function PassDetail({ pass, justSent }: { pass: Pass; justSent: boolean }): ReactNode {
+interface Props {
+	pass: Pass;
+	justSent: boolean;
+}
+
+export const PassDetail = memo(function PassDetail({ pass, justSent }: Props): ReactNode {
 	const { t, today } = useWording();
 	const sharing = useSharing(pass);
 	const status = shownStatus(pass, today);
@@ -32,17 +35,11 @@ export function PassDetail({ pass, justSent }: { pass: Pass; justSent: boolean }
 		if (readyLabel) announce(readyLabel);
 	}, [readyLabel]);
 
-	const inFront = useIsFocused();
-	const { actions } = useActionRecord();
-	useEffect(() => {
-		if (inFront) acknowledgeResults(pass.id);
-	}, [inFront, pass.id, actions]);
-
 	const shareSheet = status === "ready" && (
 		<IconButton icon="share" label={t("pass.shareSheet")} onPress={sharing.openSheet} />
 	);
 	return (
-		<Screen title={pass.guestName} back action={shareSheet}>
+		<Screen title={pass.guestName} back action={shareSheet} passes={[pass]}>
 			<View style={styles.bleed}>
 				<ConnectionBanner />
 				<View style={styles.summary}>
@@ -62,7 +59,7 @@ export function PassDetail({ pass, justSent }: { pass: Pass; justSent: boolean }
 			<PassActions pass={pass} status={status} sharing={sharing} />
 		</Screen>
 	);
-}
+});
 
 const styles = StyleSheet.create({
 	bleed: { flexGrow: 1, marginHorizontal: -MARGIN },

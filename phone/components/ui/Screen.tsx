@@ -2,6 +2,7 @@ import { useFocusEffect } from "expo-router";
 import { type ReactNode, type Ref, useCallback } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import type { Pass } from "@/api/replies";
 import { ActionOutcomes } from "@/components/actions/ActionOutcomes";
 import { setWindowTitle } from "@/device/system-ui";
 import { useColors, useTheme } from "@/theme/context";
@@ -15,18 +16,32 @@ interface Props extends TitleBarProps {
 	tab?: boolean;
 	/** Stays in reach, above the keyboard. */
 	footer?: ReactNode;
+	/** The passes that it shows, so that no outcome need tell of them. */
+	passes?: readonly Pass[];
 	scrollRef?: Ref<ScrollView>;
 	children: ReactNode;
 }
 
+/** Apart from the screen, which would otherwise be drawn again at every step of navigation. */
+function WindowTitle({ title }: { title: string }): null {
+	useFocusEffect(useCallback(() => setWindowTitle(title), [title]));
+	return null;
+}
+
 /** The shell of every screen: the title bar, one centred column, and the safe area. */
-export function Screen({ list, tab, footer, scrollRef, children, ...bar }: Props): ReactNode {
+export function Screen({
+	list,
+	tab,
+	footer,
+	passes,
+	scrollRef,
+	children,
+	...bar
+}: Props): ReactNode {
 	const { page } = useColors();
 	const { bottom, left, right } = useSafeAreaInsets();
 	// With very large text a title can fill the screen, so it scrolls away with the rest.
 	const titleScrolls = useTheme().cramped && !list;
-
-	useFocusEffect(useCallback(() => setWindowTitle(bar.title), [bar.title]));
 
 	return (
 		<View
@@ -41,6 +56,7 @@ export function Screen({ list, tab, footer, scrollRef, children, ...bar }: Props
 				},
 			]}
 		>
+			<WindowTitle title={bar.title} />
 			{!titleScrolls && <TitleBar {...bar} />}
 			{list ? (
 				<View style={[styles.fill, styles.column]}>{children}</View>
@@ -54,7 +70,7 @@ export function Screen({ list, tab, footer, scrollRef, children, ...bar }: Props
 					<View style={[styles.column, styles.grows, styles.content]}>{children}</View>
 				</ScrollView>
 			)}
-			<ActionOutcomes />
+			<ActionOutcomes shownPasses={passes} />
 			{footer && <View style={[styles.column, styles.footer]}>{footer}</View>}
 		</View>
 	);

@@ -14,8 +14,8 @@ import {
 	newAction,
 	recordAction,
 	setActivity,
-	useActionRecord,
 	useActivity,
+	useActivityOf,
 } from "./record";
 
 /** After these, the request may or may not have been carried out. */
@@ -159,10 +159,7 @@ export function keyedAction<Input>(definition: KeyedDefinition<Input>): KeyedAct
 				.filter((action) => action.kind === kind && action.stage !== "open")
 				.filter((action) => isOvertaken(inputOf(action), action))
 				.forEach(forgetAction),
-		useSending(subject) {
-			const key = useActionRecord(() => findAction({ kind, subject })?.key ?? "");
-			return useActivity((activity) => activity[key] === "sending");
-		},
+		useSending: (subject) => useActivityOf(kind, subject) === "sending",
 		adopt: (input, key) =>
 			recordAction({ ...newAction(kind, definition.subject(input), input, key), untold: true }),
 		unseen: () =>

@@ -86,6 +86,11 @@ export function findAction({
 	return allActions().find((action) => action.kind === kind && action.subject === subject);
 }
 
+export function useActivityOf(kind: string, subject: string): Activity | undefined {
+	const key = useActionRecord(() => findAction({ kind, subject })?.key ?? "");
+	return useActivity((activity) => activity[key]);
+}
+
 /** Takes the place of the subject's earlier action, and says whether it reached the disk. */
 export function recordAction(action: Action): Promise<boolean> {
 	const earlier = findAction(action);

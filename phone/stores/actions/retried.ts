@@ -3,6 +3,7 @@ import type { TFunction } from "i18next";
 import { useMemo } from "react";
 import type * as z from "zod";
 import { create } from "zustand";
+import { useShallow } from "zustand/shallow";
 import { toProblem } from "@/api/problem";
 import { erasedOnSignOut } from "@/stores/persistence/saved-store";
 import { followUp } from "./follow-up";
@@ -17,6 +18,7 @@ import {
 	setActivity,
 	useActionRecord,
 	useActivity,
+	useActivityOf,
 } from "./record";
 
 const PASSING_PROBLEMS: ProblemCode[] = ["unavailable", "internal", "rate_limited", "storage_full"];
@@ -35,11 +37,6 @@ interface Definition<Input> {
 	outlastsSignOut?: boolean;
 }
 
-export interface Unfinished<Input> {
-	input: Input;
-	undoable: boolean;
-}
-
 export interface RetriedAction<Input> {
 	/** Takes the place of the subject's earlier action, and says whether it reached the disk. */
 	start(input: Input): Promise<boolean>;
@@ -47,8 +44,10 @@ export interface RetriedAction<Input> {
 	undo(subject: string): void;
 	/** Ends any time for Undo, and tries each one now. Says whether none is left unfinished. */
 	flush(): Promise<boolean>;
-	unfinished(): Unfinished<Input>[];
-	useUnfinished(): Unfinished<Input>[];
+	unfinished(): Input[];
+	/** The same array until one of this kind begins or ends. */
+	useUnfinished(): Input[];
+	useUndoable(subject: string): boolean;
 }
 
 /** The latest request for each kind and subject. The next waits for it, so that they keep their order. */
@@ -89,15 +88,6 @@ export function retriedAction<Input>(definition: Definition<Input>): RetriedActi
 		return followUp(key);
 	}
 
-	function unfinished(
-		actions = allActions(),
-		activity = useActivity.getState(),
-	): Unfinished<Input>[] {
-		return actions
-			.filter(isUnfinished)
-			.map((action) => ({ input: inputOf(action), undoable: activity[action.key] === "undoable" }));
-	}
-
 	async function flush(): Promise<boolean> {
 		const tries = allActions()
 			.filter(isUnfinished)
@@ -120,12 +110,12 @@ export function retriedAction<Input>(definition: Definition<Input>): RetriedActi
 
 	return {
 		flush,
-		unfinished: () => unfinished(),
+		unfinished: () => allActions().filter(isUnfinished).map(inputOf),
 		useUnfinished() {
-			const { actions } = useActionRecord();
-			const activity = useActivity();
-			return useMemo(() => unfinished(actions, activity), [actions, activity]);
+			const actions = useActionRecord(useShallow(({ actions }) => actions.filter(isUnfinished)));
+			return useMemo(() => actions.map(inputOf), [actions]);
 		},
+		useUndoable: (subject) => useActivityOf(kind, subject) === "undoable",
 		start(input) {
 			const action = newAction(kind, definition.subject(input), input);
 			const saved = recordAction(action);

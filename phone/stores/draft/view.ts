@@ -63,7 +63,7 @@ export function serverIsCurrent(): boolean {
 }
 
 export function savedGuest(id: string | null): Guest | undefined {
-	if (!id || guestDeletion.unfinished().some(({ input }) => input.id === id)) return undefined;
+	if (!id || guestDeletion.unfinished().some((deleted) => deleted.id === id)) return undefined;
 	return useGuestStore.getState().guests?.find((guest) => guest.id === id);
 }
 
@@ -88,7 +88,7 @@ export function viewOf(form: Form): FormView {
 		const stored = (changed ? changed.guestMobile : saved?.mobile) ?? "";
 		return {
 			guestName: guest.guestName,
-			mobileText: guest.guestMobile ?? formatPhoneNumber(stored),
+			mobileText: guest.guestMobile ?? (stored && formatPhoneNumber(stored)),
 			guestMobile: guest.guestMobile ?? stored,
 			saved,
 			blank: isBlank(guest),

@@ -1,6 +1,7 @@
 import { type Guest, type GuestEdit, guestSchema } from "@guest-pass/rules";
+import isEqual from "fast-deep-equal";
 import * as z from "zod";
-import { shallow } from "zustand/shallow";
+import { create } from "zustand";
 import * as api from "@/api/guests";
 import { latestOnly } from "@/stores/persistence/latest-only";
 import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
@@ -17,17 +18,15 @@ export const useGuestStore = erasedOnSignOut(
 /** An id never comes back, so a list that left the server before the deletion cannot restore one. */
 const deletedIds = new Set<string>();
 
-/** Keeps the known copy of each unchanged guest, so that no row is drawn or indexed again. */
 function keepGuests(fresh: readonly Guest[]): void {
-	const before = useGuestStore.getState().guests;
-	const known = new Map(before?.map((guest) => [guest.id, guest]));
-	const guests = fresh
-		.filter(({ id }) => !deletedIds.has(id))
-		.map((guest) => (shallow(guest, known.get(guest.id)) ? known.get(guest.id)! : guest));
-	if (!shallow(guests, before)) useGuestStore.setState({ guests });
+	const guests = fresh.filter(({ id }) => !deletedIds.has(id));
+	if (!isEqual(guests, useGuestStore.getState().guests)) useGuestStore.setState({ guests });
 }
 
-export const refreshGuests = latestOnly(api.fetchGuests, keepGuests);
+export const refreshGuests = latestOnly(
+	() => api.fetchGuests(useGuestStore.getState().guests ?? []),
+	keepGuests,
+);
 
 export function forgetGuest(id: string): void {
 	deletedIds.add(id);
@@ -35,8 +34,14 @@ export function forgetGuest(id: string): void {
 	if (guests) keepGuests(guests);
 }
 
+/** What the resident has changed of each guest and not saved, so that going back loses nothing. */
+export const useGuestEdits = erasedOnSignOut(
+	create<Partial<Record<string, GuestEdit>>>(() => ({})),
+);
+
 export async function editGuest(id: string, changes: GuestEdit): Promise<void> {
 	const edited = await api.editGuest(id, changes);
+	useGuestEdits.setState({ [id]: undefined });
 	const { guests } = useGuestStore.getState();
 	if (guests) keepGuests(guests.map((guest) => (guest.id === id ? edited : guest)));
 }

@@ -44,7 +44,7 @@ export function suggestGuests(guests: readonly Guest[], typed: string): Guest[] 
 const nameIndexes = new WeakMap<readonly Guest[], Map<string, Guest[]>>();
 
 /** Indexed once for each list, so that a row need not compare itself with every guest. */
-function namesakesOf(guest: Guest, guests: readonly Guest[]): Guest[] {
+export function namesakesOf(guest: Guest, guests: readonly Guest[]): Guest[] {
 	const index = nameIndexes.get(guests) ?? groupBy(guests, searchKeyOf);
 	nameIndexes.set(guests, index);
 	return index.get(searchKeyOf(guest))?.filter(({ id }) => id !== guest.id) ?? [];
@@ -77,10 +77,10 @@ export function passesByGuest(passes: readonly Pass[], date: CalendarDate): Map<
 }
 
 /** Those who came most often first, then those who ever came, then the most invited. */
-export function likeliestGuests(guests: readonly Guest[], withPass: Map<string, Pass>): Guest[] {
+export function likeliestGuests(guests: readonly Guest[]): Guest[] {
 	// The sort is stable, and the list comes with the last invited first.
 	return guests
-		.filter(({ id, suggested }) => suggested && !withPass.has(id))
+		.filter(({ suggested }) => suggested)
 		.sort(
 			(one, other) =>
 				other.recentVisits - one.recentVisits ||

@@ -62,16 +62,12 @@ export const dismissRenewal = renewalDismissal.start;
 export function useSeenVersions(): Map<string, number> {
 	const dismissals = noticeDismissal.useUnfinished();
 	return useMemo(
-		() =>
-			new Map(dismissals.flatMap(({ input }) => input.seen.map((seen) => [seen.id, seen.version]))),
+		() => new Map(dismissals.flatMap(({ seen }) => seen.map(({ id, version }) => [id, version]))),
 		[dismissals],
 	);
 }
 
-export function useDismissedRenewals(): string[] {
-	const dismissals = renewalDismissal.useUnfinished();
-	return useMemo(() => dismissals.map(({ input }) => input), [dismissals]);
-}
+export const useDismissedRenewals = renewalDismissal.useUnfinished;
 
 // Release 0.1.0 saved a mark for each dismissal. One for news that it only guessed matches no pass.
 retiredStore({

@@ -13,12 +13,13 @@ export function groupBy<Item, Key>(
 	return groups;
 }
 
-/** A comparison for `sort`, by a text key such as a date. */
-export function ascendingBy<Item>(
-	keyOf: (item: Item) => string,
-): (one: Item, other: Item) => number {
+/** A comparison for `sort`, by text fields such as dates. Each settles the ties of the one before. */
+export function ascendingBy<Field extends string>(
+	...fields: Field[]
+): (one: Record<Field, string>, other: Record<Field, string>) => number {
 	return (one, other) => {
-		const [first, second] = [keyOf(one), keyOf(other)];
-		return Number(first > second) - Number(first < second);
+		for (const field of fields)
+			if (one[field] !== other[field]) return one[field] < other[field] ? -1 : 1;
+		return 0;
 	};
 }

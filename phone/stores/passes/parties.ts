@@ -1,5 +1,5 @@
 import { type CalendarDate, isUpcoming, type Schedule } from "@guest-pass/rules";
-import { useMemo } from "react";
+import { useShallow } from "zustand/shallow";
 import type { Pass } from "@/api/replies";
 import { ascendingBy } from "./grouping";
 import { usePassStore } from "./passes";
@@ -15,7 +15,7 @@ export interface PartySummary {
 }
 
 /** Ids ascend in the order in which the guests were listed. */
-const inListedOrder = ascendingBy<Pass>((pass) => pass.createdAt + pass.id);
+const inListedOrder = ascendingBy("createdAt", "id");
 
 export function summariseParty(passes: readonly Pass[], today: CalendarDate): PartySummary {
 	const open = passes.filter((pass) => isUpcoming(pass, today));
@@ -45,9 +45,7 @@ export function summariseParty(passes: readonly Pass[], today: CalendarDate): Pa
 }
 
 export function usePartyPasses(id: string): Pass[] {
-	const passes = usePassStore((store) => store.passes);
-	return useMemo(
-		() => passes.filter((pass) => pass.partyId === id).sort(inListedOrder),
-		[passes, id],
+	return usePassStore(
+		useShallow(({ passes }) => passes.filter((pass) => pass.partyId === id).sort(inListedOrder)),
 	);
 }

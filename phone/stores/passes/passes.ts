@@ -1,9 +1,10 @@
 import { type CalendarDate, isUpcoming, statusOn } from "@guest-pass/rules";
+import isEqual from "fast-deep-equal";
 import * as z from "zod";
-import { shallow } from "zustand/shallow";
+import { create } from "zustand";
 import { unlessNotFound } from "@/api/missing";
 import * as api from "@/api/passes";
-import { type Pass, passesReply } from "@/api/replies";
+import { type Party, type Pass, passesReply } from "@/api/replies";
 import { erasedOnSignOut, savedStore } from "@/stores/persistence/saved-store";
 import { useDay } from "@/stores/session/day";
 import { groupBy } from "./grouping";
@@ -45,7 +46,7 @@ export const usePassStore = erasedOnSignOut(
 /** Renaming a pass type changes its passes, but not their versions. */
 function supersedes(pass: Pass, known: Pass | undefined): boolean {
 	if (pass.version !== known?.version) return !known || pass.version > known.version;
-	return pass !== known && JSON.stringify(pass) !== JSON.stringify(known);
+	return !isEqual(pass, known);
 }
 
 export function keepPasses(incoming: readonly Pass[]): void {
@@ -81,10 +82,26 @@ export async function refreshPass(id: string): Promise<void> {
 	else forgetPasses((known) => known.id === id);
 }
 
-export async function refreshParty(id: string): Promise<void> {
+/** Each party as the server last gave it whole. */
+export const useFetchedParties = erasedOnSignOut(
+	create<Partial<Record<string, Party>>>(() => ({})),
+);
+
+export async function refreshParty(id: string): Promise<Party | null> {
 	const party = await unlessNotFound(api.fetchParty(id));
 	if (party) keepPasses(party.passes);
 	else forgetPasses((known) => known.partyId === id);
+	useFetchedParties.setState({ [id]: party ?? undefined });
+	return party;
+}
+
+/** The party as last fetched, unless any of its passes has changed or joined it since. */
+export function unchangedParty(id: string): Party | undefined {
+	const party = useFetchedParties.getState()[id];
+	const versions = new Map(party?.passes.map((pass) => [pass.id, pass.version]));
+	const isSame = (pass: Pass): boolean =>
+		pass.partyId !== id || pass.version === versions.get(pass.id);
+	return usePassStore.getState().passes.every(isSame) ? party : undefined;
 }
 
 /**
@@ -96,7 +113,7 @@ export async function keepHomeList(listed: readonly Pass[]): Promise<void> {
 	const listedIds = new Set(listed.map(({ id }) => id));
 	const state = usePassStore.getState();
 	const missing = passesOnHome(state).filter(({ id }) => !listedIds.has(id));
-	if (!shallow(state.listedIds, [...listedIds]))
+	if (!isEqual(state.listedIds, [...listedIds]))
 		usePassStore.setState({ listedIds: [...listedIds] });
 
 	const groups = [...groupBy(missing, (pass) => pass.partyId ?? pass.id).values()];
@@ -105,8 +122,14 @@ export async function keepHomeList(listed: readonly Pass[]): Promise<void> {
 	);
 }
 
+/** A page can end within a party, so the parties of its ended passes are fetched whole. */
 export async function loadPassPage(query: string): Promise<api.PassPage> {
 	const page = await api.fetchPassPage(query);
+	const { today } = useDay.getState();
+	const partyIds = page.passes.flatMap((pass) =>
+		isUpcoming(pass, today) ? [] : (pass.partyId ?? []),
+	);
+	await Promise.all([...new Set(partyIds)].map((id) => unchangedParty(id) ?? refreshParty(id)));
 	keepPasses(page.passes);
 	return page;
 }

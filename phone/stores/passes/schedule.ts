@@ -2,10 +2,13 @@ import { type CalendarDate, isUpcoming, nextDateOf } from "@guest-pass/rules";
 import type { Pass } from "@/api/replies";
 import { ascendingBy, groupBy } from "./grouping";
 
-/** One row of Home: a pass, or all the passes of a party. */
+/** One row of a list: a pass, or all the passes of a party, by the party's id. */
 export interface Visit {
 	id: string;
 	passes: [Pass, ...Pass[]];
+}
+
+export interface ExpectedVisit extends Visit {
 	/** The first day, from today on, on which the gate expects it. */
 	day: CalendarDate;
 }
@@ -16,16 +19,14 @@ export function isExpected(pass: Pass, today: CalendarDate, listedIds: readonly 
 	return pass.endDate >= today && pass.endedAs === null && listedIds.includes(pass.id);
 }
 
-export const bySoonestStart = ascendingBy<Pass>(
-	(pass) => pass.startDate + pass.createdAt + pass.id,
-);
+export const bySoonestStart = ascendingBy("startDate", "createdAt", "id");
 
 /** By the day on which they are next expected, and within a day by start date. */
 export function upcomingVisits(
 	passes: readonly Pass[],
 	listedIds: readonly string[],
 	today: CalendarDate,
-): Visit[] {
+): ExpectedVisit[] {
 	const groups = groupBy([...passes].sort(bySoonestStart), (pass) => pass.partyId ?? pass.id);
 	return [...groups]
 		.flatMap(([id, group]) => {
@@ -35,17 +36,26 @@ export function upcomingVisits(
 				.sort();
 			return day ? [{ id, passes: group, day }] : [];
 		})
-		.sort(ascendingBy((visit) => visit.day));
+		.sort(ascendingBy("day"));
 }
 
-/** The passes that have left Home, latest visit first. */
-export function earlierPasses(
+/**
+ * What has left Home, latest first. A party is one visit once it is over, and the phone has all of
+ * it: a row for only some of its passes would give the wrong count.
+ */
+export function earlierVisits(
 	passes: readonly Pass[],
 	listedIds: readonly string[],
+	wholePartyIds: readonly string[],
 	today: CalendarDate,
-): Pass[] {
-	return passes
-		.filter((pass) => !isExpected(pass, today, listedIds))
-		.sort(bySoonestStart)
-		.reverse();
+): Visit[] {
+	const parties = new Set<string | null>(wholePartyIds);
+	const ended: Pass[] = [];
+	for (const pass of passes) {
+		if (isExpected(pass, today, listedIds)) parties.delete(pass.partyId);
+		else ended.push(pass);
+	}
+	const idOf = ({ id, partyId }: Pass): string => (parties.has(partyId) ? partyId! : id);
+	const groups = groupBy(ended.sort(bySoonestStart).reverse(), idOf);
+	return [...groups].map(([id, group]) => ({ id, passes: group }));
 }

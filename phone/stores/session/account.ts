@@ -1,4 +1,5 @@
 import { type Locale, type MeChanges, meChangesSchema, passTypeSchema } from "@guest-pass/rules";
+import isEqual from "fast-deep-equal";
 import * as z from "zod";
 import * as api from "@/api/accounts";
 import { retriedAction } from "@/stores/actions/retried";
@@ -24,7 +25,7 @@ export function serverNow(): number {
 
 /** Keeps the known copy of what has not changed, so that no screen is drawn again for it. */
 function unlessSame<Value>(fresh: Value, known: Value | undefined): Value {
-	return known && JSON.stringify(fresh) === JSON.stringify(known) ? known : fresh;
+	return known && isEqual(fresh, known) ? known : fresh;
 }
 
 export const refreshAccount = latestOnly(
@@ -63,7 +64,7 @@ export function chooseLocale(locale: Locale): void {
 }
 
 function adoptLocale({ locale, localeChosen }: api.Account["resident"]): void {
-	if (settingChange.unfinished().some(({ input }) => input.locale)) return;
+	if (settingChange.unfinished().some((unsent) => unsent.locale)) return;
 	const saved = usePreferences.getState();
 	if (localeChosen && locale) usePreferences.setState({ locale, localeUnsent: false });
 	else if (!localeChosen && saved.locale && saved.localeUnsent) chooseLocale(saved.locale);
@@ -74,8 +75,8 @@ export type MailSwitch = "mailUpdates" | "mailArrivals";
 /** A switch reads as the resident last set it, also while that is on its way to the server. */
 export function useMailSwitch(name: MailSwitch): [boolean, (on: boolean) => void] {
 	const stored = useAccount(({ me }) => me?.resident[name] ?? false);
-	const unsent = settingChange.useUnfinished().find(({ input }) => name in input);
-	return [unsent?.input[name] ?? stored, (on) => void settingChange.start({ [name]: on })];
+	const unsent = settingChange.useUnfinished().find((changes) => name in changes);
+	return [unsent?.[name] ?? stored, (on) => void settingChange.start({ [name]: on })];
 }
 
 function keepDeletionRequest(deletionRequest: api.Account["deletionRequest"]): void {
