@@ -224,3 +224,22 @@ test("correcting a name is two taps and the typing", async ({ app, page, househo
 	expect(await taps()).toBe(2);
 	expect(await household.passes()).toMatchObject([{ guestName: "Dana Ruiz", code }]);
 });
+
+test("the browser's Back loses nothing that was typed into Change pass", async ({
+	app,
+	page,
+	household,
+}) => {
+	await household.invite("Dana Riuz");
+	await app.signIn();
+	await app.passRow("Dana Riuz").click();
+	await app.button("Change").click();
+	await app.field("Guest name").fill("Dana Ruiz");
+	await page.goBack();
+	await expect(app.title).toHaveText("Dana Riuz");
+	await page.goForward();
+	await expect(app.text("Your earlier edits are still here.")).toBeVisible();
+	await expect(app.field("Guest name")).toHaveValue("Dana Ruiz");
+	await app.button("Save").click();
+	await expect(app.title).toHaveText("Dana Ruiz");
+});

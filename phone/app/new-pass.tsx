@@ -21,12 +21,14 @@ export default function NewPass(): ReactNode {
 	const loaded = useAccount(({ me }) => me !== null);
 	const hasTypes = useAccount(({ passTypes }) => passTypes.length > 0);
 	const title = t("tabs.newPass");
+	const key = `${purpose} ${id}`;
+	const source = { id, formKey: key };
 
 	if (loaded && purpose === "change")
-		return <ChangeForm key={id} id={id} title={t("form.changePass")} />;
+		return <ChangeForm key={key} {...source} title={t("form.changePass")} />;
 	if (loaded && purpose === "changeParty") {
 		return (
-			<PartyForm key={id} id={id} title={t("form.changeParty")} formFor={formForPartyChange} />
+			<PartyForm key={key} {...source} title={t("form.changeParty")} formFor={formForPartyChange} />
 		);
 	}
 	if (!loaded || !hasTypes) {
@@ -37,17 +39,16 @@ export default function NewPass(): ReactNode {
 		);
 	}
 
-	const key = `${purpose} ${id}`;
 	switch (purpose) {
 		case "guest":
-			return <GuestForm key={key} id={id} title={title} />;
+			return <GuestForm key={key} {...source} title={title} />;
 		case "sameGuest":
-			return <FormFromPass key={key} id={id} title={title} formFor={formForSameGuest} />;
+			return <FormFromPass key={key} {...source} title={title} formFor={formForSameGuest} />;
 		case "sameDates":
-			return <FormFromPass key={key} id={id} title={title} formFor={formForSameDates} />;
+			return <FormFromPass key={key} {...source} title={title} formFor={formForSameDates} />;
 		case "addGuests":
 			return (
-				<PartyForm key={key} id={id} title={t("form.addGuests")} formFor={formForAddedGuests} />
+				<PartyForm key={key} {...source} title={t("form.addGuests")} formFor={formForAddedGuests} />
 			);
 		default:
 			return <PassFormScreen title={title} />;

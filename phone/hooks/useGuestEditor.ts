@@ -9,7 +9,7 @@ import {
 import { useState } from "react";
 import { currentPolicy } from "@/stores/draft/view";
 import { deleteGuest } from "@/stores/guests/deletion";
-import { editGuest } from "@/stores/guests/guests";
+import { editGuest, useGuestEdits } from "@/stores/guests/guests";
 import { goBack, useIsInFront } from "./navigation";
 import { useAction } from "./useAction";
 import { type FieldBinding, useFieldErrors } from "./useFieldErrors";
@@ -20,11 +20,16 @@ type Typed = Pick<Guest, "name" | "lastPassTypeId" | "lastTextRequested"> & {
 	note: string;
 };
 
+const UNTOUCHED: GuestEdit = {};
+
 interface GuestEditor {
 	typed: Typed;
 	/** The typed mobile, once it reads as one. */
 	mobile: string | null;
 	change(edit: GuestEdit): void;
+	/** It opened with edits that the resident had gone back from. */
+	resumed: boolean;
+	discard(): void;
 	bind(field: keyof GuestEdit): FieldBinding;
 	/** Another saved guest on the same mobile. */
 	duplicate: Guest | undefined;
@@ -41,7 +46,8 @@ export function useGuestEditor(guest: Guest): GuestEditor {
 	const guests = useGuests();
 	const isInFront = useIsInFront();
 	const { busy, problem, run } = useAction();
-	const [touched, setTouched] = useState<GuestEdit>({});
+	const touched = useGuestEdits((edits) => edits[guest.id]) ?? UNTOUCHED;
+	const [resumed, setResumed] = useState(touched !== UNTOUCHED);
 	const [submitted, setSubmitted] = useState<GuestEdit | null>(null);
 	const [idToRemove, setIdToRemove] = useState<string>();
 
@@ -77,7 +83,13 @@ export function useGuestEditor(guest: Guest): GuestEditor {
 	return {
 		typed,
 		mobile,
-		change: (changes) => setTouched((before) => ({ ...before, ...changes })),
+		change: (changes) =>
+			useGuestEdits.setState((edits) => ({ [guest.id]: { ...edits[guest.id], ...changes } })),
+		resumed,
+		discard() {
+			useGuestEdits.setState({ [guest.id]: undefined });
+			setResumed(false);
+		},
 		bind: fields.bind,
 		duplicate,
 		removesDuplicate,

@@ -1,9 +1,10 @@
 import type { FieldError } from "@guest-pass/rules";
-import { useCallback, useEffect, useEffectEvent, useState } from "react";
+import isEqual from "fast-deep-equal";
+import { useCallback, useDeferredValue, useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
 import { outcomeHaptic } from "@/device/haptics";
 import type { Outcome, ShowsItself } from "@/stores/actions/keyed";
-import { keepOpen, storeFor } from "@/stores/draft/draft";
+import { type FormSource, keepOpen, storeFor } from "@/stores/draft/draft";
 import type { Edit } from "@/stores/draft/edits";
 import { BLANK_FORM, type Form } from "@/stores/draft/form";
 import { actionOf, clearForm, editForm, sendForm } from "@/stores/draft/sending";
@@ -25,7 +26,10 @@ export interface PassForm extends ReturnType<typeof useErrorInView> {
 	view: FormView;
 	submission: Submission;
 	isEdited: boolean;
-	/** While it is being sent. */
+	/** It opened with edits that the resident had gone back from. */
+	resumed: boolean;
+	sending: boolean;
+	/** Follows `sending` at low priority, so that the request need not wait for every field to dim. */
 	locked: boolean;
 	/** The field of the first error, once Send has been refused. */
 	firstError: string | undefined;
@@ -35,6 +39,7 @@ export interface PassForm extends ReturnType<typeof useErrorInView> {
 	bind(field: string): FieldBinding;
 	edit(change: Edit): void;
 	send(): Promise<void>;
+	/** Takes the form back to how it starts. */
 	clear(): void;
 }
 
@@ -43,12 +48,14 @@ function lineOf(field: string | undefined): number | null {
 	return line === undefined ? null : Number(line);
 }
 
-/** Joins a screen to its form: the draft, or one that starts as `start`. */
-export function usePassForm(start: Form | undefined): PassForm {
+/** Joins a screen to its form: the draft, or one that has a `source`. */
+export function usePassForm(source: FormSource | undefined): PassForm {
 	const isInFront = useIsInFront();
 	const run = useKeyedAction();
-	const [store] = useState(() => storeFor(start));
-	useEffect(() => keepOpen(store), [store]);
+	const [opened] = useState(() => ({ source, ...storeFor(source) }));
+	const { store } = opened;
+	useEffect(() => keepOpen(opened.store, opened.source), [opened]);
+	const [resumed, setResumed] = useState(opened.resumed);
 	const fields = useStore(store);
 	// The view follows all of these.
 	useAccount();
@@ -58,10 +65,11 @@ export function usePassForm(start: Form | undefined): PassForm {
 
 	const [action, subject] = actionOf(fields);
 	const [awaiting, setAwaiting] = useState(false);
-	const locked = action.useSending(subject) || awaiting;
+	const sending = action.useSending(subject) || awaiting;
+	const locked = useDeferredValue(sending) && sending;
 	const [refusals, setRefusals] = useState(0);
 	const [openLine, setOpenLine] = useState<number | null>(
-		fields.target.kind === "addGuests" ? 0 : null,
+		fields.target.kind === "addGuests" && !resumed ? 0 : null,
 	);
 	/** What the server refused and the phone's own check did not. It stands until the next edit. */
 	const [refused, setRefused] = useState<{ fields: Form; errors: FieldError[] } | null>(null);
@@ -119,17 +127,19 @@ export function usePassForm(start: Form | undefined): PassForm {
 
 	return {
 		...useErrorInView(refusals),
-		...{ fields, view, submission, locked, openLine, setOpenLine, bind },
-		isEdited: JSON.stringify(fields) !== JSON.stringify(BLANK_FORM),
+		...{ fields, view, submission, resumed, sending, locked, openLine, setOpenLine, bind },
+		isEdited: !isEqual(fields, BLANK_FORM),
 		firstError: shown[0]?.field,
 		edit: useCallback((change: Edit) => editForm(store, change), [store]),
 		async send() {
-			if (!locked)
-				await run(submit, start && start.target.kind !== "new" ? returnToResult : showSent);
+			if (!sending)
+				await run(submit, source && source.start.target.kind !== "new" ? returnToResult : showSent);
 		},
 		clear() {
 			setRefusals(0);
-			clearForm(store);
+			setResumed(false);
+			setOpenLine(source?.start.target.kind === "addGuests" ? 0 : null);
+			clearForm(store, source?.start);
 			focus("guests.0.guestName");
 		},
 	};

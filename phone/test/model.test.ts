@@ -8,9 +8,9 @@ import * as fc from "fast-check";
 import { fetchHomeList } from "@/api/passes";
 import { followUp } from "@/stores/actions/follow-up";
 import { allActions } from "@/stores/actions/record";
-import { keepOpen, storeFor } from "@/stores/draft/draft";
+import { type FormSource, keepOpen, storeFor } from "@/stores/draft/draft";
 import * as edits from "@/stores/draft/edits";
-import type { Form, FormStore } from "@/stores/draft/form";
+import type { FormStore } from "@/stores/draft/form";
 import { isFor, madePassOf, separated } from "@/stores/draft/landed";
 import { editForm, sendForm } from "@/stores/draft/sending";
 import {
@@ -56,6 +56,9 @@ const newIntent = (): Intent => ({
 class Resident {
 	form: { store: FormStore; intent: Intent; isDraft: boolean; close(): void } | null = null;
 	draftIntent = newIntent();
+	lastSource: FormSource | undefined;
+	/** The latest sitting at each other form, which going back does not end. */
+	leftIntents = new Map<string, Intent>();
 	/** The passes that Send again made unseen, by guest. */
 	unseen = new Map<string, string>();
 	/** How many texts each pass may cause, and every code that it has had. */
@@ -70,10 +73,17 @@ class Resident {
 	edit(edit: edits.Edit) {
 		editForm(this.form!.store, edit);
 	}
-	open(start?: Form) {
-		const store = storeFor(start);
-		const intent = start ? newIntent() : this.draftIntent;
-		this.form = { store, intent, isDraft: !start, close: keepOpen(store) };
+	open(source?: FormSource) {
+		const { store, resumed } = storeFor(source);
+		let intent = this.draftIntent;
+		if (source) {
+			intent = resumed ? this.leftIntents.get(source.key)! : newIntent();
+			if (!store.getState().id) intent.passes = [];
+			this.leftIntents.set(source.key, intent);
+			this.lastSource = source;
+		}
+		seen.resumed += Number(resumed);
+		this.form = { store, intent, isDraft: !source, close: keepOpen(store, source) };
 	}
 	back() {
 		this.form?.close();
@@ -96,6 +106,7 @@ const seen = {
 	changed: 0,
 	editedAfterLoss: 0,
 	asked: 0,
+	resumed: 0,
 	sentAgain: 0,
 	repeatedAgain: 0,
 	texts: 0,
@@ -259,7 +270,10 @@ const sending = command("send", [fate], isNamed, send);
 const sendingAgain = command("send again", [index, fate], hasGuests, tapSendAgain);
 const COMMANDS = [
 	...[openingBlank, openingBlank, sending, sending, sending, sendingAgain, sendingAgain],
-	command("open guest", [index], hasGuests, (me, at) => me.open(formForGuest(nth(guests(), at)!))),
+	command("open guest", [index], hasGuests, (me, at) => {
+		const guest = nth(guests(), at)!;
+		me.open({ key: guest.id, start: formForGuest(guest) });
+	}),
 	command(
 		"open from pass",
 		[
@@ -267,7 +281,10 @@ const COMMANDS = [
 			index,
 		],
 		(me) => onHome(me) && knownPasses(me).length > 0,
-		(me, source, at) => me.open(SOURCES[source](nth(knownPasses(me), at)!)),
+		(me, source, at) => {
+			const pass = nth(knownPasses(me), at)!;
+			me.open({ key: source + pass.id, start: SOURCES[source](pass) });
+		},
 	),
 	command(
 		"type name",
@@ -308,6 +325,15 @@ const COMMANDS = [
 		(me, days) => me.edit(edits.pickEnd(day(days))),
 	),
 	command("back", [], inForm, (me) => me.back()),
+	command(
+		"go back and return",
+		[],
+		(me) => inForm(me) && !me.form!.isDraft && me.lastSource!.start.target.kind === "new",
+		(me) => {
+			me.back();
+			me.open(me.lastSource);
+		},
+	),
 	command("restart", [fc.boolean()], always, async (me, connects) => {
 		me.back();
 		await closeApp();

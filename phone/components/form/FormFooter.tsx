@@ -62,8 +62,8 @@ function sendLabel({ view, fields, submission }: PassForm, t: TFunction): string
 export function FormFooter({ form, isDraft }: { form: PassForm; isDraft: boolean }): ReactNode {
 	const { t } = useWording();
 	const online = useAppState((app) => app.online);
-	const { view, locked } = form;
-	const wentThrough = view.lapsed || locked ? undefined : madePassOf(form.fields);
+	const { view, sending } = form;
+	const wentThrough = view.lapsed || sending ? undefined : madePassOf(form.fields);
 
 	const texts = view.guests.filter(({ guestMobile }) => guestMobile.trim() !== "").length;
 	const textsLeft = useTextsLeft(view.list && view.textRequested && online);
@@ -87,7 +87,7 @@ export function FormFooter({ form, isDraft }: { form: PassForm; isDraft: boolean
 			<Button
 				look="solid"
 				label={sendLabel(form, t)}
-				busy={locked}
+				busy={sending}
 				disabled={!online}
 				onPress={form.send}
 			/>

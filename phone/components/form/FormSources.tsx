@@ -13,15 +13,22 @@ import { BLANK_FORM, type Form } from "@/stores/draft/form";
 import { formForChange, formForGuest } from "@/stores/draft/sources";
 import { savedGuest } from "@/stores/draft/view";
 import { useGuestStore } from "@/stores/guests/guests";
-import { keepPasses, usePass } from "@/stores/passes/passes";
+import { keepPasses, unchangedParty, usePass } from "@/stores/passes/passes";
 import { PassFormScreen } from "./PassFormScreen";
 
 interface Props {
 	title: string;
 	id: string;
+	/** Names the purpose and the id together. */
+	formKey: string;
 }
 
-export function GuestForm({ title, id }: Props): ReactNode {
+function StartedForm({ title, formKey, start }: Props & { start: Form }): ReactNode {
+	return <PassFormScreen title={title} source={{ key: formKey, start }} />;
+}
+
+export function GuestForm(props: Props): ReactNode {
+	const { title, id } = props;
 	const loaded = useGuestStore(({ guests }) => guests !== null);
 	if (!loaded) {
 		return (
@@ -31,23 +38,23 @@ export function GuestForm({ title, id }: Props): ReactNode {
 		);
 	}
 	const guest = savedGuest(id);
-	return <PassFormScreen title={title} start={guest ? formForGuest(guest) : BLANK_FORM} />;
+	return <StartedForm {...props} start={guest ? formForGuest(guest) : BLANK_FORM} />;
 }
 
 export function FormFromPass({
-	title,
-	id,
 	formFor,
+	...props
 }: Props & { formFor(pass: Pass): Form }): ReactNode {
+	const { id } = props;
 	const pass = usePass(id);
-	return pass ? <PassFormScreen title={title} start={formFor(pass)} /> : <MissingPass id={id} />;
+	return pass ? <StartedForm {...props} start={formFor(pass)} /> : <MissingPass id={id} />;
 }
 
-export function ChangeForm({ title, id }: Props): ReactNode {
+export function ChangeForm(props: Props): ReactNode {
+	const { title, id } = props;
 	const { locale } = useWording();
 	const status = usePass(id)?.status;
-	if (!status || isOpen(status))
-		return <FormFromPass title={title} id={id} formFor={formForChange} />;
+	if (!status || isOpen(status)) return <FormFromPass {...props} formFor={formForChange} />;
 	return (
 		<Screen title={title} back>
 			<AppText size="title">
@@ -58,11 +65,11 @@ export function ChangeForm({ title, id }: Props): ReactNode {
 }
 
 export function PartyForm({
-	title,
-	id,
 	formFor,
+	...props
 }: Props & { formFor(party: Party): Form }): ReactNode {
-	const [party, setParty] = useState<Party | null>(null);
+	const { title, id } = props;
+	const [party, setParty] = useState(() => unchangedParty(id));
 	const { problem, run } = useAction();
 	const load = useCallback(
 		() =>
@@ -73,9 +80,11 @@ export function PartyForm({
 			}),
 		[id, run],
 	);
-	useEffect(load, [load]);
+	useEffect(() => {
+		if (!party) load();
+	}, [party, load]);
 
-	if (party) return <PassFormScreen title={title} start={formFor(party)} />;
+	if (party) return <StartedForm {...props} start={formFor(party)} />;
 	return (
 		<Screen title={title} back>
 			<Waiting failure={problem?.code ?? null} onRetry={load} />

@@ -29,22 +29,25 @@ const LONGEST_KEYSTROKE = 7;
 /** Says so if the guest on this line already has a pass on the form's dates. */
 function useOverlapWarning(view: FormView, line: number): string | undefined {
 	const { t, dates } = useWording();
-	const { passes } = usePassStore();
 	const { guestName, guestMobile, saved } = view.guests[line]!;
 	const name = nameKey(guestName);
+	if (!name) return undefined;
 	function isTheirs(pass: Pass): boolean {
 		if (saved) return pass.guestId === saved.id;
 		if (nameKey(pass.guestName) !== name) return false;
 		const mobile = readMobile(guestMobile, view.policy.country);
 		return !mobile || !pass.guestMobile || mobile === pass.guestMobile;
 	}
-	const held = passes.find(
-		(pass) =>
-			isOpen(pass.status) &&
-			overlaps(pass, view) &&
-			isTheirs(pass) &&
-			(view.list || !view.passes.includes(pass)),
-	);
+	// The form is drawn again whenever the passes change.
+	const held = usePassStore
+		.getState()
+		.passes.find(
+			(pass) =>
+				isOpen(pass.status) &&
+				overlaps(pass, view) &&
+				isTheirs(pass) &&
+				(view.list || !view.passes.includes(pass)),
+		);
 	return held && t("form.alreadyHasPass", { name: held.guestName, dates: dates(held) });
 }
 

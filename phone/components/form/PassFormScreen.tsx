@@ -1,5 +1,5 @@
 import { localPassTypeLabel } from "@guest-pass/rules";
-import type { ReactNode } from "react";
+import { memo, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { Alert } from "@/components/ui/Alert";
 import { AppText } from "@/components/ui/AppText";
@@ -9,9 +9,10 @@ import { TextField } from "@/components/ui/TextField";
 import { Toggle } from "@/components/ui/Toggle";
 import { type PassForm, usePassForm } from "@/hooks/usePassForm";
 import { dotted, useWording } from "@/i18n/wording";
+import type { FormSource } from "@/stores/draft/draft";
 import { setFields } from "@/stores/draft/edits";
-import type { Form } from "@/stores/draft/form";
 import { DateFields } from "./DateFields";
+import { EarlierEdits } from "./EarlierEdits";
 import { ErrorAnchor } from "./ErrorAnchor";
 import { FormFooter } from "./FormFooter";
 import { GuestLines } from "./GuestLines";
@@ -142,28 +143,53 @@ function AddedGuests({ form }: Props): ReactNode {
 	);
 }
 
-/** The draft, or given a starting point, a form for that one purpose. */
-export function PassFormScreen({ title, start }: { title: string; start?: Form }): ReactNode {
-	const { t } = useWording();
-	const form = usePassForm(start);
-	const { target, list } = form.view;
-	const isParty = list || target.kind === "changeParty";
-	const Fields = target.kind === "addGuests" ? AddedGuests : isParty ? WholeParty : OneGuest;
-	const clear = !start && form.isEdited && (
-		<Button look="corner" label={t("form.clear")} disabled={form.locked} onPress={form.clear} />
-	);
+/** While the form is being sent, its fields lock, and otherwise stay as they were at the tap. */
+function staysAsItIs({ form: before }: Props, { form }: Props): boolean {
+	return form.sending && form.locked === before.locked;
+}
 
-	return (
-		<Screen
-			title={title}
-			back
-			action={clear}
-			scrollRef={form.scrollRef}
-			footer={<FormFooter form={form} isDraft={!start} />}
-		>
-			<Fields form={form} />
-		</Screen>
-	);
+const Fields = memo(function Fields({ form }: Props): ReactNode {
+	const { target, list } = form.view;
+	if (target.kind === "addGuests") return <AddedGuests form={form} />;
+	const isParty = list || target.kind === "changeParty";
+	return isParty ? <WholeParty form={form} /> : <OneGuest form={form} />;
+}, staysAsItIs);
+
+const Layout = memo(
+	function Layout({
+		form,
+		title,
+		isDraft,
+	}: Props & { title: string; isDraft: boolean }): ReactNode {
+		const { t } = useWording();
+		const clear = isDraft && form.isEdited && (
+			<Button look="corner" label={t("form.clear")} disabled={form.sending} onPress={form.clear} />
+		);
+		return (
+			<Screen
+				title={title}
+				back
+				action={clear}
+				scrollRef={form.scrollRef}
+				footer={<FormFooter form={form} isDraft={isDraft} />}
+			>
+				{form.resumed && <EarlierEdits disabled={form.sending} onDiscard={form.clear} />}
+				<Fields form={form} />
+			</Screen>
+		);
+	},
+	(before, now) => before.form.sending && staysAsItIs(before, now),
+);
+
+/** The draft, or given a source, a form for that one purpose. */
+export function PassFormScreen({
+	title,
+	source,
+}: {
+	title: string;
+	source?: FormSource;
+}): ReactNode {
+	return <Layout form={usePassForm(source)} title={title} isDraft={!source} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,7 @@
 import { type Guest, isDoubtfulMobile } from "@guest-pass/rules";
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
+import { EarlierEdits } from "@/components/form/EarlierEdits";
 import { TypeField } from "@/components/form/TypeField";
 import { Alert } from "@/components/ui/Alert";
 import { Screen } from "@/components/ui/Screen";
@@ -34,6 +35,7 @@ export function GuestEditor({ guest }: { guest: Guest }): ReactNode {
 	);
 	return (
 		<Screen title={t("guestEditor.title")} back footer={footer}>
+			{editor.resumed && <EarlierEdits disabled={busy} onDiscard={editor.discard} />}
 			<TextField
 				{...bind("name")}
 				label={t("form.name")}

@@ -5,7 +5,7 @@ import { refreshGuests } from "@/stores/guests/guests";
 import { partyChange, passChange } from "@/stores/passes/keyed-actions";
 import { refreshAccount } from "@/stores/session/account";
 import { type CreateRequest, creation } from "./creation";
-import { draft } from "./draft";
+import { draft, forgetUnsent } from "./draft";
 import { isFor } from "./landed";
 import type { Edit } from "./edits";
 import { BLANK_FORM, type Form, type FormStore } from "./form";
@@ -34,8 +34,8 @@ export function editForm(store: FormStore, edit: Edit): void {
 	store.setState(edit({ ...form, usualTypeId: form.usualTypeId ?? usualType()?.id ?? null }));
 }
 
-export function clearForm(store: FormStore): void {
-	if (!isSending(store)) store.setState(BLANK_FORM);
+export function clearForm(store: FormStore, start = BLANK_FORM): void {
+	if (!isSending(store)) store.setState(start);
 }
 
 function create(
@@ -104,6 +104,7 @@ export async function sendForm(
 		const canApply = sameGuests && passTypeId === shown.passTypeId && serverIsCurrent();
 		return canApply ? sendForm(store, showsItself) : null;
 	}
+	if (outcome?.result) forgetUnsent(store);
 	if (outcome?.result && store === draft && draft.getState().madePassId) clearForm(draft);
 	// The phone found nothing wrong, so the office has changed the rules or a saved guest has gone.
 	if (outcome?.problem?.fieldErrors.length || outcome?.problem?.code === "not_found") {

@@ -57,10 +57,14 @@ export function formForChange(pass: Pass): Form {
 	};
 }
 
-/** When a pass changes under its Change form, the fields that the resident has not edited follow. */
-export function followPass(form: Form, before: Pass, after: Pass): Form {
-	const [old, fresh] = [formForChange(before), formForChange(after)];
-	const groups = [["startDate", "endDate", "weekdays"], ["textRequested"], ["note"]] as const;
+/** When what a form started from has changed, the fields that the resident has not edited follow. */
+export function rebased(form: Form, old: Form, fresh: Form): Form {
+	const groups = [
+		["startDate", "endDate", "weekdays"],
+		["textRequested"],
+		["note", "noteIsGuests"],
+		["partyName"],
+	] as const;
 	const unedited = groups.filter((group) =>
 		group.every((field) => String(form[field]) === String(old[field])),
 	);
@@ -69,7 +73,8 @@ export function followPass(form: Form, before: Pass, after: Pass): Form {
 		guest.guestName === old.guests[0]!.guestName ? fresh.guests[0]!.guestName : guest.guestName;
 	return {
 		...form,
-		guests: [{ ...guest, guestName }],
+		target: fresh.target,
+		guests: [{ ...guest, guestName }, ...form.guests.slice(1)],
 		...Object.fromEntries(unedited.flat().map((field) => [field, fresh[field]])),
 	};
 }

@@ -3,6 +3,8 @@ export const pass = {
 		changePass: "Change pass",
 		changeParty: "Change party",
 		clear: "Clear",
+		earlierEdits: "Your earlier edits are still here.",
+		discard: "Discard",
 		name: "Guest name",
 		nameExample: "Person or company",
 		oneName: "This form takes one name.",

@@ -5,6 +5,8 @@ export const pass: typeof en = {
 		changePass: "Cambiar pase",
 		changeParty: "Cambiar grupo",
 		clear: "Borrar",
+		earlierEdits: "Tus cambios siguen aquí.",
+		discard: "Descartar",
 		name: "Invitado",
 		nameExample: "Persona o empresa",
 		oneName: "Este formulario admite un solo nombre.",
