@@ -187,7 +187,8 @@ describe("Earlier passes", () => {
 
 	test("give a party that is over one row, with its whole count, though it spans pages", async () => {
 		await makePastGuest("Long Ago");
-		const { id } = await makeParty(120, { name: "Birthday" });
+		const { id, passes: invited } = await makeParty(120, { name: "Birthday" });
+		await admit(invited[0]);
 		await resident.post(`/parties/${id}/cancel`);
 		const { passes } = await makeParty(2, { name: "Picnic" });
 		await resident.post(`/passes/${passes[0].id}/cancel`);
@@ -195,7 +196,7 @@ describe("Earlier passes", () => {
 		await tap("Earlier passes");
 		const rows = [
 			"Guest 1, Day visitor · Mar 10, Cancelled",
-			"Birthday, 120 guests · Wed, Mar 10, Cancelled",
+			"Birthday, 120 guests · Wed, Mar 10 · 1 arrived, Used, Cancelled",
 		];
 		await waitFor(() => expect(buttonNames(ROW)).toEqual(rows));
 		await tap("Show more");

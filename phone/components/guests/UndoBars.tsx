@@ -23,7 +23,7 @@ function UndoBar({ guest, guests }: { guest: Guest; guests: Guest[] }): ReactNod
 
 	return (
 		<View style={[styles.bar, { backgroundColor: text }]}>
-			<Alert size="body" tone="page" message={t("guests.deleted", { name })} />
+			<Alert size="body" tone="page" message={t("guests.deleted", { name })} style={styles.words} />
 			<Button
 				look="corner"
 				tone="page"
@@ -54,4 +54,5 @@ const styles = StyleSheet.create({
 		paddingHorizontal: MARGIN,
 		paddingVertical: 4,
 	},
+	words: { flexGrow: 1, flexBasis: "60%", paddingVertical: 4 },
 });

@@ -6,7 +6,7 @@ import { usePassStore } from "./passes";
 
 export interface PartySummary {
 	name: string | null;
-	/** Those who are expected or came. Once there are none, all who were invited. */
+	/** Those who are expected or came. Once none is expected, all who were invited. */
 	guests: Pass[];
 	dates: Schedule;
 	ready: number;
@@ -19,10 +19,11 @@ const inListedOrder = ascendingBy("createdAt", "id");
 
 export function summariseParty(passes: readonly Pass[], today: CalendarDate): PartySummary {
 	const open = passes.filter((pass) => isUpcoming(pass, today));
-	const counted = passes.filter(
-		(pass) => isUpcoming(pass, today) || pass.entryCount > 0 || pass.status === "unknown",
-	);
-	const guests = [...(counted.length > 0 ? counted : passes)].sort(inListedOrder);
+	const mayCome = (pass: Pass): boolean => isUpcoming(pass, today) || pass.status === "unknown";
+	const isOver = !passes.some(mayCome);
+	const guests = passes
+		.filter((pass) => isOver || mayCome(pass) || pass.entryCount > 0)
+		.sort(inListedOrder);
 	// Those who have been and gone keep their old date and name when the party's change.
 	const current = open.length > 0 ? open : guests;
 	const { partyName, weekdays } = current[0]!;
