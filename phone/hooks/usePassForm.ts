@@ -1,6 +1,6 @@
 import type { FieldError } from "@guest-pass/rules";
 import isEqual from "fast-deep-equal";
-import { useCallback, useDeferredValue, useEffect, useEffectEvent, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { useStore } from "zustand";
 import { outcomeHaptic } from "@/device/haptics";
 import type { Outcome, ShowsItself } from "@/stores/actions/keyed";
@@ -17,9 +17,12 @@ import { returnToResult, showSent, useIsInFront, useKeyedAction } from "./naviga
 import { useErrorInView } from "./useErrorInView";
 import { type FieldBinding, useFieldErrors } from "./useFieldErrors";
 import { useGuests } from "./useGuests";
+import { useHasLasted } from "./useHasLasted";
 
 // A pick is complete when it is made. Typing is judged only once Send has been tried.
 const PICKED_FIELDS = ["passTypeId", "startDate", "endDate", "weekdays", "guests"];
+/** Edits are ignored from the tap on. Dimming every field as well would only delay a quick reply. */
+const LOCKS_AFTER_MS = 200;
 
 export interface PassForm extends ReturnType<typeof useErrorInView> {
 	fields: Form;
@@ -29,7 +32,7 @@ export interface PassForm extends ReturnType<typeof useErrorInView> {
 	/** It opened with edits that the resident had gone back from. */
 	resumed: boolean;
 	sending: boolean;
-	/** Follows `sending` at low priority, so that the request need not wait for every field to dim. */
+	/** The fields show that they take no edits. */
 	locked: boolean;
 	/** The field of the first error, once Send has been refused. */
 	firstError: string | undefined;
@@ -66,7 +69,7 @@ export function usePassForm(source: FormSource | undefined): PassForm {
 	const [action, subject] = actionOf(fields);
 	const [awaiting, setAwaiting] = useState(false);
 	const sending = action.useSending(subject) || awaiting;
-	const locked = useDeferredValue(sending) && sending;
+	const locked = useHasLasted(sending, LOCKS_AFTER_MS);
 	const [refusals, setRefusals] = useState(0);
 	const [openLine, setOpenLine] = useState<number | null>(
 		fields.target.kind === "addGuests" && !resumed ? 0 : null,

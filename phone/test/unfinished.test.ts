@@ -82,7 +82,11 @@ describe("Send makes one pass and one text", () => {
 		network.refuse(SETTLE);
 		const reply = network.holdReply(CREATE);
 		await tap("Send");
+		type(NAME, "Typed too late");
 		await reply.answered;
+		phone.elapse(200);
+		await waitFor(() => expect(button("Pass type")).toBeDisabled());
+		expect(field(NAME)).toHaveDisplayValue("Gil Amari");
 		for (const label of [NAME, MOBILE, NOTE]) expect(field(label).props.editable).toBe(false);
 		for (const label of ["Pass type", "Start date", "Clear"]) expect(button(label)).toBeDisabled();
 		expect(screen.getByRole("switch")).toBeDisabled();

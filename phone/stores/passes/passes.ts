@@ -87,12 +87,11 @@ export const useFetchedParties = erasedOnSignOut(
 	create<Partial<Record<string, Party>>>(() => ({})),
 );
 
-export async function refreshParty(id: string): Promise<Party | null> {
+export async function refreshParty(id: string): Promise<void> {
 	const party = await unlessNotFound(api.fetchParty(id));
 	if (party) keepPasses(party.passes);
 	else forgetPasses((known) => known.partyId === id);
 	useFetchedParties.setState({ [id]: party ?? undefined });
-	return party;
 }
 
 /** The party as last fetched, unless any of its passes has changed or joined it since. */
@@ -129,7 +128,7 @@ export async function loadPassPage(query: string): Promise<api.PassPage> {
 	const partyIds = page.passes.flatMap((pass) =>
 		isUpcoming(pass, today) ? [] : (pass.partyId ?? []),
 	);
-	await Promise.all([...new Set(partyIds)].map((id) => unchangedParty(id) ?? refreshParty(id)));
+	await Promise.all([...new Set(partyIds)].filter((id) => !unchangedParty(id)).map(refreshParty));
 	keepPasses(page.passes);
 	return page;
 }
