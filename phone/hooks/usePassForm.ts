@@ -119,6 +119,8 @@ export function usePassForm(source: FormSource | undefined): PassForm {
 		);
 		// After a success the screen stays as it is until it has gone.
 		setAwaiting(!!outcome?.result && isInFront());
+		// The edits may yet prove to have landed, and could then no longer be discarded.
+		if (!outcome?.result) setResumed(false);
 		if (outcome?.problem && hasFieldErrors(outcome)) {
 			const found = errorsNow();
 			const errors = placeErrors(outcome.problem.fieldErrors, viewOf(store.getState()));

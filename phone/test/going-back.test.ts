@@ -89,6 +89,17 @@ describe("Change pass", () => {
 		expect(screen.queryByText(KEPT)).toBeNull();
 	});
 
+	test("offers no Discard once kept edits have been sent", async () => {
+		type(NAME, "Dana Ruiz");
+		await backTo("Dana Riuz");
+		await openChange();
+		await see(KEPT);
+		network.loseReply(/^PATCH/);
+		await tap("Save");
+		await waitFor(() => expect(screen.queryByText(KEPT)).toBeNull());
+		expect(await upcoming()).toMatchObject([{ guestName: "Dana Ruiz" }]);
+	});
+
 	test("keeps nothing past signing out", async () => {
 		type(NOTE, "Side gate");
 		await backTo("Dana Riuz");
