@@ -6,6 +6,7 @@ import {
 	type ProblemCode,
 	readMobile,
 } from "@guest-pass/rules";
+import isEqual from "fast-deep-equal";
 import { useState } from "react";
 import { currentPolicy } from "@/stores/draft/view";
 import { deleteGuest } from "@/stores/guests/deletion";
@@ -47,7 +48,6 @@ export function useGuestEditor(guest: Guest): GuestEditor {
 	const isInFront = useIsInFront();
 	const { busy, problem, run } = useAction();
 	const touched = useGuestEdits((edits) => edits[guest.id]) ?? UNTOUCHED;
-	const [resumed, setResumed] = useState(touched !== UNTOUCHED);
 	const [submitted, setSubmitted] = useState<GuestEdit | null>(null);
 	const [idToRemove, setIdToRemove] = useState<string>();
 
@@ -61,6 +61,8 @@ export function useGuestEditor(guest: Guest): GuestEditor {
 			: touched;
 
 	const checked = checkGuestEdit(guest, edit, policy);
+	const isSaved = checked.ok && isEqual({ ...guest, ...checked.value }, guest);
+	const [resumed, setResumed] = useState(touched !== UNTOUCHED && !isSaved);
 	const answer = submitted === touched && checked.ok ? problem : null;
 	const fields = useFieldErrors(
 		answer?.fieldErrors ?? (submitted && !checked.ok ? checked.errors : []),
@@ -73,6 +75,8 @@ export function useGuestEditor(guest: Guest): GuestEditor {
 	function save(): void {
 		setSubmitted(touched);
 		if (!checked.ok) return fields.focusFirst(checked.errors);
+		// From here on the edits may have landed, and could then no longer be discarded.
+		setResumed(false);
 		run(async () => {
 			await editGuest(guest.id, edit);
 			if (removesDuplicate) deleteGuest(duplicate);

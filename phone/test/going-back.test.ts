@@ -200,3 +200,26 @@ test("Edit guest opens as it was left, until that is discarded or saved", async 
 	expect(field(NAME)).toHaveDisplayValue("Rosa Holm");
 	expect(screen.queryByText(KEPT)).toBeNull();
 });
+
+test("Edit guest offers no Discard for edits that landed although their reply was lost", async () => {
+	await makeRosa();
+	await signIn();
+	await openPastGuests();
+	await tap("Edit");
+	await tap(/^Edit Rosa/);
+	await seeScreen("Edit guest");
+	type(NAME, "Rosa Berg");
+	await backTo("Past guests");
+	await tap(/^Edit Rosa/);
+	await see(KEPT);
+	network.loseReply(/^PATCH/);
+	await tap("Save");
+	await see(UNREACHABLE);
+	expect(screen.queryByText(KEPT)).toBeNull();
+
+	await backTo("Past guests");
+	await tap(/^Edit Rosa Berg/);
+	await seeScreen("Edit guest");
+	expect(field(NAME)).toHaveDisplayValue("Rosa Berg");
+	expect(screen.queryByText(KEPT)).toBeNull();
+});
