@@ -12,5 +12,6 @@ export type CheckedPass = z.infer<typeof checkedPassSchema>;
 
 export function checkPass(pass: StaffPass, today: CalendarDate): CheckedPass {
 	const verdict = verdictOn(pass, today);
-	return { verdict, nextDate: verdict === "not_yet" ? nextDateOf(pass, today) : null, ...pass };
+	const nextDate = verdict === "not_yet" ? nextDateOf(pass, today) : null;
+	return Object.assign({}, pass, { verdict, nextDate });
 }

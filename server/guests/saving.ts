@@ -19,9 +19,9 @@ function findCandidates(
 	tx: Transaction,
 	residentId: string,
 	invitees: Invitee[],
+	keys: string[],
 ): Promise<GuestRow[]> {
 	const ids = invitees.flatMap(({ guestId }) => guestId ?? []);
-	const keys = invitees.map(({ guestName }) => nameKey(guestName));
 	const mobiles = invitees.flatMap(({ guestMobile }) => guestMobile ?? []);
 	return tx.sql
 		.selectFrom("guests")
@@ -43,14 +43,14 @@ export async function matchGuests(
 	invitees: Invitee[],
 	takenIds: string[] = [],
 ): Promise<(GuestRow | undefined)[]> {
-	const candidates = await findCandidates(tx, residentId, invitees);
+	const keys = invitees.map(({ guestName }) => nameKey(guestName));
+	const candidates = await findCandidates(tx, residentId, invitees, keys);
 	const matches = invitees.map(({ guestId }) => {
 		const chosen = candidates.find(({ id }) => id === guestId);
 		if (guestId !== null && !chosen) throw notFound();
 		return chosen;
 	});
 	const taken = new Set([...takenIds, ...matches.flatMap((guest) => guest?.id ?? [])]);
-	const keys = invitees.map(({ guestName }) => nameKey(guestName));
 
 	for (const needs of ["name and mobile", "name", "either"] as const) {
 		invitees.forEach(({ guestName: name, guestMobile: mobile }, index) => {
